@@ -1,0 +1,72 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+const TESTS = ['**/__tests__/**', 'test/**', 'e2e/**', 'bench/**'];
+
+/** Each part of the code, with the parts that it may not import. */
+const FORBIDDEN = {
+  'src/navigation': ['src/data', 'server'],
+  'src/presentation': ['src/navigation', 'src/data', 'server'],
+  'src/data': ['src/navigation', 'src/presentation', 'server'],
+  'src/domain': ['src/navigation', 'src/presentation', 'src/data', 'server'],
+  'src/core': ['src/navigation', 'src/presentation', 'src/data', 'src/domain', 'server'],
+  server: ['src/navigation', 'src/presentation', 'src/data'],
+};
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'data', 'android', 'ios', 'coverage', '.expo', '.cache', 'test-results'] },
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },
+    // TypeScript checks these, and far faster.
+    rules: {
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}', 'server/**/*.ts'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      'import/no-restricted-paths': [
+        'error',
+        { zones: Object.entries(FORBIDDEN).map(([target, from]) => ({ target, from })) },
+      ],
+    },
+  },
+  {
+    files: ['src/{core,domain}/**/*.ts'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(react|@react|expo|@expo|@reduxjs|nativewind)',
+              message: 'The rules know nothing of React, Expo or the store.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/presentation/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'Platform', property: 'OS', message: 'Split platform code by file suffix.' },
+        { object: 'Alert', property: 'alert', message: 'Use the Sheet components.' },
+      ],
+    },
+  },
+  {
+    files: [...TESTS, '*.config.js', 'scripts/**', 'plugins/**', 'sample/**'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+]);

@@ -1,0 +1,97 @@
+import { z } from 'zod';
+
+export const WAVEFORM_PEAKS = 200;
+
+const id = z.string().regex(/^[\w-]{1,64}$/);
+const count = z.int().nonnegative();
+const stamp = z.iso.datetime();
+// Root-relative, so that a catalog can never send the app to another host.
+const mediaPath = z.string().regex(/^\/media(\/[\w-][\w.-]*)+$/);
+
+const item = { id, updatedAt: stamp };
+const orderedItem = { ...item, title: z.string().min(1), order: count };
+
+export const trackSchema = z.object({ ...orderedItem, description: z.string() });
+
+export const sectionSchema = z.object({ ...orderedItem, trackId: id });
+
+export const lessonSchema = z.object({
+  ...orderedItem,
+  sectionId: id,
+  durationSec: count,
+  audioUrl: mediaPath,
+  sizeBytes: count,
+  waveform: z.array(z.number().min(0).max(1)).length(WAVEFORM_PEAKS),
+  termIds: z.array(id),
+});
+
+export const bookSchema = z.object({
+  ...orderedItem,
+  kind: z.enum(['book', 'transcript']),
+  pdfUrl: mediaPath,
+  pages: z.int().positive(),
+  sizeBytes: count,
+  /** The lesson that this is a transcript of. */
+  lessonId: id.optional(),
+  /** The section that explains this text. */
+  sectionId: id.optional(),
+  coverUrl: mediaPath,
+  /** A folder: the picture of page N is `<pagesUrl>/<N>.webp`. */
+  pagesUrl: mediaPath,
+  /** JSON: the outline, printed page labels and page shapes. */
+  outlineUrl: mediaPath,
+  /** JSON: the searchable text of each page. */
+  textUrl: mediaPath,
+});
+
+export const videoSchema = z.object({
+  ...orderedItem,
+  videoUrl: mediaPath,
+  thumbUrl: mediaPath,
+  durationSec: count,
+  sizeBytes: count,
+});
+
+export const termSchema = z.object({
+  ...item,
+  term: z.string().min(1),
+  normalized: z.string(),
+  definition: z.string(),
+});
+
+/** Each kind as `removed` names it, with the reply's field that lists it. */
+export const CATALOG_LISTS = {
+  track: 'tracks',
+  section: 'sections',
+  lesson: 'lessons',
+  book: 'books',
+  video: 'videos',
+  term: 'terms',
+} as const;
+
+export const catalogReplySchema = z.object({
+  catalogId: id,
+  syncedAt: stamp,
+  /** True for the bundled sample, which the app labels as such. */
+  sample: z.boolean().default(false),
+  tracks: z.array(trackSchema),
+  sections: z.array(sectionSchema),
+  lessons: z.array(lessonSchema),
+  books: z.array(bookSchema),
+  videos: z.array(videoSchema),
+  terms: z.array(termSchema),
+  removed: z.array(
+    z.object({ kind: z.enum(['track', 'section', 'lesson', 'book', 'video', 'term']), id }),
+  ),
+});
+
+export type CatalogKind = keyof typeof CATALOG_LISTS;
+export type CatalogReply = z.infer<typeof catalogReplySchema>;
+export type Track = z.infer<typeof trackSchema>;
+export type Section = z.infer<typeof sectionSchema>;
+export type PublishedLesson = z.infer<typeof lessonSchema>;
+/** A lesson as the app holds it: its waveform is read only when needed. */
+export type Lesson = Omit<PublishedLesson, 'waveform'>;
+export type Book = z.infer<typeof bookSchema>;
+export type Video = z.infer<typeof videoSchema>;
+export type Term = z.infer<typeof termSchema>;
