@@ -1,0 +1,73 @@
+import type Database from 'better-sqlite3';
+import { existsSync, statSync } from 'node:fs';
+
+import { CATALOG_LISTS, type CatalogReply } from '@/domain/catalog/schema';
+
+import {
+  catalogPath,
+  queryCatalog,
+  selectHead,
+  type CatalogStamp,
+  type ItemRow,
+} from './catalogFile';
+
+export interface CatalogReader {
+  /** Changes with every publish that changed something. Costs one `stat` in between. */
+  stamp(): CatalogStamp;
+  /** Everything, or what changed after `since` (ISO), from one publish. */
+  read(since?: string): CatalogReply;
+  close(): void;
+}
+
+/** Undefined while the folder has no published catalog. Never writes to the folder. */
+export function openCatalogReader(dataDir: string): CatalogReader | undefined {
+  const file = catalogPath(dataDir);
+  if (!existsSync(file)) return undefined;
+
+  let known: { version: string; stamp: CatalogStamp } | undefined;
+  const reader: CatalogReader = {
+    stamp() {
+      const { ino, size, ctimeMs } = statSync(file);
+      const version = `${ino}:${size}:${ctimeMs}`;
+      if (known?.version !== version) {
+        const { catalogId, syncedAt } = queryCatalog(dataDir, selectHead);
+        known = { version, stamp: { catalogId, syncedAt } };
+      }
+      return known.stamp;
+    },
+    read: (since) => queryCatalog(dataDir, (db) => selectReply(db, since)),
+    close() {
+      known = undefined;
+    },
+  };
+  // A damaged or newer file is reported now, and not at the first request.
+  reader.stamp();
+  return reader;
+}
+
+function selectReply(db: Database.Database, since?: string): CatalogReply {
+  const select = 'SELECT kind, id, updatedAt, fields FROM items';
+  const rows = (
+    since === undefined
+      ? db.prepare(`${select} WHERE fields IS NOT NULL ORDER BY rowid`).all()
+      : db
+          .prepare(`${select} WHERE updatedAt > ? ORDER BY rowid`)
+          .all(new Date(since).toISOString())
+  ) as Omit<ItemRow, 'origin'>[];
+
+  const reply: CatalogReply = {
+    ...selectHead(db),
+    tracks: [],
+    sections: [],
+    lessons: [],
+    books: [],
+    videos: [],
+    terms: [],
+    removed: [],
+  };
+  for (const { kind, id, updatedAt, fields } of rows) {
+    if (fields === null) reply.removed.push({ kind, id });
+    else reply[CATALOG_LISTS[kind]].push({ id, ...JSON.parse(fields), updatedAt });
+  }
+  return reply;
+}
