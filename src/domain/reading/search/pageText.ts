@@ -1,0 +1,99 @@
+import { ALEFS, MARKS } from './characters';
+
+/** One source of a page's text, repaired as far as is certain. */
+export interface PageText {
+  text: string;
+  /** Any alef-lam in it may be a lam-alef. */
+  swapped: boolean;
+  /** Its words may be spelled backwards. */
+  maybeReversed: boolean;
+  /** Something was wrong with it, so another source makes a better snippet. */
+  damaged: boolean;
+}
+
+const NEEDS_CLEANING = /[\u061C\u200B-\u200F\u202A-\u202E\u2066-\u2069\uFB00-\uFEFF]/;
+const INVISIBLE = /[\u061C\u200B-\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
+// The honorific ligatures (U+FDFA and on) stay, as a reader expects to see them.
+const PRESENTATION_FORMS = /[\uFB00-\uFDF9\uFE70-\uFEFC]+/g;
+
+// No word begins with two alefs: this is «الإ» or «إلا» with its ligature's letters swapped.
+const SWAP_SIGN = new RegExp(`(?:^|\\s)[وفبك]?[${ALEFS}]{2}ل`);
+const SWAPPED_AFTER_ALEF = new RegExp(`([${ALEFS}])([${ALEFS}])ل`, 'g');
+const SWAPPED_PARTICLE = /(^|\s)([وف]?)ال(?=\s)/g;
+const SOUND_LAM_ALEF = new RegExp(`ل[${MARKS}]*[${ALEFS}](?!ل)`);
+const SWAPPED_DIVINE_NAME = new RegExp(`(ا|^|\\s[وف]?)هلل`, 'g');
+
+// The article begins words, and ta marbuta and alef maqsura end them.
+const DIRECTION_SIGN = new RegExp(
+  `((?:^|\\s)ال[ء-ي]{2}|[ء-ي][${MARKS}]*[ةى](?![ء-ي]))|(?:^|\\s)[ةى][ء-ي]{2}|[ء-ي]{3}لا(?![ء-ي${MARKS}])`,
+  'g',
+);
+const DECISIVE_LEAD = 4;
+const LEFT_TO_RIGHT_RUN = /[A-Za-z0-9٠-٩]+/g;
+
+function clean(text: string): string {
+  if (!NEEDS_CLEANING.test(text)) return text;
+  return text.replace(INVISIBLE, '').replace(PRESENTATION_FORMS, (run) => run.normalize('NFKC'));
+}
+
+/** Positive for text in reading order, negative for reversed text, and 0 where nothing tells. */
+function direction(text: string): number {
+  let lead = 0;
+  DIRECTION_SIGN.lastIndex = 0;
+  while (Math.abs(lead) < DECISIVE_LEAD) {
+    const sign = DIRECTION_SIGN.exec(text);
+    if (!sign) break;
+    lead += sign[1] ? 1 : -1;
+  }
+  // One word such as «مستقبلا» looks reversed without being so.
+  return lead === -1 ? 0 : lead;
+}
+
+export function reverse(text: string): string {
+  return [...text].reverse().join('');
+}
+
+/** Either whole lines were reversed or each word in its place: the full stops tell which. */
+function unreverse(text: string): string {
+  const stopsFirst = text.match(/^ *[.؟]/gm)?.length ?? 0;
+  const stopsLast = text.match(/ \S*[.؟]\S* *$/gm)?.length ?? 0;
+  return text.replace(stopsLast > stopsFirst ? /\S+/g : /.+/g, (part) =>
+    reverse(part).replace(LEFT_TO_RIGHT_RUN, reverse),
+  );
+}
+
+export function hasLamAlef(text: string): boolean {
+  return SOUND_LAM_ALEF.test(text);
+}
+
+export function readOcr(ocr: string): PageText {
+  return { text: clean(ocr), swapped: false, maybeReversed: false, damaged: false };
+}
+
+/** The text layers of a book's pages. A page too short to show its damage is judged by the others. */
+export function readLayers(layers: string[]): PageText[] {
+  const pages = layers.map((layer) => {
+    const cleaned = clean(layer);
+    const lead = direction(cleaned);
+    // Reversed before cleaning, which would spell out each ligature in reading order.
+    const text = lead < 0 ? clean(unreverse(layer)) : cleaned;
+    return { text, lead, showsSwap: SWAP_SIGN.test(text), showsName: text.includes('اهلل') };
+  });
+  const bookSwaps = pages.some((page) => page.showsSwap);
+  const bookSwapsName = pages.some((page) => page.showsName);
+  const bookRunsForward =
+    pages.some((page) => page.lead > 0) && !pages.some((page) => page.lead < 0);
+
+  return pages.map(({ text, lead, showsSwap, showsName }) => {
+    const swapped = showsSwap || (bookSwaps && !hasLamAlef(text));
+    if (bookSwapsName) text = text.replace(SWAPPED_DIVINE_NAME, '$1لله');
+    if (swapped)
+      text = text.replace(SWAPPED_AFTER_ALEF, '$1ل$2').replace(SWAPPED_PARTICLE, '$1$2لا');
+    return {
+      text,
+      swapped,
+      maybeReversed: lead === 0 && !bookRunsForward,
+      damaged: swapped || showsName || lead < 0,
+    };
+  });
+}
