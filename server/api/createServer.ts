@@ -1,0 +1,47 @@
+import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
+import path from 'node:path';
+
+import { mediaPath } from '../db/catalogFile';
+import { catalogRoutes } from './catalogRoutes';
+import { COMMON_HEADERS } from './headers';
+import { mediaRoutes } from './mediaRoutes';
+import { webRoutes } from './webRoutes';
+
+export interface ServerFolders {
+  /** Where `durus publish` writes. It need not exist yet. */
+  dataDir: string;
+  /** The built web app. */
+  webDir: string;
+  /** A data folder that is served while `dataDir` has no catalog. */
+  sampleDir: string;
+}
+
+/** The whole HTTP interface. It only reads, and keeps no log of requests. */
+export function createServer({ dataDir, webDir, sampleDir }: ServerFolders): FastifyInstance {
+  const app = Fastify({ logger: false });
+
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(COMMON_HEADERS);
+    done();
+  });
+  app.setNotFoundHandler((_request, reply) =>
+    reply.code(404).header('cache-control', 'no-store').send({ error: 'Not found' }),
+  );
+  let lastFailure: string | undefined;
+  app.setErrorHandler((error: FastifyError & { headers?: object }, _request, reply) => {
+    reply.headers({ ...error.headers, 'cache-control': 'no-store' });
+    const status = error.statusCode ?? 503;
+    if (status < 500) return reply.code(status).send({ error: error.message });
+    // The cause names files on this computer, so only the operator sees it, and not once a request.
+    if (error.message !== lastFailure) console.error(error.message);
+    lastFailure = error.message;
+    return reply.code(status).send({ error: 'The server cannot answer now' });
+  });
+
+  app.register(catalogRoutes, { dataDir, sampleDir });
+  // The sample's media stays, so that a sample lesson plays on through the first publish.
+  const roots = [dataDir, sampleDir].map((folder) => path.resolve(mediaPath(folder)));
+  app.register(mediaRoutes, { roots });
+  app.register(webRoutes, { root: path.resolve(webDir) });
+  return app;
+}

@@ -1,0 +1,67 @@
+import { queryCatalog } from '../db/catalogFile';
+import { openCatalogReader, type CatalogReader } from '../db/catalogReader';
+
+/** One published state of one data folder. */
+export interface CatalogVersion {
+  /** Never used twice, even if a restore brings an earlier state back. */
+  serial: number;
+  dataDir: string;
+  catalogId: string;
+  syncedAt: string;
+  /** When its items last changed, in ascending order. */
+  changeStamps: string[];
+}
+
+/** Follows what is published now: the data folder's catalog, or the sample until there is one. */
+export class LiveCatalog {
+  private published?: CatalogReader;
+  private sample?: CatalogReader;
+  private version?: CatalogVersion;
+  private checkedThisTurn = false;
+
+  constructor(
+    private readonly dataDir: string,
+    private readonly sampleDir: string,
+  ) {}
+
+  /** Throws if there is no catalog that can be read. */
+  current(): CatalogVersion {
+    // Requests that arrive together share one look at the disk.
+    if (this.version && this.checkedThisTurn) return this.version;
+    this.version = this.look();
+    this.checkedThisTurn = true;
+    setImmediate(() => (this.checkedThisTurn = false));
+    return this.version;
+  }
+
+  close(): void {
+    this.published?.close();
+    this.sample?.close();
+  }
+
+  private look(): CatalogVersion {
+    // A catalog that goes missing, as in the middle of a restore, is an error. Falling back to the
+    // sample would replace it on every learner's device.
+    this.published ??= openCatalogReader(this.dataDir);
+    const reader = this.published ?? (this.sample ??= openCatalogReader(this.sampleDir));
+    if (!reader) throw new Error(`${this.dataDir} has no catalog. Run "durus publish" first.`);
+
+    const dataDir = this.published ? this.dataDir : this.sampleDir;
+    const { catalogId, syncedAt } = reader.stamp();
+    const known = this.version;
+    if (
+      known?.dataDir === dataDir &&
+      known.catalogId === catalogId &&
+      known.syncedAt === syncedAt
+    ) {
+      return known;
+    }
+    const serial = (known?.serial ?? 0) + 1;
+    return { serial, dataDir, catalogId, syncedAt, changeStamps: readChangeStamps(dataDir) };
+  }
+}
+
+function readChangeStamps(dataDir: string): string[] {
+  const select = 'SELECT DISTINCT updatedAt FROM items ORDER BY updatedAt';
+  return queryCatalog(dataDir, (db) => db.prepare<[], string>(select).pluck().all());
+}

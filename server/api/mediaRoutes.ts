@@ -1,0 +1,62 @@
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { chooseEncoding } from './encoding';
+import { CACHE_FOR_EVER, holdsCurrentCopy } from './headers';
+import { JsonReplyCache, writeJsonReply } from './jsonReplies';
+
+/** Plain names only: no dot files, no way up, nothing that Windows reads as a drive or stream. */
+const MEDIA_NAME = /^([\w-]{1,128}\/){0,4}[\w-]{1,128}(\.\w{1,8}){1,2}$/;
+
+// The name holds the content's hash, so this tag is the same on every server and after a restore.
+const etagOf = (name: string) => `"${name}"`;
+
+/** GET /media/…, from the first of `roots` that holds the file. */
+export async function mediaRoutes(app: FastifyInstance, { roots }: { roots: string[] }) {
+  await app.register(fastifyStatic, {
+    root: roots,
+    serve: false,
+    index: false,
+    etag: false,
+    lastModified: false,
+    cacheControl: false,
+    suppressWarning: true,
+    setHeaders: (reply) =>
+      reply.headers({ 'cache-control': CACHE_FOR_EVER, etag: etagOf(nameIn(reply.request)) }),
+  });
+  const jsonFiles = new JsonReplyCache({ 'cache-control': CACHE_FOR_EVER });
+
+  async function sendJson(request: FastifyRequest, reply: FastifyReply, name: string) {
+    const file = roots.map((root) => path.join(root, name)).find(existsSync);
+    if (!file) return reply.callNotFound();
+    const encoding = chooseEncoding(request.headers['accept-encoding']);
+    const json = await jsonFiles.get(name, encoding, () => readFile(file));
+    writeJsonReply(request.raw, reply.hijack().raw, json);
+  }
+
+  app.route({
+    method: ['GET', 'HEAD'],
+    url: '/media/*',
+    handler(request, reply) {
+      const name = nameIn(request);
+      if (!MEDIA_NAME.test(name)) return reply.callNotFound();
+      if (name.endsWith('.json')) return sendJson(request, reply, name);
+      const etag = etagOf(name);
+      if (holdsCurrentCopy(request.raw, etag)) {
+        return reply.code(304).headers({ 'cache-control': CACHE_FOR_EVER, etag }).send();
+      }
+      // @fastify/static knows only its own tags, and would take ours for another version's.
+      for (const condition of ['if-range', 'if-match']) {
+        if (request.headers[condition] === etag) delete request.headers[condition];
+      }
+      return reply.sendFile(name);
+    },
+  });
+}
+
+function nameIn(request: FastifyRequest): string {
+  return (request.params as { '*': string })['*'];
+}
