@@ -1,0 +1,18 @@
+import { build } from 'esbuild';
+
+import { ROOT } from '../lib/project.mjs';
+
+export default async function buildServer(outdir) {
+  await build({
+    absWorkingDir: ROOT,
+    entryPoints: { durus: 'server/cli/main.ts', catalogWorker: 'server/api/catalogWorker.ts' },
+    outdir,
+    tsconfig: 'server/tsconfig.json',
+    bundle: true,
+    packages: 'external',
+    platform: 'node',
+    format: 'cjs',
+    target: 'node20',
+    charset: 'utf8',
+  });
+}

@@ -1,0 +1,36 @@
+import { build } from 'esbuild';
+import path from 'node:path';
+import { getManifest } from 'workbox-build';
+
+import { ROOT } from '../lib/project.mjs';
+
+/** Writes sw.js into a built web app, with the list of that build's files. */
+export async function buildServiceWorker(webDir) {
+  const { manifestEntries, warnings } = await getManifest({
+    globDirectory: webDir,
+    globPatterns: ['**/*'],
+    // This replaces Workbox's default, which would skip the fonts under assets/node_modules.
+    globIgnores: [
+      ...['sw.js', '**/*.{br,gz}', '**/LICENSE*', 'icons/*-512.png'],
+      // For Chinese, Japanese and Korean text, and for browsers without WebAssembly.
+      ...['pdfjs/*/cmaps/**', 'pdfjs/*/wasm/*_nowasm_fallback.js'],
+    ],
+    // Their names hold a version, so the copy in the browser's cache is good.
+    dontCacheBustURLsMatching: /^(_expo\/static|assets|pdfjs)\//,
+    maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+
+  await build({
+    absWorkingDir: ROOT,
+    entryPoints: ['service-worker/main.ts'],
+    outfile: path.join(webDir, 'sw.js'),
+    bundle: true,
+    minify: true,
+    target: 'es2020',
+    define: {
+      SHELL_FILES: JSON.stringify(manifestEntries),
+      'process.env.NODE_ENV': '"production"',
+    },
+  });
+}
