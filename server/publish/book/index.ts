@@ -1,0 +1,2 @@
+export { inspectPdf } from './inspectPdf';
+export { prepareBook, type PreparedBook } from './prepareBook';
