@@ -16,6 +16,8 @@ export interface CatalogReader {
   stamp(): CatalogStamp;
   /** Everything, or what changed after `since` (ISO), from one publish. */
   read(since?: string): CatalogReply;
+  /** Every distinct time at which an item was last changed or removed, oldest first. */
+  changeStamps(): string[];
   close(): void;
 }
 
@@ -36,6 +38,7 @@ export function openCatalogReader(dataDir: string): CatalogReader | undefined {
       return known.stamp;
     },
     read: (since) => queryCatalog(dataDir, (db) => selectReply(db, since)),
+    changeStamps: () => queryCatalog(dataDir, selectChangeStamps),
     close() {
       known = undefined;
     },
@@ -70,4 +73,11 @@ function selectReply(db: Database.Database, since?: string): CatalogReply {
     else reply[CATALOG_LISTS[kind]].push({ id, ...JSON.parse(fields), updatedAt });
   }
   return reply;
+}
+
+function selectChangeStamps(db: Database.Database): string[] {
+  return db
+    .prepare('SELECT DISTINCT updatedAt FROM items ORDER BY updatedAt')
+    .pluck()
+    .all() as string[];
 }

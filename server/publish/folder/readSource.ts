@@ -1,0 +1,71 @@
+import type { Findings } from '../findings';
+import { readGlossary } from '../glossary/readGlossary';
+import { titleOf } from '../names/parseName';
+import { isMeantAs } from './fileKinds';
+import { FolderLister, type Entry, type FolderEntry } from './listFolder';
+import { TracksReader } from './readTracks';
+import type { Source, SourceFile } from './source';
+import { joinTitles, NOUNS, toSourceFile } from './titles';
+
+interface Shelf {
+  noun: string;
+  accepts(entry: Entry): boolean | Promise<boolean>;
+  otherwise: string;
+}
+
+const BOOKS: Shelf = {
+  noun: NOUNS.volume,
+  accepts: ({ extension }) => extension === 'pdf',
+  otherwise: 'not a PDF',
+};
+const VIDEOS: Shelf = {
+  noun: NOUNS.video,
+  accepts: (entry) => isMeantAs('video', entry),
+  otherwise: 'not a video',
+};
+
+const OUTSIDE = 'only tracks/, books/, videos/ and glossary.csv are read';
+
+/** Reads the publisher's folder into a catalog's shape. It only ever reads. */
+export async function readSource(root: string, findings: Findings): Promise<Source> {
+  const lister = new FolderLister(findings);
+  const skip = ({ shown }: Entry, cause: string) => findings.skipped.push({ file: shown, cause });
+
+  async function readShelf(shelf: Shelf, folder: FolderEntry, trail: string[] = []) {
+    const { files, folders } = await lister.list(folder);
+    const noun = joinTitles([...trail.map((name) => titleOf(name, shelf.noun)), shelf.noun]);
+    let found: SourceFile[] = [];
+    for (const file of files) {
+      const name = [...trail, file.name].join('/');
+      if (await shelf.accepts(file)) found.push({ ...toSourceFile(file, noun), name });
+      else skip(file, shelf.otherwise);
+    }
+    for (const inner of folders) {
+      found = found.concat(await readShelf(shelf, inner, [...trail, inner.name]));
+    }
+    return found;
+  }
+
+  const top = await lister.list({ file: root, shown: '', name: '', extension: '', ancestors: [] });
+  const inTracks = new TracksReader(lister, findings);
+  let books: SourceFile[] = [];
+  let videos: SourceFile[] = [];
+  for (const folder of top.folders) {
+    const name = folder.name.toLowerCase();
+    if (name === 'tracks') await inTracks.read(folder);
+    else if (name === 'books') books = books.concat(await readShelf(BOOKS, folder));
+    else if (name === 'videos') videos = videos.concat(await readShelf(VIDEOS, folder));
+    else skip(folder, OUTSIDE);
+  }
+
+  const named = top.files.filter(({ name }) => /^glossary(?:\.csv)?$/i.test(name));
+  const glossary = named.find(({ extension }) => extension === 'csv');
+  for (const file of top.files) {
+    if (file === glossary) continue;
+    skip(file, !glossary && named.includes(file) ? 'save it as glossary.csv (CSV UTF-8)' : OUTSIDE);
+  }
+
+  const { tracks } = inTracks;
+  const terms = glossary ? await readGlossary(glossary, tracks, findings) : [];
+  return { tracks, books: [...books, ...inTracks.books], videos, terms };
+}

@@ -1,0 +1,50 @@
+/** What a publisher's folder holds, in order, before anything has an id. */
+export interface Source {
+  tracks: SourceTrack[];
+  books: SourceBook[];
+  videos: SourceFile[];
+  terms: SourceTerm[];
+}
+
+export interface Placed {
+  /** The path within the publisher's folder, as messages show it. */
+  shown: string;
+  /** Its name among its siblings, with its number and without an extension. */
+  name: string;
+  title: string;
+}
+
+export interface SourceFile extends Placed {
+  /** The absolute path. */
+  file: string;
+}
+
+export interface SourceTrack extends Placed {
+  description: string;
+  sections: SourceSection[];
+}
+
+export interface SourceSection extends Placed {
+  lessons: SourceFile[];
+}
+
+export interface SourceBook extends SourceFile {
+  /** The lesson that this is a transcript of. */
+  lesson?: SourceFile;
+  /** The section that explains this text. */
+  section?: SourceSection;
+}
+
+export interface SourceTerm {
+  term: string;
+  definition: string;
+  lessons: SourceFile[];
+}
+
+export function sectionsOf({ tracks }: Pick<Source, 'tracks'>): SourceSection[] {
+  return tracks.flatMap((track) => track.sections);
+}
+
+export function lessonsOf(source: Pick<Source, 'tracks'>): SourceFile[] {
+  return sectionsOf(source).flatMap((section) => section.lessons);
+}

@@ -1,0 +1,42 @@
+import { LIMITS } from '../limits';
+import { countSeconds, probeMedia, type Probe } from './probe';
+
+type Kind = 'audio' | 'video';
+
+const NOT_READABLE = {
+  audio: 'is not audio that ffmpeg can read: it is damaged, incomplete or holds no sound',
+  video: 'is not video that ffmpeg can read: it is damaged, incomplete or holds no picture',
+};
+
+export const MAX_SECONDS = { audio: LIMITS.lessonHours * 3600, video: LIMITS.videoHours * 3600 };
+
+function checkLimit(kind: Kind, seconds: number): void {
+  if (seconds < MAX_SECONDS[kind] + 1) return;
+  throw new Error(`is longer than the limit of ${MAX_SECONDS[kind] / 3600} hours; split it`);
+}
+
+function clock(seconds: number): string {
+  return new Date(seconds * 1000).toISOString().slice(11, 19);
+}
+
+/** Everything that can be known about a recording or clip without decoding it. */
+export async function inspectMedia(file: string, kind: Kind): Promise<Probe> {
+  const probe = await probeMedia(file, kind);
+  if (probe.stream === undefined) throw new Error(NOT_READABLE[kind]);
+  const doubtful = probe.isLengthGuessed && probe.seconds > MAX_SECONDS[kind];
+  const seconds = doubtful ? await countSeconds(file, probe) : probe.seconds;
+  checkLimit(kind, seconds);
+  return { ...probe, seconds };
+}
+
+/** Checks the length that decoding found, since ffmpeg passes over damage without failing. */
+export function checkDecodedLength(kind: Kind, seconds: number, probe: Probe): void {
+  if (seconds === 0) throw new Error(NOT_READABLE[kind]);
+  checkLimit(kind, seconds);
+  if (probe.isLengthStored && probe.seconds - seconds > Math.max(2, probe.seconds * 0.02)) {
+    throw new Error(
+      `is cut short or damaged: it should last ${clock(probe.seconds)}, but only ` +
+        `${clock(seconds)} can be played. Copy it again, or save it anew from an editor`,
+    );
+  }
+}

@@ -1,0 +1,77 @@
+import type { ItemRow } from '../../db/catalogFile';
+import type { Revision } from '../../db/reviseCatalog';
+import { sortByFile, type Finding } from '../findings';
+import { lessonsOf, sectionsOf, type Placed, type Source } from '../folder/source';
+import { groupBy } from '../groupBy';
+import { originOf } from '../ids/identities';
+import { formatCount } from '../limits';
+
+export function counted(count: number, noun: string): string {
+  return `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** A heading with its lines under it and an empty line after, or nothing if there are no lines. */
+export function block(heading: string, lines: string[]): string[] {
+  return lines.length === 0 ? [] : [heading, ...lines.map((line) => `  ${line}`), ''];
+}
+
+export function findingLines(heading: string, findings: Finding[]): string[] {
+  return block(
+    heading,
+    sortByFile(findings).map(({ file, cause }) => `${file}: ${cause}`),
+  );
+}
+
+/** The catalog as learners will see it. */
+export function orderLines(source: Source): string[] {
+  const booksOf = groupBy(source.books, (book): Placed | undefined => book.lesson ?? book.section);
+  const numbered = <T extends Placed>(items: T[], under: (item: T) => string[] = () => []) =>
+    items.flatMap((item, index) => [
+      `${index + 1}. ${item.title}${sourceHint(item, items)}`,
+      ...under(item).map((line) => `   ${line}`),
+    ]);
+
+  const tracks = numbered(source.tracks, ({ sections }) =>
+    numbered(sections, (section) => [
+      ...numbered(section.lessons, (lesson) => (booksOf.has(lesson) ? ['with a transcript'] : [])),
+      ...(booksOf.get(section) ?? []).map(({ title }) => `text: ${title}`),
+    ]),
+  );
+  return [
+    ...block('Tracks:', tracks),
+    ...block('Books:', numbered(booksOf.get(undefined) ?? [])),
+    ...block('Videos:', numbered(source.videos)),
+  ];
+}
+
+/** Where siblings share a title, only the file's name shows that the order is right. */
+function sourceHint(item: Placed, siblings: Placed[]): string {
+  const isShared = siblings.some((other) => other !== item && other.title === item.title);
+  return isShared ? `  (${item.shown.split('/').at(-1)})` : '';
+}
+
+export function removalLines(heading: string, rows: ItemRow[]): string[] {
+  return block(
+    heading,
+    rows.map((row) => `${row.kind}: ${originOf(row).shown}`),
+  );
+}
+
+export function contentsLine(source: Source): string {
+  const transcripts = source.books.filter((book) => book.lesson).length;
+  return [
+    counted(source.tracks.length, 'track'),
+    counted(sectionsOf(source).length, 'section'),
+    counted(lessonsOf(source).length, 'lesson'),
+    counted(source.books.length - transcripts, 'book'),
+    counted(transcripts, 'transcript'),
+    counted(source.videos.length, 'video'),
+    counted(source.terms.length, 'term'),
+  ].join(', ');
+}
+
+export function changesLine({ added, updated, removed }: Revision): string {
+  if (added + updated + removed === 0) return 'Nothing had changed.';
+  const [a, u, r] = [added, updated, removed].map(formatCount);
+  return `${a} added, ${u} changed, ${r} removed.`;
+}

@@ -1,0 +1,127 @@
+import path from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
+
+import { catalogPath } from '../db/catalogFile';
+import { loadCatalog, serializeCatalog, type StoredCatalog } from '../db/catalogStore';
+import { droppedRows, reviseCatalog } from '../db/reviseCatalog';
+import { catalogItems } from './catalogItems';
+import { checkFolders } from './checkFolders';
+import { Findings, PublishRefusal } from './findings';
+import { readSource } from './folder/readSource';
+import { lessonsOf, type Source } from './folder/source';
+import { Identities } from './ids/identities';
+import { MediaPipeline } from './mediaPipeline';
+import type { PublishOutput } from './output/output';
+import * as report from './output/report';
+import { clearUnused } from './workspace/clearUnused';
+import { SourceHashes } from './workspace/sourceHashes';
+import { Workspace } from './workspace/workspace';
+
+export interface PublishOptions {
+  folder: string;
+  dataDir: string;
+  /** Checks the folder and prints its order, without writing anything. */
+  dryRun?: boolean;
+  allowRemovals?: boolean;
+  /** Whether books are also read by OCR; true by default. */
+  ocr?: boolean;
+  /** Marks the catalog as the sample, which any later publish replaces without asking. */
+  sample?: boolean;
+  /** Silent by default. */
+  output?: PublishOutput;
+  now?: () => number;
+}
+
+const EXPECTED_LAYOUT = `It should hold at least one of:
+  tracks/<track>/<section>/<lesson>.mp3
+  books/<book>.pdf
+  videos/<clip>.mp4
+  glossary.csv`;
+
+const OCR_HINT = {
+  off: 'Publish without --no-ocr to add it.',
+  missing: 'Install tesseract with its Arabic data (ara), then publish again.',
+};
+
+/** Makes the catalog match the folder, or throws and leaves it as it was. */
+export async function publish(options: PublishOptions): Promise<void> {
+  const { dryRun, allowRemovals, ocr = true, sample = false, now = Date.now } = options;
+  const { output = { line() {} } } = options;
+  const print = (lines: string[]) => lines.forEach((line) => output.line(line));
+  const folder = path.resolve(options.folder);
+  const workspace = new Workspace(path.resolve(options.dataDir));
+  await checkFolders(folder, workspace);
+
+  const findings = new Findings();
+  const source = await readSource(folder, findings);
+  const hashes = await SourceHashes.load(workspace);
+  const pipeline = new MediaPipeline(source, workspace, hashes, findings, output);
+  await pipeline.inspect();
+  if (dryRun) print(report.orderLines(source));
+  print(report.findingLines('Skipped:', findings.skipped));
+  print(report.findingLines('Worth a look:', findings.notes));
+  findings.refuseIfProblems();
+
+  function compareWithCatalog() {
+    const stored = loadCatalog(workspace.dataDir);
+    // The first real catalog starts afresh, under a new id that makes every app fetch it whole.
+    const previous = stored?.sample && !sample ? undefined : stored;
+    if (isEmpty(source) && !(allowRemovals && previous)) {
+      throw new PublishRefusal(`There is nothing to publish in ${folder}. ${EXPECTED_LAYOUT}`);
+    }
+    const ids = new Identities(source, (file) => hashes.of(file), previous?.rows ?? []);
+    return { stored, previous, ids, removals: droppedRows(previous, ids.all()) };
+  }
+
+  if (dryRun) {
+    const heading = `Would be removed${allowRemovals ? '' : ', with --allow-removals'}:`;
+    print(report.removalLines(heading, compareWithCatalog().removals));
+    print([`Dry run: found ${report.contentsLine(source)}. Nothing was changed.`]);
+    return;
+  }
+
+  await workspace.exclusively(async () => {
+    const { stored, previous, ids, removals } = compareWithCatalog();
+    if (removals.length > 0 && !allowRemovals && !previous?.sample) {
+      const heading = `This would remove ${report.counted(removals.length, 'item')}:`;
+      const advice = 'If that is what you want, publish again with --allow-removals.';
+      throw new PublishRefusal([...report.removalLines(heading, removals), advice].join('\n'));
+    }
+    await hashes.save();
+    const media = await pipeline.convert({ ocr });
+    findings.refuseIfProblems();
+
+    const items = catalogItems(source, ids, media);
+    const revision = reviseCatalog(previous, items, { sample, now: now() });
+    await commit(workspace, revision.catalog, stored);
+
+    // From here on the catalog is the new one, so nothing may be reported as a failure.
+    const usage = { rows: revision.catalog.rows, previousRows: stored?.rows ?? [], now: now() };
+    await clearUnused(workspace, usage).catch((error: Error) =>
+      print([`Unused files could not be cleared: ${error.message}`]),
+    );
+    const withoutOcr = source.books.filter((book) => media.books.get(hashes.of(book))?.lacksOcr);
+    print([
+      ...report.removalLines('Removed:', removals),
+      ...report.block(
+        `These have no OCR text, so search will miss words in them. ${OCR_HINT[ocr ? 'missing' : 'off']}`,
+        withoutOcr.map(({ shown }) => shown),
+      ),
+      `Published ${report.contentsLine(source)} to ${workspace.dataDir}.`,
+      report.changesLine(revision),
+    ]);
+  });
+}
+
+function isEmpty(source: Source): boolean {
+  const { books, videos, terms } = source;
+  return [lessonsOf(source), books, videos, terms].every((items) => items.length === 0);
+}
+
+/** The one step that learners can see: a whole new file takes the old one's name. */
+async function commit(workspace: Workspace, catalog: StoredCatalog, stored?: StoredCatalog) {
+  if (isDeepStrictEqual(catalog, stored)) return;
+  await workspace.flushFolder(workspace.mediaDir);
+  await workspace.writeWhole(catalogPath(workspace.dataDir), serializeCatalog(catalog));
+  await workspace.flushFolder(workspace.dataDir);
+}

@@ -1,0 +1,74 @@
+import { parseArgs } from 'node:util';
+
+import { isDiskFull } from './findings';
+import { printable, streamOutput } from './output/output';
+import { publish } from './publish';
+
+const USAGE = `Usage: durus publish FOLDER [--data DIR] [--dry-run] [--allow-removals] [--no-ocr]
+
+Makes the catalog match FOLDER, which holds any of:
+  tracks/<track>/<section>/<lesson>.mp3   books/<book>.pdf   videos/<clip>.mp4   glossary.csv
+
+  --data DIR         Where the catalog is kept (default: DATA_DIR, or ./data)
+  --dry-run          Check the folder and print its order, without changing anything
+  --allow-removals   Remove from the catalog what is no longer in the folder
+  --no-ocr           Do not read the pages of books by OCR, which is slow`;
+
+const DISK_FULL =
+  'The disk is full. Free some space and publish again; finished conversions have been kept.';
+
+function parseArguments(args: string[]) {
+  const { values, positionals } = parseArgs({
+    args,
+    allowPositionals: true,
+    options: {
+      data: { type: 'string', default: process.env.DATA_DIR || 'data' },
+      'dry-run': { type: 'boolean' },
+      'allow-removals': { type: 'boolean' },
+      'no-ocr': { type: 'boolean' },
+      help: { type: 'boolean', short: 'h' },
+    },
+  });
+  if (values.help) return undefined;
+  const [folder, ...others] = positionals;
+  if (!folder) throw new Error('Name the folder to publish.');
+  if (others.length > 0) throw new Error('Name one folder only. Put a name with spaces in quotes.');
+  if (!values.data) throw new Error('--data needs a folder.');
+  return {
+    folder,
+    dataDir: values.data,
+    dryRun: values['dry-run'],
+    allowRemovals: values['allow-removals'],
+    ocr: !values['no-ocr'],
+  };
+}
+
+const messageOf = (error: unknown) => (error instanceof Error ? error.message : String(error));
+
+/** `durus publish`. Returns the exit code: 0, 1 if nothing was published, 2 for wrong usage. */
+export async function runPublishCommand(args: string[]): Promise<number> {
+  let options;
+  try {
+    options = parseArguments(args);
+  } catch (error) {
+    console.error(`${messageOf(error)}\n\n${USAGE}`);
+    return 2;
+  }
+  if (!options) {
+    console.log(USAGE);
+    return 0;
+  }
+
+  // A closed pipe (`durus publish … | more`) loses the report, and must not stop the publish.
+  process.stdout.on('error', () => {});
+  const output = streamOutput(process.stdout);
+  try {
+    await publish({ ...options, output });
+    return 0;
+  } catch (error) {
+    output.clear();
+    console.error(printable(isDiskFull(error) ? DISK_FULL : messageOf(error)));
+    console.error('\nNothing was published; the catalog is as it was.');
+    return 1;
+  }
+}
