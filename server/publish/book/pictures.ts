@@ -3,11 +3,24 @@ import { join } from 'node:path';
 
 import sharp from 'sharp';
 
+import { inFewTones } from './fewTones';
 import { writeWhole } from './files';
-import { renderPages, type PageRun } from './render';
+import { renderPages, type PageRun, type Pixels } from './render';
 
 const PAGE = { width: 900, height: 3600, fit: 'inside' } as const;
 const COVER = { width: 320, height: 640, fit: 'inside' } as const;
+
+async function toWebp({ pixels, raw }: Pixels): Promise<Buffer> {
+  const { data, info } = await sharp(pixels, { raw })
+    .resize({ ...PAGE, withoutEnlargement: true })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const sized = { ...raw, width: info.width, height: info.height };
+  const reduced = inFewTones({ pixels: data, raw: sized });
+  return sharp(reduced ?? data, { raw: sized })
+    .webp(reduced ? { lossless: true } : { quality: 45 })
+    .toBuffer();
+}
 
 /** Draws a run of pages into `folder` as 1.webp, 2.webp and so on. */
 export async function drawPages(
@@ -18,11 +31,8 @@ export async function drawPages(
 ): Promise<void> {
   const narrowest = Math.min(1, ...aspects.slice(run.first - 1, run.last));
   const longSide = Math.min(PAGE.height, Math.floor(PAGE.width / narrowest));
-  for (const { page, raw, pixels } of await renderPages(pdf, run, { longSide })) {
-    const picture = sharp(pixels, { raw })
-      .resize({ ...PAGE, withoutEnlargement: true })
-      .webp({ quality: 50 });
-    await writeWhole(join(folder, `${page}.webp`), await picture.toBuffer());
+  for (const bitmap of await renderPages(pdf, run, { longSide })) {
+    await writeWhole(join(folder, `${bitmap.page}.webp`), await toWebp(bitmap));
   }
 }
 

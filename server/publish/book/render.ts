@@ -1,10 +1,13 @@
 import { runTool } from '../runTool';
 import { DamagedPdfError } from './inspectPdf';
 
-export interface Bitmap {
-  page: number;
+export interface Pixels {
   raw: { width: number; height: number; channels: 1 | 3 };
   pixels: Buffer;
+}
+
+interface Bitmap extends Pixels {
+  page: number;
   /** The same pixels as a whole PPM or PGM file. */
   file: Buffer;
 }

@@ -14,7 +14,9 @@ const OCR_TIMEOUT_MS = 600_000;
 
 /** Drops the direction marks and blank lines that the tools add; a third of poppler's output. */
 function tidy(text: string): string {
+  // poppler writes punctuation between Arabic words as a left-to-right run, space first.
   return text
+    .replace(/\u202A([\p{P} ]+)\u202C/gu, (_, run: string) => [...run].reverse().join(''))
     .replace(/[\u200E\u200F\u202A-\u202E]/g, '')
     .replace(/\s+/g, (space) => (space.includes('\n') ? '\n' : ' '))
     .trim();
