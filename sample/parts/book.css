@@ -12,7 +12,7 @@ section {
   overflow: hidden;
   break-after: page;
   color: #1b1b1b;
-  font-size: 15.5pt;
+  font-size: 17.5pt;
   line-height: 1.8;
 }
 header,
@@ -40,7 +40,7 @@ h2 {
 }
 h2 {
   margin-bottom: 4mm;
-  font-size: 22pt;
+  font-size: 24pt;
 }
 p {
   margin-bottom: 2.5mm;
@@ -53,7 +53,7 @@ aside {
   border-inline-start: 2.5pt solid var(--gold);
   background: #f8f4e8;
   color: var(--ink);
-  font-size: 14pt;
+  font-size: 15pt;
 }
 
 .centred {
@@ -105,4 +105,8 @@ aside {
 .entry i {
   flex: 1;
   border-bottom: 0.5pt dotted #888;
+}
+
+.transcript {
+  font-size: 15.5pt;
 }

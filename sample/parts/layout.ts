@@ -90,6 +90,10 @@ export function layOutTranscript({ title, paragraphs }: Heading): Leaf[] {
   pages[pages.length - 1].push(`> ${NOTICE}`);
   return [
     cover(title, 'تفريغ الدرس'),
-    ...pages.map((page) => ({ html: prose(page), runningHead: 'تفريغ الدرس' })),
+    ...pages.map((page) => ({
+      html: prose(page),
+      style: 'transcript',
+      runningHead: 'تفريغ الدرس',
+    })),
   ];
 }

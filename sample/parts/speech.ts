@@ -4,7 +4,7 @@ import { runTool } from '../../server/publish/runTool';
 
 const SAMPLE_RATE = 22_050;
 const WAV_HEADER_BYTES = 44;
-const WORDS_A_MINUTE = 130;
+const WORDS_A_MINUTE = 118;
 const PAUSE_SEC = { sentence: 0.5, paragraph: 1.2 };
 
 /** ffmpeg's options for reading what this module makes from its standard input. */
