@@ -9,6 +9,9 @@ if (unknown) {
   process.exit(2);
 }
 
-// As `prepare`, this runs inside an install already.
-const action = process.env.npm_lifecycle_event === 'prepare' ? build : setUp;
-await action(targets.length > 0 ? targets : BUILD_TARGETS);
+if (process.env.npm_lifecycle_event !== 'prepare') {
+  await setUp(targets.length > 0 ? targets : BUILD_TARGETS);
+} else {
+  // Inside an install. `npx durus` makes one too, and would sit silent through a web build.
+  await build(process.env.npm_command === 'exec' ? ['server'] : BUILD_TARGETS);
+}

@@ -1,11 +1,15 @@
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
+import http from 'node:http';
 import path from 'node:path';
 
 import { mediaPath } from '../db/catalogFile';
-import { catalogRoutes } from './catalogRoutes';
+import { CatalogEndpoint } from './catalogEndpoint';
 import { COMMON_HEADERS } from './headers';
 import { mediaRoutes } from './mediaRoutes';
 import { webRoutes } from './webRoutes';
+
+/** Longer than a proxy's usual 60 s, so that it never reuses a connection that is closing. */
+const KEEP_ALIVE_MS = 72_000;
 
 export interface ServerFolders {
   /** Where `durus publish` writes. It need not exist yet. */
@@ -18,7 +22,13 @@ export interface ServerFolders {
 
 /** The whole HTTP interface. It only reads, and keeps no log of requests. */
 export function createServer({ dataDir, webDir, sampleDir }: ServerFolders): FastifyInstance {
-  const app = Fastify({ logger: false });
+  const catalog = new CatalogEndpoint(dataDir, sampleDir);
+  const app = Fastify({
+    serverFactory: (route) =>
+      http.createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, (request, response) => {
+        if (!catalog.answerAtOnce(request, response)) route(request, response);
+      }),
+  });
 
   app.addHook('onRequest', (_request, reply, done) => {
     reply.headers(COMMON_HEADERS);
@@ -38,7 +48,7 @@ export function createServer({ dataDir, webDir, sampleDir }: ServerFolders): Fas
     return reply.code(status).send({ error: 'The server cannot answer now' });
   });
 
-  app.register(catalogRoutes, { dataDir, sampleDir });
+  catalog.addRoutes(app);
   // The sample's media stays, so that a sample lesson plays on through the first publish.
   const roots = [dataDir, sampleDir].map((folder) => path.resolve(mediaPath(folder)));
   app.register(mediaRoutes, { roots });

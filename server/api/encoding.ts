@@ -1,4 +1,6 @@
 import { negotiate } from '@fastify/accept-negotiator';
+import { LRUCache } from 'lru-cache-11';
+import type { IncomingHttpHeaders } from 'node:http';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
@@ -8,8 +10,14 @@ const OFFERED: Encoding[] = ['br', 'gzip'];
 // Higher levels take seconds on a large catalog, and save only a few percent more.
 const BROTLI_QUALITY = 6;
 
-export function chooseEncoding(acceptEncoding = ''): Encoding {
-  return negotiate(acceptEncoding, OFFERED) ?? 'identity';
+/** Clients spell the header in only a few ways, so each is parsed once. */
+const choices = new LRUCache<string, Encoding>({
+  max: 100,
+  memoMethod: (acceptEncoding) => negotiate(acceptEncoding, OFFERED) ?? 'identity',
+});
+
+export function chooseEncoding({ headers }: { headers: IncomingHttpHeaders }): Encoding {
+  return choices.memo(headers['accept-encoding'] ?? '');
 }
 
 /** Compresses on the thread pool. */

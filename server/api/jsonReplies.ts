@@ -18,6 +18,8 @@ export interface JsonReply {
 const MAX_BYTES = 64 * 1024 * 1024;
 const MAX_REPLIES = 4096;
 
+const keyOf = (name: string, encoding: Encoding) => `${encoding} ${name}`;
+
 /** Compressed JSON replies, of which the least recently used make way for new ones. */
 export class JsonReplyCache {
   private readonly ready = new LRUCache<string, JsonReply>({
@@ -29,9 +31,13 @@ export class JsonReplyCache {
 
   constructor(private readonly headers: Headers) {}
 
+  find(name: string, encoding: Encoding): JsonReply | undefined {
+    return this.ready.get(keyOf(name, encoding));
+  }
+
   /** `load` runs only if the reply is missing, and once however many clients wait for it. */
   get(name: string, encoding: Encoding, load: () => Promise<Buffer>) {
-    const key = `${encoding} ${name}`;
+    const key = keyOf(name, encoding);
     return this.ready.get(key) ?? this.pending.get(key) ?? this.fill(key, encoding, load);
   }
 

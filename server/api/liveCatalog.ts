@@ -1,4 +1,3 @@
-import { queryCatalog } from '../db/catalogFile';
 import { openCatalogReader, type CatalogReader } from '../db/catalogReader';
 
 /** One published state of one data folder. */
@@ -57,11 +56,6 @@ export class LiveCatalog {
       return known;
     }
     const serial = (known?.serial ?? 0) + 1;
-    return { serial, dataDir, catalogId, syncedAt, changeStamps: readChangeStamps(dataDir) };
+    return { serial, dataDir, catalogId, syncedAt, changeStamps: reader.changeStamps() };
   }
-}
-
-function readChangeStamps(dataDir: string): string[] {
-  const select = 'SELECT DISTINCT updatedAt FROM items ORDER BY updatedAt';
-  return queryCatalog(dataDir, (db) => db.prepare<[], string>(select).pluck().all());
 }

@@ -32,8 +32,7 @@ export async function mediaRoutes(app: FastifyInstance, { roots }: { roots: stri
   async function sendJson(request: FastifyRequest, reply: FastifyReply, name: string) {
     const file = roots.map((root) => path.join(root, name)).find(existsSync);
     if (!file) return reply.callNotFound();
-    const encoding = chooseEncoding(request.headers['accept-encoding']);
-    const json = await jsonFiles.get(name, encoding, () => readFile(file));
+    const json = await jsonFiles.get(name, chooseEncoding(request), () => readFile(file));
     writeJsonReply(request.raw, reply.hijack().raw, json);
   }
 

@@ -9,8 +9,6 @@ const BEFORE_EVERYTHING = new Date(0).toISOString();
  */
 export function roundDownSince(since: unknown, changeStamps: string[]): string | undefined {
   if (typeof since !== 'string') return undefined;
-  // What nearly every request says.
-  if (since === changeStamps.at(-1)) return since;
   // An offset's "+" arrives as a space unless the client escaped it.
   const iso = since.replace(/ (?=\d\d:\d\d$)/, '+');
   if (!isoTime.safeParse(iso).success) return undefined;

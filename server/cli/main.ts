@@ -16,6 +16,8 @@ async function run([command, ...args]: string[]): Promise<number> {
   switch (command) {
     case 'serve':
       return (await import('./serveCommand')).runServeCommand(args);
+    case 'publish':
+      return (await import('../publish/publishCommand')).runPublishCommand(args);
     case '--version':
     case '-v':
       console.log(version);

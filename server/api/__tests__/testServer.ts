@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
-import { request, type IncomingMessage } from 'node:http';
+import http, { type IncomingMessage } from 'node:http';
+import https from 'node:https';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
@@ -10,8 +11,14 @@ import { createServer } from '../createServer';
 import { day, lessonRow, writeCatalog } from './dataFolder';
 
 /** Unlike fetch, this sends the path and headers as given, and leaves the body encoded. */
-export async function send(origin: string, target: string, headers = {}, method = 'GET') {
-  const outgoing = request(origin, { path: target, method, headers, agent: false }).end();
+export async function send(
+  origin: string,
+  target: string,
+  headers = {},
+  options: https.RequestOptions = {},
+) {
+  const { request } = origin.startsWith('https:') ? https : http;
+  const outgoing = request(origin, { path: target, headers, agent: false, ...options }).end();
   const [response] = (await once(outgoing, 'response')) as [IncomingMessage];
   const body = await buffer(response);
   return {
@@ -34,6 +41,6 @@ export async function startServer(t: TestContext) {
   });
   const origin = await app.listen({ port: 0, host: '127.0.0.1' });
   const get = (target: string, headers = {}, method = 'GET') =>
-    send(origin, target, headers, method);
+    send(origin, target, headers, { method });
   return { app, root, origin, dataDir, webDir, sampleDir, get };
 }
