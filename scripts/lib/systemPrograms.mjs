@@ -14,6 +14,7 @@ const IS_INSTALLED = {
   chromium: starts('chromium', '--version'),
   ffmpeg: starts('ffmpeg', '-version'),
   nginx: starts('nginx', '-v'),
+  openssl: starts('openssl', 'version'),
   'poppler-utils': starts('pdftoppm', '-v'),
   qpdf: starts('qpdf', '--version'),
   'tesseract-ocr': starts('tesseract', '--version'),

@@ -58,7 +58,7 @@ export const SUITES = {
   },
   server: { programs: [...PUBLISHER_PROGRAMS, 'qpdf'], builds: [], ...nodeTests('server') },
   project: {
-    programs: [...PUBLISHER_PROGRAMS, 'nginx'],
+    programs: [...PUBLISHER_PROGRAMS, 'nginx', 'openssl'],
     builds: ['server', 'web'],
     ...nodeTests('test/project'),
   },
