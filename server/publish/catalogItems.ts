@@ -5,7 +5,7 @@ import type { WantedItem } from '../db/reviseCatalog';
 import type { Source, SourceFile } from './folder/source';
 import { addTo } from './groupBy';
 import type { Identities, SourceItem } from './ids/identities';
-import type { ConvertedMedia } from './mediaPipeline';
+import type { ConvertedMedia } from './pipeline/mediaPipeline';
 
 type Fields<Item> = Omit<Item, 'id' | 'updatedAt'>;
 

@@ -31,6 +31,10 @@ export function isDiskFull(error: unknown): boolean {
   return /ENOSPC|EDQUOT|SQLITE_FULL|No space left on device|Disk quota exceeded/.test(text);
 }
 
+export function strikesEveryFile(error: unknown): boolean {
+  return error instanceof MissingToolError || error instanceof PublishRefusal || isDiskFull(error);
+}
+
 /** Gathers what is wrong with a folder, so that the publisher hears of everything at once. */
 export class Findings {
   readonly problems: Finding[] = [];
@@ -42,8 +46,7 @@ export class Findings {
     try {
       return await work();
     } catch (error) {
-      const general = error instanceof MissingToolError || error instanceof PublishRefusal;
-      if (general || isDiskFull(error)) throw error;
+      if (strikesEveryFile(error)) throw error;
       const { code = '', message } = error as NodeJS.ErrnoException;
       this.problems.push({ file, cause: SYSTEM_CAUSES[code] ?? message });
       return undefined;

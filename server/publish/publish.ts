@@ -10,7 +10,7 @@ import { Findings, PublishRefusal } from './findings';
 import { readSource } from './folder/readSource';
 import { lessonsOf, type Source } from './folder/source';
 import { Identities } from './ids/identities';
-import { MediaPipeline } from './mediaPipeline';
+import { MediaPipeline } from './pipeline/mediaPipeline';
 import type { PublishOutput } from './output/output';
 import * as report from './output/report';
 import { clearUnused } from './workspace/clearUnused';
@@ -55,8 +55,8 @@ export async function publish(options: PublishOptions): Promise<void> {
   const findings = new Findings();
   const source = await readSource(folder, findings);
   const hashes = await SourceHashes.load(workspace);
-  const pipeline = new MediaPipeline(source, workspace, hashes, findings, output);
-  await pipeline.inspect();
+  const pipeline = new MediaPipeline({ workspace, hashes, findings, output, ocr });
+  await pipeline.inspect(source);
   if (dryRun) print(report.orderLines(source));
   print(report.findingLines('Skipped:', findings.skipped));
   print(report.findingLines('Worth a look:', findings.notes));
@@ -88,7 +88,7 @@ export async function publish(options: PublishOptions): Promise<void> {
       throw new PublishRefusal([...report.removalLines(heading, removals), advice].join('\n'));
     }
     await hashes.save();
-    const media = await pipeline.convert({ ocr });
+    const media = await pipeline.convert();
     findings.refuseIfProblems();
 
     const items = catalogItems(source, ids, media);

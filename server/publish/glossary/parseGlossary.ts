@@ -7,6 +7,12 @@ import { readTable, type TableRow } from './readTable';
 
 export const HOW_TO_SAVE_CSV = 'In Excel, choose Save As and the type "CSV UTF-8".';
 
+/** A row such as «أ», «حرف الباء» or «باب الطهارة», with nothing beside it, only heads those below. */
+function isHeading({ term, definition, lessons }: TableRow): boolean {
+  const isAlone = definition === '' && !/[^|\s]/.test(lessons);
+  return isAlone && /^(?:\p{L}$|(?:حرف|باب|كتاب|فصل) )/u.test(foldArabic(term));
+}
+
 function faultOf({ term, definition, fault }: TableRow): string | undefined {
   if (fault) return fault;
   if (term.length > LIMITS.termLength) {
@@ -26,10 +32,13 @@ function faultOf({ term, definition, fault }: TableRow): string | undefined {
 export function parseGlossary(
   text: string,
   findLessons: (name: string) => SourceFile[],
-): { terms: SourceTerm[]; faults: string[] } {
+): { terms: SourceTerm[]; faults: string[]; unreadColumns: string[] } {
+  if (text.trim() === '') return { terms: [], faults: [], unreadColumns: [] };
+  const { rows, unreadColumns } = readTable(text);
   const terms = new Map<string, SourceTerm>();
   const faults: string[] = [];
-  for (const cells of text.trim() === '' ? [] : readTable(text)) {
+  for (const cells of rows) {
+    if (!cells.fault && isHeading(cells)) continue;
     const term = tidyName(cells.term);
     const definition = cells.definition.normalize('NFC');
     const fault = faultOf({ ...cells, term, definition });
@@ -47,5 +56,5 @@ export function parseGlossary(
     }
     terms.set(key, { term, definition, lessons: [...lessons] });
   }
-  return { terms: [...terms.values()], faults };
+  return { terms: [...terms.values()], faults, unreadColumns };
 }

@@ -16,5 +16,9 @@ export async function readGlossary(
     return parseGlossary(await readTextFile(file, options), createLessonFinder(tracks));
   });
   for (const cause of glossary?.faults ?? []) findings.problems.push({ file: shown, cause });
+  for (const column of glossary?.unreadColumns ?? []) {
+    const cause = `the column «${column.trim()}», since only term, definition and lessons are read`;
+    findings.skipped.push({ file: shown, cause });
+  }
   return glossary?.terms ?? [];
 }

@@ -12,6 +12,13 @@ const HEADINGS = {
 const DELIMITERS = [',', ';', '\t', '،', '؛'];
 /** How far down the header may lie, under titles and empty rows. */
 const HEADER_LINES = 100;
+/** Excel can save every row of a sheet, though all but a few are empty. */
+const SPREADSHEET_ROWS = 1_048_576;
+
+const UNCLOSED_QUOTE = 'a quotation mark (") is opened and never closed';
+const NO_HEADER =
+  'has no header row. Begin it with the row "term,definition,lessons", in English or ' +
+  'Arabic (المصطلح,التعريف,الدروس); the last column is optional';
 
 type Column = keyof typeof HEADINGS;
 
@@ -28,80 +35,94 @@ export interface TableRow extends Record<Column, string> {
   fault?: string;
 }
 
-/** «Lessons (optional)» and «المصطلح:» name their columns too. */
+/** «Term:», «Lessons (optional)» and «الدروس المرتبطة» name their columns too. */
 function columnOf(cell: string): Column | undefined {
-  const words = foldArabic(cell.slice(0, 100)).split('(')[0] ?? '';
-  return COLUMN_BY_HEADING.get(words.replace(/[^\p{L}]+/gu, ' ').trim());
+  const [heading = ''] = foldArabic(cell.slice(0, 100)).split('(');
+  const words = heading.match(/\p{L}+/gu) ?? [];
+  if (words.length === 1) return COLUMN_BY_HEADING.get(words[0]);
+  return words.some((word) => ['lessons', 'الدروس'].includes(word)) ? 'lessons' : undefined;
 }
+
+function isHeader(columns: (Column | undefined)[]): boolean {
+  return columns.includes('term') && columns.includes('definition');
+}
+
+const isBlank = (cell: string) => !/[^\s\p{Cf}]/u.test(cell);
 
 function findHeader(text: string) {
   let start = 0;
   for (const [index, line] of text.split('\n', HEADER_LINES).entries()) {
     for (const delimiter of DELIMITERS) {
-      const columns = line.split(delimiter, 1000).map(columnOf);
-      if (columns.includes('term') && columns.includes('definition')) {
+      if (isHeader(line.split(delimiter, 1000).map(columnOf))) {
         return { delimiter, start, rowsAbove: index };
       }
     }
     start += line.length + 1;
   }
-  throw new Error(
-    'has no header row. Begin it with the row "term,definition,lessons" ' +
-      '(or المصطلح، التعريف، الدروس); the last column is optional',
-  );
+  throw new Error(NO_HEADER);
 }
 
+function faultOf(record: string[], raw: string, width: number, delimiter: string) {
+  // Being lenient with quotes lets a stray one swallow the rows up to the next.
+  if (record.some((cell) => cell.startsWith('"') && cell.includes('\n')) && !raw.includes('"""')) {
+    return UNCLOSED_QUOTE;
+  }
+  if (record.slice(width).every(isBlank)) return undefined;
+  const separator = delimiter === '\t' ? 'a tab' : `"${delimiter}"`;
+  return `it has more cells than the header; put text that holds ${separator} in "quotes"`;
+}
+
+/** The records that hold something, each with its row. The header is the first. */
 function parseRecords(text: string, delimiter: string, rowsAbove: number) {
+  const records: { record: string[]; raw: string; row: number }[] = [];
+  let seen = 0;
+  const keep = (parsed: unknown, { empty_lines }: { empty_lines: number }) => {
+    const { record, raw } = parsed as { record: string[]; raw: string };
+    const row = rowsAbove + empty_lines + ++seen;
+    if (!record.every(isBlank)) records.push({ record, raw, row });
+    if (records.length > LIMITS.glossaryRows + 1 || seen > SPREADSHEET_ROWS) {
+      throw new Error(`has more than ${formatCount(LIMITS.glossaryRows)} rows, which is the limit`);
+    }
+    return null;
+  };
   try {
-    return parse(text, {
+    parse(text, {
       delimiter,
       record_delimiter: '\n',
       relax_column_count: true,
       relax_quotes: true,
+      skip_empty_lines: true,
+      // People type a space after a comma, and the quote that follows it still opens a cell.
+      ltrim: true,
       raw: true,
-      // The header, the limit and one row more, to tell that it was passed.
-      to: LIMITS.glossaryRows + 2,
-    }) as unknown as { record: string[]; raw: string }[];
+      on_record: keep,
+    });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw new Error(`row ${rowsAbove + Number(error.records) + 1}: ${UNCLOSED_QUOTE}`);
+    throw new Error(`row ${rowsAbove + Number(error.empty_lines) + seen + 1}: ${UNCLOSED_QUOTE}`);
   }
+  return records;
 }
 
-const UNCLOSED_QUOTE = 'a quotation mark (") is opened and never closed';
-
 /** The rows under the header, whichever separator a spreadsheet chose. Lines end in `\n`. */
-export function readTable(text: string): TableRow[] {
+export function readTable(text: string): { rows: TableRow[]; unreadColumns: string[] } {
   const { delimiter, start, rowsAbove } = findHeader(text);
   const [header, ...records] = parseRecords(text.slice(start), delimiter, rowsAbove);
-  if (records.length > LIMITS.glossaryRows) {
-    throw new Error(`has more than ${formatCount(LIMITS.glossaryRows)} rows, which is the limit`);
-  }
-  const headings = header?.record ?? [];
-  const columns = headings.map(columnOf);
+  const columns = header?.record.map(columnOf) ?? [];
+  if (!isHeader(columns)) throw new Error(NO_HEADER);
   const [termAt, definitionAt] = [columns.indexOf('term'), columns.indexOf('definition')];
 
-  return records.flatMap(({ record, raw }, index): TableRow[] => {
-    const cells = record.map((cell) => cell.trim());
-    const repeatsHeader = [termAt, definitionAt].every((at) => cells[at] === headings[at]?.trim());
-    if (repeatsHeader || cells.every((cell) => foldArabic(cell.slice(0, 20)) === '')) return [];
-
-    let fault: string | undefined;
-    // Being lenient with quotes lets a stray one swallow the rows up to the next.
-    if (record.some((cell) => /^"[^]*\n/.test(cell)) && !raw.includes('"""')) {
-      fault = UNCLOSED_QUOTE;
-    } else if (cells.some((cell, at) => cell !== '' && at >= headings.length)) {
-      const separator = delimiter === '\t' ? 'a tab' : `"${delimiter}"`;
-      fault = `it has more cells than the header; put text that holds ${separator} in "quotes"`;
-    }
+  const rows = records.flatMap(({ record, raw, row }): TableRow[] => {
+    const term = record[termAt]?.trim() ?? '';
+    const definition = record[definitionAt]?.trim() ?? '';
+    // Two glossaries pasted together repeat their header.
+    if (columnOf(term) === 'term' && columnOf(definition) === 'definition') return [];
+    const lessons = record.filter((_, at) => columns[at] === 'lessons').join('|');
     return [
-      {
-        row: rowsAbove + index + 2,
-        term: cells[termAt] ?? '',
-        definition: cells[definitionAt] ?? '',
-        lessons: cells.filter((_, at) => columns[at] === 'lessons').join('|'),
-        fault,
-      },
+      { row, term, definition, lessons, fault: faultOf(record, raw, columns.length, delimiter) },
     ];
   });
+  const isRead = (at: number) => at === termAt || at === definitionAt || columns[at] === 'lessons';
+  const unreadColumns = header?.record.filter((cell, at) => !isBlank(cell) && !isRead(at)) ?? [];
+  return { rows, unreadColumns };
 }

@@ -56,7 +56,8 @@ export async function probeMedia(file: string, kind: 'audio' | 'video'): Promise
   const isLengthGuessed = Boolean(result?.stderr.includes('Estimating duration from bitrate'));
   return {
     stream: packets.length === 0 || NOT_MEDIA.test(format) ? undefined : stream?.index,
-    seconds: stream?.duration || report?.format.duration || 0,
+    // A clip lasts as long as its sound, even if its picture is one still.
+    seconds: (kind === 'audio' && stream?.duration) || report?.format.duration || 0,
     isLengthStored: !isLengthGuessed && /^(mov|mp3|flac)\b/.test(format),
     isLengthGuessed,
     kbps: sampledSeconds > 0 ? sampledBits / sampledSeconds / 1000 : 0,

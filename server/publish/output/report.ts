@@ -25,12 +25,6 @@ export function findingLines(heading: string, findings: Finding[]): string[] {
 /** The catalog as learners will see it. */
 export function orderLines(source: Source): string[] {
   const booksOf = groupBy(source.books, (book): Placed | undefined => book.lesson ?? book.section);
-  const numbered = <T extends Placed>(items: T[], under: (item: T) => string[] = () => []) =>
-    items.flatMap((item, index) => [
-      `${index + 1}. ${item.title}${sourceHint(item, items)}`,
-      ...under(item).map((line) => `   ${line}`),
-    ]);
-
   const tracks = numbered(source.tracks, ({ sections }) =>
     numbered(sections, (section) => [
       ...numbered(section.lessons, (lesson) => (booksOf.has(lesson) ? ['with a transcript'] : [])),
@@ -44,10 +38,13 @@ export function orderLines(source: Source): string[] {
   ];
 }
 
-/** Where siblings share a title, only the file's name shows that the order is right. */
-function sourceHint(item: Placed, siblings: Placed[]): string {
-  const isShared = siblings.some((other) => other !== item && other.title === item.title);
-  return isShared ? `  (${item.shown.split('/').at(-1)})` : '';
+function numbered<T extends Placed>(items: T[], under: (item: T) => string[] = () => []): string[] {
+  const byTitle = groupBy(items, ({ title }) => title);
+  return items.flatMap((item, index) => {
+    // Where siblings share a title, only the file's name shows that the order is right.
+    const hint = byTitle.get(item.title)?.length === 1 ? '' : `  (${item.shown.split('/').at(-1)})`;
+    return [`${index + 1}. ${item.title}${hint}`, ...under(item).map((line) => `   ${line}`)];
+  });
 }
 
 export function removalLines(heading: string, rows: ItemRow[]): string[] {

@@ -98,6 +98,10 @@ export class Workspace {
     await flush(folder, 'r').catch(() => {});
   }
 
+  recordPath(contentHash: string, name: string): string {
+    return path.join(this.cacheDir, contentHash, `${name}.json`);
+  }
+
   /** Records only save work, so one that is missing, damaged or of another format is made anew. */
   async readRecord<T>(file: string, schema: z.ZodType<T>): Promise<T | undefined> {
     const stored = await readFile(file, 'utf8')
