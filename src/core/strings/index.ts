@@ -1,0 +1,36 @@
+import { backup } from './backup';
+import { bookmarks } from './bookmarks';
+import { calendar } from './calendar';
+import { certificate } from './certificate';
+import { common } from './common';
+import { downloads } from './downloads';
+import { glossary } from './glossary';
+import { home } from './home';
+import { library } from './library';
+import { player } from './player';
+import { reader } from './reader';
+import { reminders } from './reminders';
+import { settings } from './settings';
+import { stats } from './stats';
+import { tracks } from './tracks';
+import { videos } from './videos';
+
+/** Everything that the app says, one file to a feature. */
+export const strings = {
+  ...common,
+  backup,
+  bookmarks,
+  calendar,
+  certificate,
+  downloads,
+  glossary,
+  home,
+  library,
+  player,
+  reader,
+  reminders,
+  settings,
+  stats,
+  tracks,
+  videos,
+};

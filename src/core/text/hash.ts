@@ -1,0 +1,6 @@
+/** FNV-1a: quick and stable, for spreading and naming. It is not for secrets. */
+export function hashText(text: string): number {
+  let hash = 0x811c9dc5;
+  for (let i = 0; i < text.length; i++) hash = Math.imul(hash ^ text.charCodeAt(i), 0x01000193);
+  return hash >>> 0;
+}
