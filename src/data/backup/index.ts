@@ -1,0 +1,5 @@
+import type { BackupDevices } from '@/domain/backup';
+
+export function createBackupDevices(): BackupDevices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { CertificateDevices } from '@/domain/certificates';
+
+export function createCertificateDevices(): CertificateDevices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DownloadDevices } from '@/domain/downloads';
+
+export function createDownloadDevices(): DownloadDevices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PlaybackDevices } from '@/domain/playback';
+
+export function createPlaybackDevices(): PlaybackDevices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ReminderDevices } from '@/domain/reminders';
+
+export function createReminderDevices(): ReminderDevices {
+  return {};
+}

@@ -1,0 +1,48 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { RecordMirror } from '@/domain/storage/ports';
+
+const PART = '.part';
+
+// Keys hold only letters, digits, `-`, `_` and `/`.
+const nameOf = (key: string) => key.replaceAll('/', '+');
+const keyOf = (name: string) => name.replace(PART, '').replaceAll('+', '/');
+
+/** A file to a record, so that a save costs the same however many there are. */
+export function createRecordMirror(): RecordMirror | undefined {
+  const folder = new Directory(Paths.document, 'mirror');
+
+  return {
+    async read(key) {
+      const file = new File(folder, nameOf(key));
+      return file.exists ? file.text() : undefined;
+    },
+    async readAll() {
+      const files = folder.exists ? folder.list().filter((entry) => entry instanceof File) : [];
+      const names = new Set(files.map(({ name }) => name));
+      // A part beside its record may be half written. A part alone was caught being moved.
+      const sound = files.filter(
+        ({ name }) => !name.endsWith(PART) || !names.has(name.slice(0, -PART.length)),
+      );
+      const copies: [string, string][] = [];
+      for (const file of sound) copies.push([keyOf(file.name), await file.text()]);
+      return copies;
+    },
+    async write(entries) {
+      folder.create({ idempotent: true });
+      for (const [key, value] of entries) {
+        const file = new File(folder, nameOf(key));
+        const part = new File(folder, nameOf(key) + PART);
+        if (value === undefined) {
+          for (const old of [part, file]) if (old.exists) old.delete();
+        } else {
+          part.write(value);
+          part.moveSync(file, { overwrite: true });
+        }
+      }
+    },
+    async clear() {
+      if (folder.exists) folder.delete();
+    },
+  };
+}

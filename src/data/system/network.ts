@@ -1,0 +1,23 @@
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  NetworkStateType,
+  type NetworkState,
+} from 'expo-network';
+
+import type { Network, NetworkKind } from '@/domain/ports';
+
+function kindOf({ type }: NetworkState): NetworkKind {
+  if (type === NetworkStateType.NONE) return 'none';
+  const unmetered = type === NetworkStateType.WIFI || type === NetworkStateType.ETHERNET;
+  // A phone gives no "metered" flag, so any other connection may cost the learner money.
+  return unmetered ? 'wifi' : 'cellular';
+}
+
+export const network: Network = {
+  current: () => getNetworkStateAsync().then(kindOf, () => 'cellular'),
+  onChange(listener) {
+    const subscription = addNetworkStateListener((state) => listener(kindOf(state)));
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,23 @@
+import dayjs from 'dayjs';
+
+/** YYYY-MM-DD where the learner is. */
+export function localDate(instant: number | string): string {
+  return dayjs(instant).format('YYYY-MM-DD');
+}
+
+/** Counts calendar dates, so a day of 23 or 25 hours is still one. */
+export function dayNumber(date: string): number {
+  return Date.parse(date) / 86_400_000;
+}
+
+/** Cuts a stretch of time at each local midnight. */
+export function splitAtMidnight(fromMs: number, toMs: number): { startMs: number; sec: number }[] {
+  const parts = [];
+  for (let startMs = fromMs; startMs < toMs;) {
+    const midnight = dayjs(startMs).add(1, 'day').startOf('day').valueOf();
+    const endMs = Math.min(toMs, midnight);
+    parts.push({ startMs, sec: (endMs - startMs) / 1000 });
+    startMs = endMs;
+  }
+  return parts;
+}

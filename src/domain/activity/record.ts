@@ -1,0 +1,18 @@
+import { z } from 'zod';
+
+export const dailyStatSchema = z.object({
+  /** The learner's local date. */
+  date: z.iso.date(),
+  listenSec: z.number().nonnegative(),
+  /** The distinct pages read that day, by book. */
+  pages: z.record(z.string(), z.array(z.int().positive())),
+  lessonsCompleted: z.int().nonnegative(),
+  /** Where the clock stood that day, so that a date skipped by crossing the date line is known. */
+  utcOffsetMin: z.int(),
+});
+
+export type DailyStat = z.infer<typeof dailyStatSchema>;
+
+export function pagesReadOn(day: DailyStat): number {
+  return Object.values(day.pages).reduce((sum, pages) => sum + pages.length, 0);
+}

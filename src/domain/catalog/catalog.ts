@@ -1,0 +1,112 @@
+import { groupBy } from '@/core/groupBy';
+
+import type { Book, Lesson, Section, Track, Video } from './schema';
+
+export interface CatalogItems {
+  tracks: Map<string, Track>;
+  sections: Map<string, Section>;
+  lessons: Map<string, Lesson>;
+  books: Map<string, Book>;
+  videos: Map<string, Video>;
+}
+
+export interface LessonPlace {
+  lesson: Lesson;
+  section: Section;
+  track: Track;
+  /** Its number in the section, from 1, out of `count`. */
+  number: number;
+  count: number;
+}
+
+const inOrder = <T extends { order: number }>(items: Iterable<T>) =>
+  [...items].sort((a, b) => a.order - b.order);
+
+/** The catalog at one moment, arranged for looking things up. Its lists keep their identity. */
+export class Catalog {
+  readonly tracks: readonly Track[];
+  readonly books: readonly Book[];
+  readonly videos: readonly Video[];
+  private readonly sectionsByTrack: Map<string, Section[]>;
+  private readonly lessonsBySection: Map<string, Lesson[]>;
+  private readonly lessonsByTrack: Map<string, Lesson[]>;
+
+  constructor(
+    readonly items: CatalogItems,
+    readonly isSample: boolean,
+  ) {
+    this.tracks = inOrder(items.tracks.values());
+    this.books = inOrder(items.books.values());
+    this.videos = inOrder(items.videos.values());
+    this.sectionsByTrack = groupBy(inOrder(items.sections.values()), (s) => s.trackId);
+    this.lessonsBySection = groupBy(inOrder(items.lessons.values()), (l) => l.sectionId);
+    this.lessonsByTrack = new Map(
+      this.tracks.map(({ id }) => [id, this.sectionsOf(id).flatMap((s) => this.lessonsOf(s.id))]),
+    );
+  }
+
+  track(id: string): Track | undefined {
+    return this.items.tracks.get(id);
+  }
+
+  section(id: string): Section | undefined {
+    return this.items.sections.get(id);
+  }
+
+  lesson(id: string): Lesson | undefined {
+    return this.items.lessons.get(id);
+  }
+
+  book(id: string): Book | undefined {
+    return this.items.books.get(id);
+  }
+
+  video(id: string): Video | undefined {
+    return this.items.videos.get(id);
+  }
+
+  sectionsOf(trackId: string): readonly Section[] {
+    return this.sectionsByTrack.get(trackId) ?? NONE;
+  }
+
+  lessonsOf(sectionId: string): readonly Lesson[] {
+    return this.lessonsBySection.get(sectionId) ?? NONE;
+  }
+
+  lessonsOfTrack(trackId: string): readonly Lesson[] {
+    return this.lessonsByTrack.get(trackId) ?? NONE;
+  }
+
+  placeOf(lessonId: string): LessonPlace | undefined {
+    const lesson = this.lesson(lessonId);
+    const section = lesson && this.section(lesson.sectionId);
+    const track = section && this.track(section.trackId);
+    if (!lesson || !section || !track) return undefined;
+    const siblings = this.lessonsOf(section.id);
+    return { lesson, section, track, number: siblings.indexOf(lesson) + 1, count: siblings.length };
+  }
+
+  /** The lesson after (1) or before (-1) this one in its track, across sections. */
+  neighbourOf(lessonId: string, step: 1 | -1): Lesson | undefined {
+    const place = this.placeOf(lessonId);
+    if (!place) return undefined;
+    const lessons = this.lessonsOfTrack(place.track.id);
+    return lessons[lessons.indexOf(place.lesson) + step];
+  }
+
+  /** A lesson's transcripts, then the volumes of its section's text. */
+  textsOf(lesson: Lesson): Book[] {
+    return [
+      ...this.books.filter((book) => book.lessonId === lesson.id),
+      ...this.books.filter((book) => !book.lessonId && book.sectionId === lesson.sectionId),
+    ];
+  }
+
+  lessonsUsing(termId: string): Lesson[] {
+    return this.tracks.flatMap(({ id }) =>
+      this.lessonsOfTrack(id).filter((lesson) => lesson.termIds.includes(termId)),
+    );
+  }
+}
+
+const NONE: readonly never[] = [];

@@ -1,0 +1,108 @@
+import { State } from '../observable';
+import { Catalog } from './catalog';
+import type { CatalogApi } from './catalogApi';
+import type { CatalogCache, CatalogStamp } from './catalogCache';
+import type { CatalogReply, Term } from './schema';
+import { shelfChanges, shelfKeyOf, withChanges } from './shelves';
+import { unpackWaveform } from './waveform';
+
+export interface CatalogState {
+  /** Undefined until a cache or the server has given one. */
+  catalog: Catalog | undefined;
+  /** Undefined until `loadTerms` has read them. */
+  terms: ReadonlyMap<string, Term> | undefined;
+}
+
+/** Holds the catalog, from the cache first, and brings it up to date. */
+export class CatalogService {
+  readonly state = new State<CatalogState>({ catalog: undefined, terms: undefined });
+  private stamp?: CatalogStamp;
+  private syncing?: Promise<void>;
+
+  constructor(private readonly deps: { catalogApi: CatalogApi; cache: CatalogCache }) {}
+
+  get current(): Catalog | undefined {
+    return this.state.get().catalog;
+  }
+
+  async open(): Promise<void> {
+    const cached = await this.deps.cache.load();
+    if (!cached) return;
+    this.stamp = cached.stamp;
+    this.state.patch({ catalog: new Catalog(cached.items, cached.stamp.sample) });
+  }
+
+  /** Rejects, with the cache as it was, unless the server gave a sound reply. */
+  sync(): Promise<void> {
+    this.syncing ??= this.fetchChanges().finally(() => (this.syncing = undefined));
+    return this.syncing;
+  }
+
+  /** Rejects where they are neither on the device nor to be had from the server. */
+  async loadTerms(): Promise<void> {
+    if (this.state.get().terms) return;
+    this.state.patch({ terms: await this.readOrRefetch(() => this.deps.cache.readShelf('terms')) });
+  }
+
+  /** Undefined where it is neither on the device nor to be had from the server. */
+  async waveformOf(lessonId: string): Promise<number[] | undefined> {
+    const keys = [shelfKeyOf('waveforms', lessonId)];
+    const read = () => this.deps.cache.readShelf('waveforms', keys);
+    const packed = (await this.readOrRefetch(read).catch(() => undefined))?.get(lessonId);
+    return packed === undefined ? undefined : unpackWaveform(packed);
+  }
+
+  private async readOrRefetch<T>(read: () => Promise<T>): Promise<T> {
+    try {
+      return await read();
+    } catch {
+      await this.syncing?.catch(() => undefined);
+      return read().catch(async () => {
+        this.stamp = undefined;
+        await this.sync();
+        return read();
+      });
+    }
+  }
+
+  private async fetchChanges(): Promise<void> {
+    const { catalogApi } = this.deps;
+    const known = this.stamp;
+    if (known?.syncedAt) {
+      const reply = await catalogApi.fetch(known.syncedAt);
+      const sameCatalog = reply.catalogId === known.catalogId;
+      const ahead = Date.parse(reply.syncedAt) - Date.parse(known.syncedAt);
+      if (sameCatalog && ahead === 0) return;
+      if (sameCatalog && ahead > 0 && (await this.merge(reply))) return;
+    }
+    await this.take(await catalogApi.fetch(), { replace: true });
+  }
+
+  /** False where the cache turns out to be damaged. */
+  private merge(reply: CatalogReply): Promise<boolean> {
+    return this.take(reply, { replace: false }).then(
+      () => true,
+      () => false,
+    );
+  }
+
+  private async take(reply: CatalogReply, { replace }: { replace: boolean }): Promise<void> {
+    const { catalogId, syncedAt, sample } = reply;
+    const changes = shelfChanges(reply);
+    await this.deps.cache.apply(changes, { catalogId, syncedAt, sample }, { replace });
+    this.stamp = { catalogId, syncedAt, sample };
+    const { catalog, terms } = this.state.get();
+    const before = replace ? undefined : catalog?.items;
+    const items = {
+      tracks: withChanges(before?.tracks, changes.tracks),
+      sections: withChanges(before?.sections, changes.sections),
+      lessons: withChanges(before?.lessons, changes.lessons),
+      books: withChanges(before?.books, changes.books),
+      videos: withChanges(before?.videos, changes.videos),
+    };
+    this.state.patch({
+      catalog: new Catalog(items, sample),
+      terms: terms && withChanges(replace ? undefined : terms, changes.terms),
+    });
+  }
+}

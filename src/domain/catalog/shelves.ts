@@ -1,0 +1,83 @@
+import { hashText } from '@/core/text/hash';
+
+import {
+  CATALOG_LISTS,
+  type Book,
+  type CatalogReply,
+  type Lesson,
+  type Section,
+  type Term,
+  type Track,
+  type Video,
+} from './schema';
+import { packWaveform } from './waveform';
+
+export interface ShelfItems {
+  tracks: Track;
+  sections: Section;
+  lessons: Lesson;
+  books: Book;
+  videos: Video;
+  terms: Term;
+  waveforms: string;
+}
+
+export type Shelf = keyof ShelfItems;
+/** What a reply changes on each shelf. An item of `undefined` is removed. */
+export type ShelfChanges = { [S in Shelf]: Map<string, ShelfItems[S] | undefined> };
+
+export const CATALOG_PREFIX = 'catalog/';
+
+/** Each shelf is spread over several keys, since Android cannot read back a value over 2 MB. */
+const KEYS_PER_SHELF: Record<Shelf, number> = {
+  tracks: 1,
+  sections: 2,
+  lessons: 16,
+  books: 4,
+  videos: 2,
+  terms: 64,
+  waveforms: 64,
+};
+
+export const SHELVES = Object.keys(KEYS_PER_SHELF) as Shelf[];
+
+export function shelfKeys(shelf: Shelf): string[] {
+  return Array.from({ length: KEYS_PER_SHELF[shelf] }, (_, n) => `${CATALOG_PREFIX}${shelf}/${n}`);
+}
+
+export function shelfKeyOf(shelf: Shelf, id: string): string {
+  return `${CATALOG_PREFIX}${shelf}/${hashText(id) % KEYS_PER_SHELF[shelf]}`;
+}
+
+export function shelfChanges(reply: CatalogReply): ShelfChanges {
+  const byId = <T extends { id: string }>(items: T[]) =>
+    new Map<string, T | undefined>(items.map((item) => [item.id, item]));
+  const changes: ShelfChanges = {
+    tracks: byId(reply.tracks),
+    sections: byId(reply.sections),
+    lessons: byId(reply.lessons.map(({ waveform, ...lesson }) => lesson)),
+    books: byId(reply.books),
+    videos: byId(reply.videos),
+    terms: byId(reply.terms),
+    waveforms: new Map(reply.lessons.map(({ id, waveform }) => [id, packWaveform(waveform)])),
+  };
+  for (const { kind, id } of reply.removed) {
+    const shelf = changes[CATALOG_LISTS[kind]];
+    if (shelf.has(id)) continue;
+    shelf.set(id, undefined);
+    if (kind === 'lesson') changes.waveforms.set(id, undefined);
+  }
+  return changes;
+}
+
+export function withChanges<T>(
+  items: Iterable<[string, T]> | undefined,
+  changes: Iterable<[string, T | undefined]>,
+): Map<string, T> {
+  const result = new Map(items);
+  for (const [id, item] of changes) {
+    if (item === undefined) result.delete(id);
+    else result.set(id, item);
+  }
+  return result;
+}

@@ -1,0 +1,28 @@
+import { ActivityService } from './activity/activityService';
+import { CatalogCache } from './catalog/catalogCache';
+import { CatalogService } from './catalog/catalogService';
+import { ConnectionService } from './connection/connectionService';
+import { learnerRecords } from './learnerRecords';
+import type { FoundationDevices } from './ports';
+import { ProgressService } from './progress/progressService';
+import { RecordStore } from './storage/recordStore';
+
+/** Opens what every feature builds on. Rejects if the learner's records cannot be read. */
+export async function openFoundation(devices: FoundationDevices) {
+  const cache = new CatalogCache(devices.store);
+  const storage = new RecordStore({ ...devices, makeRoom: () => cache.dropBulkyParts() });
+  const records = learnerRecords(storage);
+  const catalog = new CatalogService({ ...devices, cache });
+  const connection = new ConnectionService({ ...devices, catalog });
+  const activity = new ActivityService({ ...devices, records });
+  const progress = new ProgressService({ ...devices, records, activity });
+
+  // Home needs no bookmark, and there may be thousands: `storage.catchUp` loads them afterwards.
+  await Promise.all([storage.open([records.bookmarks]), catalog.open()]);
+  await connection.open();
+  devices.lifecycle.onChange(() => void storage.save());
+
+  return { ...devices, cache, storage, records, catalog, connection, activity, progress };
+}
+
+export type Foundation = Awaited<ReturnType<typeof openFoundation>>;

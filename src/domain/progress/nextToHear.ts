@@ -1,0 +1,34 @@
+import type { Catalog, LessonPlace } from '../catalog/catalog';
+import { currentLesson, type ProgressLookup } from './rules';
+
+/** A lesson counts as complete at 90%, but the learner may still want its end. */
+const HEARD_OUT_SEC = 5;
+
+export interface NextToHear {
+  place: LessonPlace;
+  reason: 'resume' | 'next' | 'first' | 'again';
+}
+
+/** What Home offers: the last lesson or, once it is over, the one after it. */
+export function nextToHear(
+  catalog: Catalog,
+  progress: ProgressLookup,
+  lastLessonId: string | null,
+): NextToHear | undefined {
+  const last = lastLessonId === null ? undefined : catalog.placeOf(lastLessonId);
+  if (last) {
+    const { completed = false, positionSec = 0 } = progress.get(last.lesson.id) ?? {};
+    const midway = positionSec > 0 && positionSec < last.lesson.durationSec - HEARD_OUT_SEC;
+    if (!completed || midway) return { place: last, reason: 'resume' };
+  }
+  for (const track of last ? [last.track, ...catalog.tracks] : catalog.tracks) {
+    const lesson = currentLesson(catalog.lessonsOfTrack(track.id), progress);
+    const place = lesson && catalog.placeOf(lesson.id);
+    if (!place) continue;
+    if (progress.get(lesson.id)?.positionSec) return { place, reason: 'resume' };
+    return { place, reason: progress.size > 0 ? 'next' : 'first' };
+  }
+  const first = catalog.tracks.flatMap(({ id }) => catalog.lessonsOfTrack(id).slice(0, 1))[0];
+  const place = last ?? (first && catalog.placeOf(first.id));
+  return place && { place, reason: 'again' };
+}

@@ -1,0 +1,179 @@
+import { Signal, State } from '../observable';
+import { Collection, type CollectionHost } from './collection';
+import {
+  StoreFullError,
+  type Entry,
+  type KeyValueStore,
+  type OutsideChange,
+  type RecordMirror,
+} from './ports';
+import { ASIDE_PREFIX, decodeRecord, LEARNER_PREFIX, type RecordKind } from './recordFormat';
+import { recoverFromMirror, salvageRecord } from './salvage';
+
+export interface StorageHealth {
+  /** Changes are waiting because the last save failed. */
+  unsaved: boolean;
+  /** Some records could not be read from the store at all. */
+  unloaded: boolean;
+  /** Records found unreadable since the learner was last told. */
+  setAside: number;
+  recovered: boolean;
+}
+
+interface Deps {
+  store: KeyValueStore;
+  mirror?: RecordMirror;
+  /** Gives up cached data, so that a learner's record fits in a full store. */
+  makeRoom(): Promise<void>;
+}
+
+const HEALTHY: StorageHealth = { unsaved: false, unloaded: false, setAside: 0, recovered: false };
+
+/** The one way to the learner's stored records. Reads and writes run one at a time, in order. */
+export class RecordStore implements CollectionHost {
+  readonly health = new State(HEALTHY);
+  /** Everything is being erased, here or in another tab: let go of it, and write nothing back. */
+  readonly erasing = new Signal();
+  private readonly collections: Collection<unknown>[] = [];
+  private readonly unmirrored = new Map<string, string | undefined>();
+  private queue: Promise<unknown> = Promise.resolve();
+  private nextSave?: Promise<boolean>;
+
+  constructor(private readonly deps: Deps) {
+    deps.store.onOutsideChange((change) => void this.follow(change).catch(() => undefined));
+  }
+
+  collection<T>(kind: RecordKind<T>): Collection<T> {
+    const collection = new Collection(kind, this);
+    this.collections.push(collection as Collection<unknown>);
+    return collection;
+  }
+
+  /** Loads every collection but `later`. Rejects if the store cannot be read. */
+  async open(later: object[] = []): Promise<void> {
+    const { store, mirror } = this.deps;
+    if (mirror && (await recoverFromMirror(store, mirror))) this.health.patch({ recovered: true });
+    await Promise.all(this.collections.filter((c) => !later.includes(c)).map((c) => c.load()));
+  }
+
+  /** Loads whatever is not loaded and saves whatever is not saved. `health` tells how it went. */
+  async catchUp(): Promise<void> {
+    const loads = await Promise.allSettled(this.collections.map((c) => c.load()));
+    this.health.patch({ unloaded: loads.some(({ status }) => status === 'rejected') });
+    await this.save();
+  }
+
+  load<T>(collection: Collection<T>): Promise<void> {
+    return this.inTurn(async () => {
+      const entries = await this.deps.store.readPrefix(collection.prefix);
+      collection.receive(await this.decode(collection.kind, entries), true);
+    });
+  }
+
+  /** Changes made before their turn comes share one write. */
+  save(): Promise<boolean> {
+    this.nextSave ??= this.inTurn(async () => {
+      this.nextSave = undefined;
+      const saved = await this.writePending()
+        .catch(async (error: unknown) => {
+          if (!(error instanceof StoreFullError)) throw error;
+          await this.deps.makeRoom();
+          await this.writePending();
+        })
+        .then(
+          () => true,
+          () => false,
+        );
+      this.health.patch({ unsaved: !saved });
+      return saved;
+    });
+    return this.nextSave;
+  }
+
+  /** The text of every record that could not be read, by where it is kept. */
+  readSetAside(): Promise<[key: string, text: string][]> {
+    return this.deps.store.readPrefix(ASIDE_PREFIX);
+  }
+
+  dismissNotices(): void {
+    this.health.patch({ setAside: 0, recovered: false });
+  }
+
+  erase(): Promise<void> {
+    this.erasing.emit();
+    return this.inTurn(async () => {
+      await this.deps.mirror?.clear();
+      await this.deps.store.clear(LEARNER_PREFIX);
+      this.forget();
+    });
+  }
+
+  private async writePending(): Promise<void> {
+    const writes = this.collections.flatMap((collection) => collection.pendingWrites());
+    if (writes.length === 0) return;
+    let entries: Entry[] = [];
+    await this.deps.store.change(
+      writes.map(({ key }) => key),
+      (stored) => {
+        const plans = writes.map((write, i) => ({ key: write.key, ...write.plan(stored[i]) }));
+        entries = plans.map(({ key, value }) => [key, value]);
+        return [plans.flatMap(({ aside }) => (aside ? [aside] : [])), entries];
+      },
+    );
+    for (const write of writes) write.confirm();
+    await this.mirror(entries.filter((_, i) => writes[i]?.mirrored));
+  }
+
+  /** The records are safe in the store, so a failed copy only waits for the next save. */
+  private async mirror(entries: Entry[]): Promise<void> {
+    if (!this.deps.mirror) return;
+    for (const [key, value] of entries) this.unmirrored.set(key, value);
+    await this.deps.mirror.write([...this.unmirrored]).then(
+      () => this.unmirrored.clear(),
+      () => undefined,
+    );
+  }
+
+  private async decode<T>(kind: RecordKind<T>, entries: Entry[]) {
+    const records: [string, T | undefined][] = [];
+    for (const [key, text] of entries) {
+      let record = text === undefined ? undefined : decodeRecord(kind, text);
+      if (text !== undefined && record === undefined) {
+        const salvaged = await salvageRecord(this.deps, kind, [key, text]);
+        record = salvaged.record;
+        if (salvaged.isNew) this.health.patch({ setAside: this.health.get().setAside + 1 });
+      }
+      records.push([key, record]);
+    }
+    return records;
+  }
+
+  private async follow(change: OutsideChange): Promise<void> {
+    if ('clearedPrefix' in change) {
+      if (change.clearedPrefix !== LEARNER_PREFIX) return;
+      this.erasing.emit();
+      return this.forget();
+    }
+    await this.inTurn(async () => {
+      for (const collection of this.collections) {
+        const keys = change.keys.filter((key) => key.startsWith(collection.prefix));
+        if (keys.length === 0) continue;
+        const values = await this.deps.store.read(keys);
+        const entries = keys.map((key, i): Entry => [key, values[i]]);
+        collection.receive(await this.decode(collection.kind, entries));
+      }
+    });
+  }
+
+  private forget(): void {
+    this.unmirrored.clear();
+    for (const collection of this.collections) collection.reset();
+    this.health.patch(HEALTHY);
+  }
+
+  private inTurn<T>(job: () => Promise<T>): Promise<T> {
+    const result = this.queue.then(job);
+    this.queue = result.catch(() => undefined);
+    return result;
+  }
+}
