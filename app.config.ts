@@ -1,0 +1,75 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APP_ID = 'org.durus.app';
+const GREEN = '#2E7D32';
+
+const config: ExpoConfig = {
+  name: 'الدروس العلمية',
+  slug: 'islamic-scholarly-course',
+  version,
+  scheme: 'durus',
+  platforms: ['ios', 'android', 'web'],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleDevelopmentRegion: 'ar' },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/glyph.png',
+      monochromeImage: './assets/glyph.png',
+      backgroundColor: GREEN,
+    },
+    permissions: [
+      // Without these, Android delays the Fajr alarm and says nothing.
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.USE_EXACT_ALARM',
+    ],
+    blockedPermissions: [
+      'android.permission.ACCESS_FINE_LOCATION',
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
+  },
+  web: { output: 'single', lang: 'ar', favicon: './assets/icon.png' },
+  plugins: [
+    // Plugins change a file in reverse order, so this one has the last word.
+    './plugins/withoutPush',
+    ['./plugins/withStorageRoom', { megabytes: 128 }],
+    ['expo-localization', { supportsRTL: true, forcesRTL: true, supportedLocales: ['ar'] }],
+    [
+      'expo-splash-screen',
+      { image: './assets/glyph.png', imageWidth: 220, backgroundColor: GREEN },
+    ],
+    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
+    // Given any option, this one removes the background audio mode.
+    'expo-video',
+    ['expo-notifications', { icon: './assets/notification.png', color: GREEN }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'يُستعمل موقعك التقريبي مرة واحدة لحساب وقت الفجر، ولا يغادر جهازك.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    '@config-plugins/react-native-blob-util',
+    '@config-plugins/react-native-pdf',
+  ],
+};
+
+export default config;

@@ -1,0 +1,7 @@
+import './src/core/withoutEval';
+
+import { registerRootComponent } from 'expo';
+
+import { createApp } from './App';
+
+registerRootComponent(createApp());

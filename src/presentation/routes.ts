@@ -1,0 +1,45 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TracksRoutes = {
+  TrackList: undefined;
+  Track: { id: string };
+};
+
+export type TabRoutes = {
+  Home: undefined;
+  Tracks: NavigatorScreenParams<TracksRoutes> | undefined;
+  Library: undefined;
+  Stats: undefined;
+  Settings: undefined;
+};
+
+export type RootRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** `t` is a second to jump to. The screen applies it once, then clears it. */
+  Player: { id: string; t?: number };
+  Night: undefined;
+  /** `page` is a page to jump to. The screen applies it once, then clears it. */
+  Reader: { id: string; page?: number };
+  Video: { id: string };
+  Notebook: undefined;
+  Glossary: undefined;
+  Term: { id: string };
+  Downloads: undefined;
+  /** `id` is the track's. With `certificateId`, shows one that was issued. */
+  Certificate: { id: string; certificateId?: string };
+  Fajr: undefined;
+  Reminders: undefined;
+  Backup: undefined;
+  Privacy: undefined;
+  NotFound: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types `useNavigation`
+    interface RootParamList extends RootRoutes {}
+  }
+}

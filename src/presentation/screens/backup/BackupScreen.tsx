@@ -1,0 +1,5 @@
+import { Screen } from '../../components/Screen';
+
+export function BackupScreen() {
+  return <Screen>{null}</Screen>;
+}

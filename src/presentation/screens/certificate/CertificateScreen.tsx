@@ -1,0 +1,5 @@
+import { Screen } from '../../components/Screen';
+
+export function CertificateScreen() {
+  return <Screen>{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import type { ItemType } from '@/domain/downloads/record';
+
+export function DownloadButton(_: { type: ItemType; id: string }) {
+  return null;
+}

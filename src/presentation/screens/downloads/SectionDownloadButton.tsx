@@ -1,0 +1,3 @@
+export function SectionDownloadButton(_: { sectionId: string }) {
+  return null;
+}

@@ -1,0 +1,76 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+
+import { formatClock } from '@/core/format/time';
+import { percentOf } from '@/core/numbers';
+import { strings } from '@/core/strings';
+import type { Catalog } from '@/domain/catalog/catalog';
+import { nextToHear, type NextToHear } from '@/domain/progress/nextToHear';
+
+import { AppText } from '../../components/AppText';
+import { ButtonFace } from '../../components/Button';
+import { HeroCard } from '../../components/HeroCard';
+import { IconChip } from '../../components/IconChip';
+import { Pill } from '../../components/Pill';
+import { ProgressBar } from '../../components/ProgressBar';
+import { StateView } from '../../components/StateView';
+import { Touchable } from '../../components/Touchable';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useTrackProgress } from '../../hooks/useTrackProgress';
+import { useCanOpen } from '../downloads/useCanOpen';
+import { useOpenLesson } from '../player/useOpenLesson';
+
+export function ContinueCard({ catalog }: { catalog: Catalog }) {
+  const progress = useAppSelector((state) => state.progress);
+  const lastLessonId = useAppSelector((state) => state.listening.lessonId);
+  const next = useMemo(
+    () => nextToHear(catalog, progress, lastLessonId),
+    [catalog, progress, lastLessonId],
+  );
+  if (next) return <LessonHero {...next} />;
+  return (
+    <StateView icon="headphones" title={strings.tracks.empty} hint={strings.tracks.emptyHint} />
+  );
+}
+
+function LessonHero({ place: { lesson, track }, reason }: NextToHear) {
+  const openLesson = useOpenLesson();
+  const canOpen = useCanOpen(lesson.id);
+  const { percent } = useTrackProgress(track.id);
+  const savedSec = useAppSelector((state) => state.progress.get(lesson.id)?.positionSec ?? 0);
+  const positionSec = reason === 'resume' ? savedSec : 0;
+  const { status, action } = strings.home[reason];
+  return (
+    <Touchable
+      testID="continue-listening"
+      disabled={!canOpen}
+      onPress={() => openLesson(lesson.id)}
+      className="rounded-3xl"
+    >
+      <HeroCard>
+        <Pill label={status} className="self-start" />
+        <View className="flex-row items-center gap-4">
+          <IconChip icon="headphones" large />
+          <View className="flex-1">
+            <AppText variant="title" numberOfLines={2}>
+              {lesson.title}
+            </AppText>
+            <AppText variant="caption" tone="secondary" numberOfLines={2}>
+              {strings.home.trackShare(track.title, strings.percent(percent))}
+            </AppText>
+            <AppText variant="label" tone="primary">
+              {strings.outOf(formatClock(positionSec), formatClock(lesson.durationSec))}
+            </AppText>
+          </View>
+        </View>
+        <ProgressBar percent={percentOf(positionSec, lesson.durationSec)} />
+        <ButtonFace
+          icon={canOpen ? 'play' : 'wifi'}
+          label={canOpen ? action : strings.requiresConnection}
+          disabled={!canOpen}
+          className="mt-1"
+        />
+      </HeroCard>
+    </Touchable>
+  );
+}

@@ -1,0 +1,21 @@
+import { percentOf } from '@/core/numbers';
+import { strings } from '@/core/strings';
+
+import { ProgressBar } from '../../components/ProgressBar';
+import { Tile } from '../../components/Tile';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useMinutesToday } from '../../hooks/useMinutesToday';
+
+export function GoalTile() {
+  const done = useMinutesToday();
+  const goal = useAppSelector((state) => state.settings.dailyGoalMin);
+  return (
+    <Tile
+      testID="daily-goal"
+      label={strings.home.goal}
+      value={done >= goal ? strings.home.goalMet(done) : strings.home.goalProgress(done, goal)}
+    >
+      <ProgressBar percent={percentOf(done, goal)} className="mt-1.5" />
+    </Tile>
+  );
+}

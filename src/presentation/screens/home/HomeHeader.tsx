@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { strings } from '@/core/strings';
+
+import { AppText } from '../../components/AppText';
+import { Pill } from '../../components/Pill';
+import { Touchable } from '../../components/Touchable';
+import { useNow } from '../../hooks/useNow';
+import { useStreaks } from '../../hooks/useStreaks';
+
+export function HomeHeader() {
+  const navigation = useNavigation();
+  const today = new Date(useNow());
+  const { current } = useStreaks();
+  return (
+    <View className="flex-row items-center gap-3 px-4 py-3">
+      <View className="min-w-[48px] items-center rounded-xl bg-tint px-1.5 pb-1">
+        <AppText variant="heading" tone="primary" align="center">
+          {today.getDate()}
+        </AppText>
+        <AppText variant="tinyStrong" tone="primary" align="center" className="-mt-1">
+          {strings.calendar.months[today.getMonth()]}
+        </AppText>
+      </View>
+      <View className="flex-1">
+        <AppText role="heading" variant="heading">
+          {strings.home.greeting}
+        </AppText>
+        <AppText variant="caption" tone="secondary">
+          {strings.calendar.weekdays[today.getDay()]}
+        </AppText>
+      </View>
+      <Touchable
+        aria-label={strings.home.streakLabel(current)}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Stats' })}
+        className="min-h-[44px] justify-center"
+      >
+        <Pill
+          icon="fire"
+          tint={current > 0 ? 'mark' : 'muted'}
+          label={strings.home.streak(current)}
+        />
+      </Touchable>
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+
+import { counted } from '@/core/format/count';
+import { formatSize } from '@/core/format/size';
+import { strings } from '@/core/strings';
+import { nouns } from '@/core/strings/nouns';
+import type { Book } from '@/domain/catalog/schema';
+import { shareRead } from '@/domain/library/shelf';
+
+import { ProgressBar } from '../../components/ProgressBar';
+import { Row } from '../../components/Row';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useCatalog } from '../../hooks/useCatalog';
+import { DownloadButton } from '../downloads/DownloadButton';
+import { useCanOpen } from '../downloads/useCanOpen';
+import { BookCover } from './BookCover';
+
+export const BookRow = memo(function BookRow({ book }: { book: Book }) {
+  const navigation = useNavigation();
+  const canOpen = useCanOpen(book.id);
+  const percent = shareRead(
+    book,
+    useAppSelector((state) => state.reading.get(book.id)),
+  );
+  // Sixty transcripts may share a title, as their lessons do.
+  const place = useCatalog()?.placeOf(book.lessonId ?? '');
+  const facts = [
+    counted(book.pages, nouns.page),
+    canOpen ? formatSize(book.sizeBytes) : strings.requiresConnection,
+    ...(percent > 0 ? [strings.library.shareRead(strings.percent(percent))] : []),
+  ].join(' · ');
+  return (
+    <Row
+      testID={`book-${book.id}`}
+      title={book.title}
+      caption={
+        place ? `${strings.library.lessonOf(place.section.title, place.number)}\n${facts}` : facts
+      }
+      leading={<BookCover book={book} />}
+      trailing={<DownloadButton type="book" id={book.id} />}
+      disabled={!canOpen}
+      onPress={() => navigation.navigate('Reader', { id: book.id })}
+    >
+      {percent > 0 && <ProgressBar percent={percent} className="mt-1.5" />}
+    </Row>
+  );
+});

@@ -1,0 +1,3 @@
+export function useIsPlaying(lessonId: string): boolean {
+  return lessonId === '';
+}

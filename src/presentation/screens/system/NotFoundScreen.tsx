@@ -1,0 +1,10 @@
+import { NotFoundView } from '../../components/NotFoundView';
+import { Screen } from '../../components/Screen';
+
+export function NotFoundScreen() {
+  return (
+    <Screen>
+      <NotFoundView />
+    </Screen>
+  );
+}

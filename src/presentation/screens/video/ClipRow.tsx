@@ -1,0 +1,5 @@
+import type { Video } from '@/domain/catalog/schema';
+
+export function ClipRow(_: { video: Video }) {
+  return null;
+}

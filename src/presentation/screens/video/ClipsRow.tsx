@@ -1,0 +1,3 @@
+export function ClipsRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { Services } from '@/domain/services';
+
+export const downloadSources = ({ records }: Services) => ({ downloads: records.downloads });

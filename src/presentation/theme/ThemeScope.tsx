@@ -1,0 +1,33 @@
+import { vars } from 'nativewind';
+import { createContext, use, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { PALETTES, type Palette, type Scheme } from '@/core/theme/tokens';
+
+const SchemeContext = createContext<Scheme>('light');
+
+const variablesOf = (palette: Palette) =>
+  vars(Object.fromEntries(Object.entries(palette).map(([name, color]) => [`--${name}`, color])));
+const VARIABLES = { light: variablesOf(PALETTES.light), dark: variablesOf(PALETTES.dark) };
+// Phones are forced right to left natively; the browser reads this.
+const RIGHT_TO_LEFT = { dir: 'rtl' };
+
+/** Gives everything inside it a scheme's colours. It fills its parent. */
+export function ThemeScope({ scheme, children }: { scheme: Scheme; children: ReactNode }) {
+  return (
+    <SchemeContext value={scheme}>
+      <View className="flex-1" style={VARIABLES[scheme]} {...RIGHT_TO_LEFT}>
+        {children}
+      </View>
+    </SchemeContext>
+  );
+}
+
+export function useScheme(): Scheme {
+  return use(SchemeContext);
+}
+
+/** For what takes no class name, such as icons and drawings. */
+export function usePalette(): Palette {
+  return PALETTES[useScheme()];
+}
