@@ -1,0 +1,137 @@
+import { phone } from '../phone';
+
+/** Files by URI. A folder is a key whose value is null. */
+export const phoneFiles = new Map<string, Buffer | null>();
+const DOCUMENTS = 'file:///app/documents';
+const CACHE = 'file:///app/cache';
+
+function reset() {
+  phoneFiles.clear();
+  phoneFiles.set(DOCUMENTS, null).set(CACHE, null);
+}
+reset();
+phone.onReset(reset);
+
+const parentOf = (uri: string) => uri.slice(0, uri.lastIndexOf('/'));
+
+class Entry {
+  path: string;
+
+  constructor(...parts: (string | Entry)[]) {
+    this.path = parts
+      .map((part) => (typeof part === 'string' ? part.replace(/\/$/, '') : part.path))
+      .join('/');
+  }
+
+  get name() {
+    return this.path.slice(this.path.lastIndexOf('/') + 1);
+  }
+
+  get exists() {
+    return phoneFiles.has(this.path);
+  }
+
+  delete() {
+    if (!this.exists) throw new Error(`Nothing at ${this.path}`);
+    for (const uri of [...phoneFiles.keys()]) {
+      if (uri === this.path || uri.startsWith(`${this.path}/`)) phoneFiles.delete(uri);
+    }
+  }
+}
+
+export class File extends Entry {
+  get uri() {
+    return this.path;
+  }
+
+  get size() {
+    return phoneFiles.get(this.path)?.length ?? 0;
+  }
+
+  write(content: string | Uint8Array) {
+    if (!phoneFiles.has(parentOf(this.path))) throw new Error(`No folder for ${this.path}`);
+    phoneFiles.set(this.path, Buffer.from(content));
+  }
+
+  async text() {
+    return this.content().toString();
+  }
+
+  async bytes() {
+    return new Uint8Array(this.content());
+  }
+
+  copySync(destination: File | Directory, { overwrite = false } = {}) {
+    const target = destination instanceof File ? destination : new File(destination, this.name);
+    if (target.exists && !overwrite) throw new Error(`${target.path} already exists`);
+    target.write(this.content());
+    return target;
+  }
+
+  moveSync(destination: File | Directory, options?: { overwrite?: boolean }) {
+    const { path } = this.copySync(destination, options);
+    this.delete();
+    this.path = path;
+  }
+
+  async copy(...args: Parameters<File['copySync']>) {
+    await Promise.resolve();
+    this.copySync(...args);
+  }
+
+  async move(...args: Parameters<File['moveSync']>) {
+    await Promise.resolve();
+    this.moveSync(...args);
+  }
+
+  private content() {
+    const content = phoneFiles.get(this.path);
+    if (!content) throw new Error(`No file at ${this.path}`);
+    return content;
+  }
+}
+
+export class Directory extends Entry {
+  /** What the learner picks. Undefined is a cancelled picker, which rejects. */
+  static picked: string | undefined;
+
+  static async pickDirectoryAsync() {
+    if (!Directory.picked) throw new Error('The file picker was cancelled by the user');
+    phoneFiles.set(Directory.picked, null);
+    return new Directory(Directory.picked);
+  }
+
+  get uri() {
+    return `${this.path}/`;
+  }
+
+  create({ idempotent = false, intermediates = false } = {}) {
+    if (this.exists && !idempotent) throw new Error(`${this.path} already exists`);
+    const parent = new Directory(parentOf(this.path));
+    if (!parent.exists && !intermediates) throw new Error(`No folder for ${this.path}`);
+    if (!parent.exists) parent.create({ intermediates });
+    phoneFiles.set(this.path, null);
+  }
+
+  createFile(name: string, _mimeType: string | null) {
+    const file = new File(this, name);
+    if (file.exists) throw new Error(`${file.path} already exists`);
+    file.write('');
+    return file;
+  }
+
+  list() {
+    if (!this.exists) throw new Error(`Nothing at ${this.path}`);
+    return [...phoneFiles]
+      .filter(([uri]) => parentOf(uri) === this.path)
+      .map(([uri, content]) => (content ? new File(uri) : new Directory(uri)));
+  }
+}
+phone.onReset(() => (Directory.picked = 'file:///picked'));
+
+export const Paths = {
+  document: new Directory(DOCUMENTS),
+  cache: new Directory(CACHE),
+  availableDiskSpace: 10e9 as number | null,
+};
+phone.onReset(() => (Paths.availableDiskSpace = 10e9));

@@ -1,0 +1,22 @@
+import { phone } from '../phone';
+
+export const NetworkStateType = Object.fromEntries(
+  ['NONE', 'UNKNOWN', 'CELLULAR', 'WIFI', 'ETHERNET'].map((type) => [type, type]),
+);
+
+const listeners = new Set<(state: object) => void>();
+phone.onKill(() => listeners.clear());
+
+const state = () => ({ type: phone.network, isConnected: phone.network !== 'NONE' });
+
+export const getNetworkStateAsync = async () => state();
+
+export function addNetworkStateListener(listener: (state: object) => void) {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+}
+
+export function changeNetwork(type: typeof phone.network) {
+  phone.network = type;
+  listeners.forEach((listener) => listener(state()));
+}
