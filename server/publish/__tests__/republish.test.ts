@@ -21,8 +21,8 @@ test('a later publish redoes only what changed, and keeps every id', async (t) =
     [tracks, sections, lessons, books].map((items) => items.map(({ id }) => id));
 
   await t.test('unchanged, it needs no tool and leaves the catalog and media alone', async (t) => {
-    const { PATH } = process.env;
-    t.after(() => (process.env.PATH = PATH));
+    const programs = process.env.PATH;
+    t.after(() => (process.env.PATH = programs));
     process.env.PATH = '';
     const served = () => snapshotOf(site.dataDir).filter((line) => !line.startsWith('.'));
     const before = served();

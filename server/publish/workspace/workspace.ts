@@ -1,17 +1,16 @@
 import Database from 'better-sqlite3';
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, open, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, open, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { setTimeout } from 'node:timers/promises';
 import type { z } from 'zod';
 
 import { mediaPath } from '../../db/catalogFile';
 import { PublishRefusal } from '../findings';
 import { hashFile } from './hashFile';
+import { replace } from './replace';
 
 const RECORD_FORMAT = 1;
-const RENAME_TRIES = 50;
 
 /** The name directly under media/ of every URL among an item's fields. */
 export function mediaNamesIn(fields: object): string[] {
@@ -23,18 +22,6 @@ export function mediaNamesIn(fields: object): string[] {
 async function flush(file: string, flags: string): Promise<void> {
   const handle = await open(file, flags);
   await handle.sync().finally(() => handle.close());
-}
-
-/** Windows refuses to replace a file while it is being read, as the server's catalog briefly is. */
-async function replace(from: string, to: string, tries = RENAME_TRIES): Promise<void> {
-  try {
-    await rename(from, to);
-  } catch (error) {
-    const { code = '' } = error as NodeJS.ErrnoException;
-    if (tries === 1 || !['EPERM', 'EBUSY'].includes(code)) throw error;
-    await setTimeout(100);
-    await replace(from, to, tries - 1);
-  }
 }
 
 /**
