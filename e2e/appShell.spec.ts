@@ -123,7 +123,9 @@ test('a new release leaves a lesson playing, and is used from the next start', a
       await takenOver;
     });
     const { currentTime } = await audioState(page);
-    await expect.poll(async () => (await audioState(page)).currentTime).toBeGreaterThan(currentTime);
+    await expect
+      .poll(async () => (await audioState(page)).currentTime)
+      .toBeGreaterThan(currentTime);
 
     // A second tab gets the new release, and the first keeps what it has yet to load.
     const second = await page.context().newPage();

@@ -2,6 +2,7 @@
 
 const SERVER_PATH = /^\/(catalog|health|media)(\/|$)/;
 const VERSIONED_PATH = /^\/(_expo\/static|assets|pdfjs)\//;
+const FILE = /\.[\w-]+$/;
 
 /** A file whose name changes whenever its content does. */
 export function isVersionedPath(pathname: string): boolean {
@@ -10,5 +11,5 @@ export function isVersionedPath(pathname: string): boolean {
 
 /** A screen, as opposed to a file or a part of the HTTP interface. */
 export function isAppPath(pathname: string): boolean {
-  return !SERVER_PATH.test(pathname) && !isVersionedPath(pathname) && !/^\/[^/]*\./.test(pathname);
+  return !SERVER_PATH.test(pathname) && !isVersionedPath(pathname) && !FILE.test(pathname);
 }
