@@ -1,7 +1,6 @@
 import type { Foundation } from '../foundation';
+import { ReadingService } from './readingService';
 
 export function createReadingServices(deps: Foundation) {
-  return {};
+  return { reading: new ReadingService(deps) };
 }
-
-export type ReadingServices = ReturnType<typeof createReadingServices>;
