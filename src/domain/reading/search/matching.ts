@@ -15,6 +15,7 @@ const LONGEST_WORD = 40;
 const SPACE_BEFORE_MARK = new RegExp(`\\s+[${MARKS}]+(?=[^\\s${MARKS}])`, 'g');
 const ARTICLE_OR_WAW = /^(?:و|[وف]?(?:[بك]?ال|لل))?$/;
 const PARTICLES = /^[وف]?[بكل]?$/;
+const PARTICLES_OR_ARTICLE = /^[وف]?(?:[بك]?(?:ال)?|لل?)$/;
 const PRONOUN = /^(?:ه|ها|هم|هما|هن|ك|كم|نا|ي|ا)?$/;
 const ALEF_LAM = new RegExp(`([${ALEFS}])([\\s${MARKS}]*)ل`, 'y');
 
@@ -27,7 +28,8 @@ function toSpan(text: string, start: number, end: number): Span {
 }
 
 const lettersOf = (words: string) => words.replaceAll(' ', '');
-const prefixOf = (text: string, span: Span) => toWords(text.slice(span.from, span.start));
+// Not folded, so that the start of «إلى» does not pass for the article.
+const prefixOf = (text: string, span: Span) => withoutMarks(text.slice(span.from, span.start));
 const suffixOf = (text: string, span: Span) => toWords(text.slice(span.end, span.to));
 
 /** Where the spaces differ from the query's, the end of one word and the start of the next are no hit. */
@@ -41,17 +43,19 @@ function respectsWords(text: string, span: Span, words: string): boolean {
   return splitAtMarks || suffixOf(text, span) === '';
 }
 
-/** An alef-lam where the article would stand is the article, unless the whole word says otherwise. */
-function respectsArticle(text: string, span: Span, words: string): boolean {
+/** Most alef-lams are what they seem, so one is read as lam-alef only where the word bears it out. */
+function isLikelySwap(text: string, span: Span, words: string): boolean {
   const found = lettersOf(toWords(text.slice(span.start, span.end)));
   const wanted = lettersOf(words);
   if (found === wanted) return true;
   const swapAt = [...found].findIndex((letter, index) => letter !== wanted[index]);
-  const couldBeArticle = PARTICLES.test(prefixOf(text, span) + found.slice(0, swapAt));
+  const endsInSwap = swapAt + 2 === wanted.length;
+  const prefix = prefixOf(text, span);
+  // «رجلا» never takes the article, so it is not in «الرجال».
+  if (!(endsInSwap ? PARTICLES : PARTICLES_OR_ARTICLE).test(prefix)) return false;
+  const couldBeArticle = PARTICLES.test(prefix + found.slice(0, swapAt));
   if (!couldBeArticle) return true;
-  return wanted.length > swapAt + 2
-    ? PRONOUN.test(suffixOf(text, span))
-    : suffixOf(text, span) === '';
+  return endsInSwap ? suffixOf(text, span) === '' : PRONOUN.test(suffixOf(text, span));
 }
 
 export function isWholeWord(text: string, span: Span): boolean {
@@ -71,7 +75,7 @@ export function findSpan(
     const span = toSpan(text, found.index, pattern.lastIndex);
     const isTrue =
       respectsWords(text, span, words) &&
-      (!words.includes('لا') || respectsArticle(text, span, words));
+      (!words.includes('لا') || isLikelySwap(text, span, words));
     if (isTrue && accept(span)) return span;
     result = 'near';
     pattern.lastIndex = found.index + 1;

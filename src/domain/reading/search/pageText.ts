@@ -24,10 +24,11 @@ const SOUND_LAM_ALEF = new RegExp(`ل[${MARKS}]*[${ALEFS}](?!ل)`);
 const SWAPPED_DIVINE_NAME = new RegExp(`(ا|^|\\s[وف]?)هلل`, 'g');
 
 // The article begins words, and ta marbuta and alef maqsura end them.
-const DIRECTION_SIGN = new RegExp(
-  `((?:^|\\s)ال[ء-ي]{2}|[ء-ي][${MARKS}]*[ةى](?![ء-ي]))|(?:^|\\s)[ةى][ء-ي]{2}|[ء-ي]{3}لا(?![ء-ي${MARKS}])`,
-  'g',
-);
+const LETTER = `(?:[ء-ي][${MARKS}]*)`;
+const FORWARD_SIGN = `(?:^|\\s)ال${LETTER}{2}|${LETTER}[ةى](?![${MARKS}]*[ء-ي])`;
+const ENDING_FIRST = `(?:^|\\s)[${MARKS}]*[ةى][${MARKS}]*${LETTER}{2}`;
+const ARTICLE_LAST = `${LETTER}{3}لا(?![ء-ي${MARKS}])`;
+const DIRECTION_SIGN = new RegExp(`(${FORWARD_SIGN})|(${ENDING_FIRST})|${ARTICLE_LAST}`, 'g');
 const DECISIVE_LEAD = 4;
 const LEFT_TO_RIGHT_RUN = /[A-Za-z0-9٠-٩]+/g;
 
@@ -39,14 +40,16 @@ function clean(text: string): string {
 /** Positive for text in reading order, negative for reversed text, and 0 where nothing tells. */
 function direction(text: string): number {
   let lead = 0;
+  let hasEndingFirst = false;
   DIRECTION_SIGN.lastIndex = 0;
-  while (Math.abs(lead) < DECISIVE_LEAD) {
+  while (lead < DECISIVE_LEAD) {
     const sign = DIRECTION_SIGN.exec(text);
     if (!sign) break;
     lead += sign[1] ? 1 : -1;
+    hasEndingFirst ||= sign[2] !== undefined;
   }
-  // One word such as «مستقبلا» looks reversed without being so.
-  return lead === -1 ? 0 : lead;
+  // A rhyme such as «قليلا، جميلا» looks like reversed articles, but no sound word begins with an ending.
+  return lead > 0 || (lead < -1 && hasEndingFirst) ? lead : 0;
 }
 
 export function reverse(text: string): string {
