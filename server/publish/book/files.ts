@@ -1,17 +1,19 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
+import { replace } from '../workspace/replace';
+
 /** Has `make` write a file or folder under a passing name, so that `target` is whole or absent. */
-export async function createWhole(
+async function createWhole(
   target: string,
   make: (draft: string) => Promise<unknown>,
 ): Promise<void> {
   const draft = join(dirname(target), `.${randomUUID()}.part`);
   try {
     await make(draft);
-    await rename(draft, target);
+    await replace(draft, target);
   } finally {
     await rm(draft, { recursive: true, force: true });
   }
@@ -19,6 +21,18 @@ export async function createWhole(
 
 export function writeWhole(target: string, data: Parameters<typeof writeFile>[1]): Promise<void> {
   return createWhole(target, (draft) => writeFile(draft, data, { flush: true }));
+}
+
+/** Copied and not renamed, since the two may lie on different disks. */
+export async function moveFolderWhole(folder: string, target: string): Promise<void> {
+  const finished = (await readdir(folder)).filter((name) => !name.endsWith('.part'));
+  await createWhole(target, async (draft) => {
+    await mkdir(draft);
+    for (const name of finished) {
+      await writeFile(join(draft, name), await readFile(join(folder, name)), { flush: true });
+    }
+  });
+  await rm(folder, { recursive: true });
 }
 
 /** Saves JSON under a name made from its content, and returns that name. */

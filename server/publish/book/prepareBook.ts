@@ -1,16 +1,17 @@
 import { createReadStream, existsSync } from 'node:fs';
-import { cp, mkdir, rm, stat } from 'node:fs/promises';
+import { mkdir, stat } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 
 import type { LimitFunction } from 'p-limit';
 
-import { createWhole, missingPages, saveJson, writeWhole } from './files';
+import { missingPages, moveFolderWhole, saveJson, writeWhole } from './files';
 import { DamagedPdfError, inspectPdf } from './inspectPdf';
+import { canReadArabic, recognisePages } from './ocr';
 import { readOutline } from './outline';
 import { drawCover, drawPages } from './pictures';
 import { readRecord, saveRecord } from './record';
 import { toRuns, type PageRun } from './render';
-import { canReadArabic, collectText, recognisePages } from './text';
+import { collectText } from './text';
 
 export interface BookJob {
   file: string;
@@ -113,13 +114,7 @@ async function prepare(job: BookJob): Promise<PreparedBook> {
     job,
   );
 
-  if (drawnInto !== pagesFolder) {
-    // Copied and not moved, since the cache may lie on another disk.
-    await createWhole(pagesFolder, (draft) =>
-      cp(drawnInto, draft, { recursive: true, filter: (path) => !path.endsWith('.part') }),
-    );
-    await rm(drawnInto, { recursive: true });
-  }
+  if (drawnInto !== pagesFolder) await moveFolderWhole(drawnInto, pagesFolder);
   if (!existsSync(inMedia(names.cover))) await limit(drawCover, pagesFolder, inMedia(names.cover));
 
   const saveText = async () => {

@@ -4,47 +4,16 @@ import { join } from 'node:path';
 
 import type { BookText } from '@/domain/reading/bookFiles';
 
-import { MissingToolError, runTool, ToolFailedError } from '../runTool';
-import { writeWhole } from './files';
-import { renderPages, type PageRun } from './render';
+import { runTool } from '../runTool';
 
-/** A4 at 200 dots an inch. */
-const OCR_LONG_SIDE = 2340;
-const OCR_TIMEOUT_MS = 600_000;
-
-/** Drops the direction marks and blank lines that the tools add; a third of poppler's output. */
-function tidy(text: string): string {
+/** Drops the direction marks and blank lines that the tools add. */
+export function tidy(text: string): string {
   // poppler writes punctuation between Arabic words as a left-to-right run, space first.
   return text
     .replace(/\u202A([\p{P} ]+)\u202C/gu, (_, run: string) => [...run].reverse().join(''))
     .replace(/[\u200E\u200F\u202A-\u202E]/g, '')
     .replace(/\s+/g, (space) => (space.includes('\n') ? '\n' : ' '))
     .trim();
-}
-
-export async function canReadArabic(): Promise<boolean> {
-  try {
-    const { stdout } = await runTool('tesseract', ['--list-langs']);
-    return /^ara\s*$/m.test(stdout.toString());
-  } catch (error) {
-    if (error instanceof MissingToolError || error instanceof ToolFailedError) return false;
-    throw error;
-  }
-}
-
-/** Reads a run of pages by OCR into `folder` as 1.txt, 2.txt and so on. */
-export async function recognisePages(pdf: string, run: PageRun, folder: string): Promise<void> {
-  const bitmaps = await renderPages(pdf, run, { longSide: OCR_LONG_SIDE, gray: true });
-  for (const { page, file } of bitmaps) {
-    // Piped, because tesseract on Windows cannot open a path with Arabic in it.
-    const { stdout } = await runTool('tesseract', ['-', '-', '-l', 'ara', '--dpi', '200'], {
-      input: file,
-      // Every core already has a page of its own.
-      env: { OMP_THREAD_LIMIT: '1' },
-      timeoutMs: OCR_TIMEOUT_MS,
-    });
-    await writeWhole(join(folder, `${page}.txt`), tidy(stdout.toString()));
-  }
 }
 
 async function readLayers(pdf: string, first: number, last: number): Promise<string[]> {

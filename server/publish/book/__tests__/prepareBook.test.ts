@@ -13,15 +13,10 @@ const file = saveFile(pdfOf(pagesSaying('one', 'two', 'three')));
 const listing = (folder: string) =>
   readdirSync(folder, { recursive: true, encoding: 'utf8' }).sort();
 
-async function withEnv<T>(name: string, value: string, work: () => Promise<T>): Promise<T> {
-  const before = process.env[name];
-  process.env[name] = value;
-  try {
-    return await work();
-  } finally {
-    if (before === undefined) delete process.env[name];
-    else process.env[name] = before;
-  }
+function withEnv<T>(changes: Record<string, string>, work: () => Promise<T>): Promise<T> {
+  const before = process.env;
+  process.env = { ...before, ...changes };
+  return work().finally(() => (process.env = before));
 }
 
 /** The work that a run reports as its total. */
@@ -37,7 +32,7 @@ test('serves the PDF unchanged, and runs no program when nothing has changed', a
   assert.deepEqual([book.pages, book.sizeBytes, book.lacksOcr], [3, statSync(file).size, false]);
 
   for (const ocr of [true, false]) {
-    const again = await withEnv('PATH', '', () => prepare(file, { ocr }, data));
+    const again = await withEnv({ PATH: '' }, () => prepare(file, { ocr }, data));
     assert.deepEqual(again.book, book);
   }
 });
@@ -59,7 +54,7 @@ test('makes again whatever is missing from the media, without repeating OCR', as
 
 test('reports a lack of OCR, which a later publish fills in under a new name', async () => {
   const { book: off, data } = await prepare(file, { ocr: false });
-  const noArabic = await withEnv('TESSDATA_PREFIX', newFolder(), () =>
+  const noArabic = await withEnv({ TESSDATA_PREFIX: newFolder() }, () =>
     prepare(file, { ocr: true }, data),
   );
   assert.deepEqual([off.lacksOcr, noArabic.book.lacksOcr, noArabic.text.ocr], [true, true, false]);

@@ -59,7 +59,7 @@ function isLikelySwap(text: string, span: Span, words: string): boolean {
 }
 
 export function isWholeWord(text: string, span: Span): boolean {
-  return withoutMarks(text.slice(span.from, span.start) + text.slice(span.end, span.to)) === '';
+  return !/[ء-ي]/.test(prefixOf(text, span) + suffixOf(text, span));
 }
 
 /** The first true match; 'near' if the pattern matched only falsely, as a longer query still may match. */

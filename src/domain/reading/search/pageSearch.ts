@@ -64,7 +64,7 @@ export function createPageSearch(words: string): (page: Page) => Outcome {
     // The words around it may be reversed too, so none is shown.
     return {
       before: '',
-      match: reverse(text.slice(span.from, span.to)),
+      match: reverse(text.slice(span.start, span.end)),
       after: '',
       fromOcr: false,
     };

@@ -13,8 +13,7 @@ export interface PageText {
 
 const NEEDS_CLEANING = /[\u061C\u200B-\u200F\u202A-\u202E\u2066-\u2069\uFB00-\uFEFF]/;
 const INVISIBLE = /[\u061C\u200B-\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
-// The honorific ligatures (U+FDFA and on) stay, as a reader expects to see them.
-const PRESENTATION_FORMS = /[\uFB00-\uFDF9\uFE70-\uFEFC]+/g;
+const PRESENTATION_FORMS = /[\uFB00-\uFDFF\uFE70-\uFEFC]+/g;
 
 // No word begins with two alefs: this is «الإ» or «إلا» with its ligature's letters swapped.
 const SWAP_SIGN = new RegExp(`(?:^|\\s)[وفبك]?[${ALEFS}]{2}ل`);
