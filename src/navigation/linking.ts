@@ -3,6 +3,19 @@ import { getStateFromPath, type LinkingOptions } from '@react-navigation/native'
 import { parseWholeNumber } from '@/core/numbers';
 import type { RootRoutes } from '@/presentation/routes';
 
+/** Keeps one sound value of each parameter that a link may carry, and drops the rest. */
+function withKnownQuery(link: string): string {
+  const [path = '', query] = link.split('#')[0]?.split('?') ?? [];
+  const given = new URLSearchParams(query);
+  const wholeNumber = (name: string) => parseWholeNumber(given.get(name)?.split('.')[0] ?? '');
+  const known = Object.entries({
+    t: wholeNumber('t'),
+    page: wholeNumber('page'),
+    certificateId: given.get('certificateId')?.match(/^[\w-]+$/)?.[0],
+  }).flatMap(([name, value]) => (value === undefined ? [] : [`${name}=${value}`]));
+  return known.length > 0 ? `${path}?${known.join('&')}` : path;
+}
+
 export const linking: LinkingOptions<RootRoutes> = {
   prefixes: ['durus://'],
   config: {
@@ -20,9 +33,9 @@ export const linking: LinkingOptions<RootRoutes> = {
           Settings: 'settings',
         },
       },
-      Player: { path: 'lesson/:id', parse: { t: (t) => parseWholeNumber(t.split('.')[0] ?? '') } },
+      Player: { path: 'lesson/:id', parse: { t: Number } },
       Night: 'night',
-      Reader: { path: 'read/:id', parse: { page: parseWholeNumber } },
+      Reader: { path: 'read/:id', parse: { page: Number } },
       Video: 'video/:id',
       Notebook: 'notebook',
       Glossary: 'glossary',
@@ -38,7 +51,7 @@ export const linking: LinkingOptions<RootRoutes> = {
   },
   getStateFromPath(path, config) {
     try {
-      return getStateFromPath(path, config);
+      return getStateFromPath(withKnownQuery(path), config);
     } catch {
       // A link cut off in the middle of an escape cannot be decoded.
       return { routes: [{ name: 'Tabs' }, { name: 'NotFound' }] };
