@@ -5,7 +5,8 @@ import { Provider } from 'react-redux';
 
 import type { Services } from '@/domain/services';
 
-import { Messages } from './components/Messages';
+import { UnderStorageNotice } from './components/StorageNotice';
+import { ToastHost } from './components/ToastHost';
 import { useAppSelector } from './hooks/useAppSelector';
 import { useCatalogSync } from './hooks/useCatalogSync';
 import { ServicesContext } from './hooks/useServices';
@@ -39,8 +40,10 @@ function ThemedApp({ children }: { children: ReactNode }) {
   return (
     <ThemeScope scheme={theme === 'system' ? system : theme}>
       <SystemChrome theme={theme} />
-      <PlaybackInput>{children}</PlaybackInput>
-      <Messages layer={0} />
+      <UnderStorageNotice>
+        <PlaybackInput>{children}</PlaybackInput>
+      </UnderStorageNotice>
+      <ToastHost layer={0} />
     </ThemeScope>
   );
 }

@@ -13,13 +13,24 @@ interface Props extends Omit<PressableProps, 'children'> {
   leading?: ReactNode;
   /** Controls of their own, beside the row's tap area. Without any, a tappable row shows a chevron. */
   trailing?: ReactNode;
+  /** Shown in place of the chevron, inside the tap area, such as a switch's knob. */
+  accessory?: ReactNode;
   /** Under the caption, such as a progress bar. */
   children?: ReactNode;
 }
 
 const BODY = 'min-h-[68px] flex-1 flex-row items-center gap-3 py-2.5 ps-3';
 
-export function Row({ title, caption, leading, trailing, children, className, ...press }: Props) {
+export function Row({
+  title,
+  caption,
+  leading,
+  trailing,
+  accessory,
+  children,
+  className,
+  ...press
+}: Props) {
   const content = (
     <>
       {leading}
@@ -43,7 +54,7 @@ export function Row({ title, caption, leading, trailing, children, className, ..
           {content}
           {trailing === undefined && (
             <View className="px-2">
-              <Icon name="chevron-left" size={13} tone="secondary" />
+              {accessory ?? <Icon name="chevron-left" size={13} tone="secondary" />}
             </View>
           )}
         </Touchable>

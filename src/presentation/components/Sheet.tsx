@@ -10,7 +10,8 @@ import { toastSlice } from '../store/toast';
 import { ThemeScope, useScheme } from '../theme/ThemeScope';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { Messages } from './Messages';
+import { StorageNotice } from './StorageNotice';
+import { ToastHost } from './ToastHost';
 
 const LayerContext = createContext(0);
 const FILL = { flex: 1 };
@@ -70,6 +71,7 @@ export function Sheet({ title, onClose, tall, children }: Props) {
                 </AppText>
                 <IconButton icon="times" tone="secondary" label={strings.close} onPress={onClose} />
               </View>
+              <StorageNotice />
               <LayerContext value={layer}>
                 {tall ? (
                   <View className="flex-1">{children}</View>
@@ -83,7 +85,7 @@ export function Sheet({ title, onClose, tall, children }: Props) {
                 )}
               </LayerContext>
             </View>
-            <Messages layer={layer} />
+            <ToastHost layer={layer} />
           </KeyboardAvoidingView>
         </ThemeScope>
       </GestureHandlerRootView>

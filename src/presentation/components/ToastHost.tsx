@@ -7,23 +7,24 @@ import { useAppSelector } from '../hooks/useAppSelector';
 import { useServices } from '../hooks/useServices';
 import { toastSlice } from '../store/toast';
 import { AppText } from './AppText';
-import { StorageNotice } from './StorageNotice';
 import { Touchable } from './Touchable';
 
 const SHOWN_MS = { plain: 3000, withAction: 8000 };
 
-/** Toasts and storage notices, over everything else. `layer` is 0 for the app, 1 for a sheet on it. */
-export function Messages({ layer }: { layer: number }) {
-  const { top } = useSafeAreaInsets();
+/** Clear of the tab bar and the mini player. */
+const ABOVE_BARS = 136;
+
+/** `layer` is 0 for the app and 1 for a sheet on it. Only the top layer draws the toast. */
+export function ToastHost({ layer }: { layer: number }) {
+  const { top, bottom } = useSafeAreaInsets();
   const onTop = useAppSelector((state) => state.toast.sheets === layer);
   if (!onTop) return null;
   return (
     <View
       pointerEvents="box-none"
-      className="absolute w-full max-w-column gap-2 self-center px-4"
-      style={{ top: top + 64 }}
+      className="absolute w-full max-w-column self-center px-4"
+      style={layer === 0 ? { bottom: bottom + ABOVE_BARS } : { top: top + 12 }}
     >
-      <StorageNotice />
       <ToastView />
     </View>
   );
@@ -62,7 +63,7 @@ function ToastView() {
             action.onPress();
           }}
         >
-          <AppText variant="strong" tone="tint" className="underline">
+          <AppText variant="strong" tone="tint">
             {action.label}
           </AppText>
         </Touchable>
