@@ -18,7 +18,11 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleDevelopmentRegion: 'ar' },
+    infoPlist: {
+      CFBundleDevelopmentRegion: 'ar',
+      // HTTPS only, but for a development server on the local network.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_ID,
@@ -43,7 +47,7 @@ const config: ExpoConfig = {
       'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
-  web: { output: 'single', lang: 'ar', favicon: './assets/icon.png' },
+  web: { output: 'single', lang: 'ar' },
   plugins: [
     // Plugins change a file in reverse order, so this one has the last word.
     './plugins/withoutPush',
