@@ -69,4 +69,9 @@ module.exports = defineConfig([
     files: [...TESTS, '*.config.js', 'scripts/**', 'plugins/**', 'sample/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
+  {
+    // Jest's mock factories must use `require`, and Playwright's fixtures must destructure.
+    files: TESTS,
+    rules: { '@typescript-eslint/no-require-imports': 'off', 'no-empty-pattern': 'off' },
+  },
 ]);
