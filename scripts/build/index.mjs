@@ -50,6 +50,8 @@ async function buildTarget(name) {
   rmSync(draft, { recursive: true, force: true });
   mkdirSync(draft, { recursive: true });
   await (await load()).default(draft, { quick });
+  // Or its helper process would stay for as long as `npm start` serves.
+  await (await import('esbuild')).stop();
   writeFileSync(path.join(draft, path.basename(stamp)), wanted);
   rmSync(output, { recursive: true, force: true });
   mkdirSync(path.dirname(output), { recursive: true });

@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { createServer } from '../api/createServer';
 import { SERVE_USAGE, readServeOptions, type ServeOptions } from './serveOptions';
+import { waitForStopRequest } from './stopRequest';
 
 // The same from server/cli and from dist/server, where this is bundled.
 const PACKAGE_DIR = path.resolve(__dirname, '../..');
@@ -24,9 +25,7 @@ export async function runServeCommand(args: string[]): Promise<number> {
     return 0;
   }
 
-  const stopRequested = new Promise((resolve) => {
-    process.on('SIGTERM', resolve).on('SIGINT', resolve);
-  });
+  const stopRequested = waitForStopRequest();
   const app = createServer({
     dataDir: options.dataDir,
     webDir: path.join(PACKAGE_DIR, 'dist/web'),

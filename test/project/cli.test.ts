@@ -9,7 +9,8 @@ import { after, test } from 'node:test';
 import { version } from '../../package.json';
 import { day, lessonRows, writeCatalog, writeFiles } from '../../server/api/__tests__/dataFolder';
 import { send } from '../../server/api/__tests__/testServer';
-import { BUILT_DURUS, makeScratchFolder, startDurus } from './support/processes';
+import { npmCommand } from './support/npm';
+import { BUILT_DURUS, makeScratchFolder, startDurus, startServing } from './support/processes';
 
 const dataDir = makeScratchFolder();
 writeCatalog(dataDir, lessonRows(1, day(1)));
@@ -62,3 +63,14 @@ test('SIGTERM stops the server cleanly, though a player holds its stream open', 
   assert.equal(await server.stop('SIGTERM'), 0);
   assert.equal(server.output(), `Serving at ${server.origin}\nData folder: ${dataDir}\nStopped.\n`);
 });
+
+test(
+  '`npm start` serves, and stopping npm leaves no server behind',
+  { timeout: 120_000 },
+  async () => {
+    const server = await startServing(...npmCommand('start', '--', '--data', dataDir));
+    assert.equal((await send(server.origin, '/catalog')).json().lessons.length, 1);
+    await server.stop('SIGTERM');
+    assert.match(server.output(), /Stopped\.\n/);
+  },
+);

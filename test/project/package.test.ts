@@ -9,14 +9,13 @@ import { catalogReplySchema } from '@/domain/catalog/schema';
 import { name, version } from '../../package.json';
 import { writeFiles } from '../../server/api/__tests__/dataFolder';
 import { send } from '../../server/api/__tests__/testServer';
+import { npmCommand } from './support/npm';
 import { PROJECT_DIR, makeScratchFolder, startDurus } from './support/processes';
 
 const SQLITE = 'node_modules/better-sqlite3';
 
 function npm(cwd: string, ...args: string[]): string {
-  const script = process.env.npm_execpath;
-  const [program, ...first] = script ? [process.execPath, script] : ['npm'];
-  return execFileSync(program, [...first, ...args], { cwd, encoding: 'utf8', stdio: 'pipe' });
+  return execFileSync(...npmCommand(...args), { cwd, encoding: 'utf8', stdio: 'pipe' });
 }
 
 /**

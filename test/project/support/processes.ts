@@ -4,7 +4,6 @@ import { chmodSync, mkdirSync, mkdtempSync, writeFileSync } from 'node:fs';
 import { connect, createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
 import { setTimeout as pause } from 'node:timers/promises';
 
 export const PROJECT_DIR = path.resolve(__dirname, '../../..');
@@ -43,17 +42,22 @@ function stopperOf(child: ChildProcess) {
 }
 
 /** Runs `durus serve`, on a free port unless `args` names one, and waits for its address. */
-export async function startDurus(args: string[], { script = BUILT_DURUS, cwd = PROJECT_DIR } = {}) {
+export function startDurus(args: string[], { script = BUILT_DURUS, cwd = PROJECT_DIR } = {}) {
+  return startServing(process.execPath, [script, 'serve', ...args], cwd);
+}
+
+export async function startServing(program: string, args: string[], cwd = PROJECT_DIR) {
   const env = { ...process.env, DATA_DIR: '', HOST: '', PORT: '0' };
-  const child = spawn(process.execPath, [script, 'serve', ...args], { cwd, env });
+  const child = spawn(program, args, { cwd, env });
   const stop = stopperOf(child);
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
-  const [line] = await Promise.race([
-    once(createInterface(child.stdout), 'line'),
-    once(child, 'close').then(() => Promise.reject(new Error(`durus ended: ${output}`))),
-  ]);
-  return { origin: /http:\S+/.exec(line)![0], stop, output: () => output };
+  const address = () => /Serving at (\S+)\n/.exec(output)?.[1];
+  await waitUntil('durus serves', async () => {
+    if (child.exitCode !== null) throw new Error(`durus ended: ${output}`);
+    return Boolean(address());
+  });
+  return { origin: address()!, stop, output: () => output };
 }
 
 /** Runs nginx with all of its files in `folder`, and waits until it listens on `port`. */
