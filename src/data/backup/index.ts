@@ -1,5 +1,7 @@
 import type { BackupDevices } from '@/domain/backup';
 
+import { createDocuments } from './documents';
+
 export function createBackupDevices(): BackupDevices {
-  return {};
+  return { documents: createDocuments() };
 }

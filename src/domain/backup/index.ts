@@ -1,9 +1,16 @@
 import type { Foundation } from '../foundation';
+import type { Documents } from './documents';
 
-export type BackupDevices = object;
-
-export function createBackupServices(deps: Foundation & BackupDevices) {
-  return {};
+export interface BackupDevices {
+  documents: Documents;
 }
 
-export type BackupServices = ReturnType<typeof createBackupServices>;
+export function createBackupServices(deps: Foundation & BackupDevices) {
+  return {
+    eraseEverything: () =>
+      Promise.all([deps.documents.clearTemporary(), deps.storage.erase()]).then(
+        () => true,
+        () => false,
+      ),
+  };
+}
