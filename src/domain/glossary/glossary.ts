@@ -1,0 +1,68 @@
+import { foldArabic } from '@/core/text/fold';
+
+import type { Term } from '../catalog/schema';
+
+const ARTICLE = 'ال';
+// An alef with a hamza, or a lam with a vowel of its own, belongs to the word: إلحاد، آلة، أَلَم.
+const WRITTEN_ARTICLE = /^[اٱ][\p{M}\u0640]*ل/u;
+// These begin with the same two letters as the article does: التزام، التفات، التماس.
+const HAS_KASRA = /^[اٱ]\u0650/;
+const NAME_OF_GOD = /^(الله|اللهم)( |$)/;
+
+interface Entry {
+  term: Term;
+  /** Folded, as it is written. */
+  name: string;
+  /** Folded, less its article. */
+  stem: string;
+}
+
+function entryOf(term: Term): Entry {
+  const written = term.term.normalize('NFKC').replace(/^[^\p{L}\p{N}]+/u, '');
+  const name = foldArabic(written).replace(/^ء/, 'ا');
+  const hasArticle =
+    WRITTEN_ARTICLE.test(written) &&
+    !HAS_KASRA.test(written) &&
+    !NAME_OF_GOD.test(name) &&
+    name.length > ARTICLE.length + 1;
+  return { term, name, stem: hasArticle ? name.slice(ARTICLE.length) : name };
+}
+
+// Once folded, the Arabic letters stand in Unicode in the order of the alphabet.
+const compare = (a: string, b: string) => (a < b ? -1 : Number(a > b));
+
+/** Terms in Arabic order, ignoring a leading ال, and the search among them. */
+export class Glossary {
+  readonly terms: readonly Term[];
+  private readonly entries: Entry[];
+
+  constructor(terms: Iterable<Term>) {
+    this.entries = [...terms]
+      .map(entryOf)
+      .sort((a, b) => compare(a.stem, b.stem) || compare(a.term.term, b.term.term));
+    this.terms = this.entries.map(({ term }) => term);
+  }
+
+  /**
+   * Best first: the term itself, then those that begin with the query, have a word that does,
+   * or hold it anywhere. An article on either side does not count.
+   */
+  search(typed: string): readonly Term[] {
+    const query = foldArabic(typed).replace(/^ء/, 'ا');
+    if (query === '') return this.terms;
+    const bare = query.startsWith(ARTICLE) ? query.slice(ARTICLE.length) || query : query;
+    const wordStarts = [` ${bare}`, ` ${ARTICLE}${bare}`];
+    const ranks: Term[][] = [[], [], [], [], []];
+    const rankOf = ({ name, stem }: Entry) => {
+      if (name === query || stem === query) return 0;
+      if (stem === bare) return 1;
+      if (name.startsWith(query) || stem.startsWith(query) || stem.startsWith(bare)) return 2;
+      if (wordStarts.some((start) => name.includes(start))) return 3;
+      return name.includes(query) ? 4 : -1;
+    };
+    for (const entry of this.entries) {
+      if (entry.name.includes(bare)) ranks[rankOf(entry)]?.push(entry.term);
+    }
+    return ([] as Term[]).concat(...ranks);
+  }
+}

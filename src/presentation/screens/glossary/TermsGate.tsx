@@ -1,0 +1,37 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { strings } from '@/core/strings';
+import type { Term } from '@/domain/catalog/schema';
+
+import { CatalogGate } from '../../components/CatalogGate';
+import { LoadingView, StateView } from '../../components/StateView';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useServices } from '../../hooks/useServices';
+
+export type Terms = ReadonlyMap<string, Term>;
+
+/** Reads the terms, which the launch leaves on disk, and stands in for its content meanwhile. */
+export function TermsGate({ children }: { children(terms: Terms): ReactNode }) {
+  const terms = useAppSelector((state) => state.catalog.terms);
+  return <CatalogGate>{() => (terms ? children(terms) : <ReadingTerms />)}</CatalogGate>;
+}
+
+function ReadingTerms() {
+  const { catalog } = useServices();
+  const { isError, isFetching, refetch } = useQuery({
+    queryKey: ['terms'],
+    queryFn: () => catalog.loadTerms().then(() => true),
+    networkMode: 'always',
+    retry: false,
+  });
+  if (!isError || isFetching) return <LoadingView />;
+  return (
+    <StateView
+      icon="wifi"
+      title={strings.glossary.failed}
+      hint={strings.glossary.failedHint}
+      action={{ label: strings.retry, onPress: () => void refetch(), testID: 'retry' }}
+    />
+  );
+}
