@@ -1,1 +1,45 @@
-export const bookmarks = {};
+import { counted } from '../format/count';
+import { nouns } from './nouns';
+
+export const bookmarks = {
+  title: 'علاماتي',
+  titleWithCount: (count: number) => (count > 0 ? `علاماتي (${count})` : 'علاماتي'),
+  showAll: 'عرض الكل',
+  noneInLesson: 'لا علامات في هذا الدرس بعد',
+  noneInLessonHint: 'ضع علامة عند كل فائدة تسمعها، لتعود إليها بلمسة.',
+  noNote: 'بلا فائدة مكتوبة',
+  shortPage: (page: number) => `ص ${page}`,
+  page: (page: number) => `صفحة ${page}`,
+  playFrom: (time: string) => `استمع من ${time}`,
+  openPage: (page: number) => `افتح الصفحة ${page}`,
+  edit: (place: string) => `عدّل العلامة: ${place}`,
+  lessonGone: 'أُزيل هذا الدرس',
+  bookGone: 'أُزيل هذا الكتاب',
+  untitled: 'بلا عنوان',
+  sheet: {
+    added: 'وُضعت العلامة',
+    editing: 'تعديل العلامة',
+    note: 'الفائدة',
+    placeholder: 'قيّد ما استفدته، إن شئت…',
+    full: (limit: number) => `لا تتسع الفائدة لأكثر من ${limit} حرف.`,
+    earlier: (sec: number) => `قدّم العلامة ${counted(sec, nouns.second, 'oblique')}`,
+    later: (sec: number) => `أخّر العلامة ${counted(sec, nouns.second, 'oblique')}`,
+    offer: (lesson: string, time: string) => `أتربط هذه الصفحة بدرس «${lesson}» عند ${time}؟`,
+    linked: (lesson: string, time: string) => `مربوطة بدرس «${lesson}» عند ${time}`,
+    link: 'اربطها',
+    unlink: 'فكّ الربط',
+    merged: 'دُمجت مع علامة في الموضع نفسه',
+    deleted: 'حُذفت العلامة',
+  },
+  notebook: {
+    search: 'ابحث في فوائدك',
+    books: 'الكتب',
+    empty: 'لا علامات بعد',
+    emptyHint: 'ضع علامة وأنت تستمع أو تقرأ، واكتب فائدتها، تجدها هنا.',
+    browse: 'تصفّح الدروس',
+    unreadable: 'تعذّرت قراءة علاماتك',
+    unreadableHint: 'لم يُحذف منها شيء. أعد المحاولة.',
+    save: { all: 'احفظ العلامات في ملف', found: 'احفظ نتائج البحث في ملف' },
+    share: { all: 'شارك العلامات', found: 'شارك نتائج البحث' },
+  },
+};

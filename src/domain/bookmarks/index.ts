@@ -1,7 +1,8 @@
 import type { Foundation } from '../foundation';
+import { BookmarkService } from './bookmarkService';
 
 export function createBookmarkServices(deps: Foundation) {
-  return {};
+  return { bookmarks: new BookmarkService(deps) };
 }
 
 export type BookmarkServices = ReturnType<typeof createBookmarkServices>;

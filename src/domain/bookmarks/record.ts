@@ -27,7 +27,12 @@ export const bookmarkSchema = z
 
 export type Bookmark = z.infer<typeof bookmarkSchema>;
 
+export interface Moment {
+  lessonId: string;
+  timeSec: number;
+}
+
 export interface BookmarkAnchor {
-  moment?: { lessonId: string; timeSec: number };
+  moment?: Moment;
   page?: { bookId: string; page: number };
 }
