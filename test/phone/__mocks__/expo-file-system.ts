@@ -1,7 +1,11 @@
+import { Platform } from 'react-native';
+
+import { FakeMedia } from '../../support/fakeMedia';
 import { phone } from '../phone';
 
 /** Files by URI. A folder is a key whose value is null. */
 export const phoneFiles = new Map<string, Buffer | null>();
+const writtenAt = new WeakMap<Buffer, number>();
 const DOCUMENTS = 'file:///app/documents';
 const CACHE = 'file:///app/cache';
 
@@ -40,6 +44,14 @@ class Entry {
 }
 
 export class File extends Entry {
+  static createDownloadTask(...args: ConstructorParameters<typeof DownloadTask>) {
+    return new DownloadTask(...args);
+  }
+
+  get lastModified() {
+    return writtenAt.get(phoneFiles.get(this.path)) ?? null;
+  }
+
   get uri() {
     return this.path;
   }
@@ -51,6 +63,7 @@ export class File extends Entry {
   write(content: string | Uint8Array) {
     if (!phoneFiles.has(parentOf(this.path))) throw new Error(`No folder for ${this.path}`);
     phoneFiles.set(this.path, Buffer.from(content));
+    writtenAt.set(this.content(), Date.now());
   }
 
   async text() {
@@ -135,3 +148,51 @@ export const Paths = {
   availableDiskSpace: 10e9 as number | null,
 };
 phone.onReset(() => (Paths.availableDiskSpace = 10e9));
+
+/** What downloads reach: `phoneMedia.serve(path, content)`, `.hold(path)`, `.fail(path, how)`. */
+export let phoneMedia = new FakeMedia(() => phone.server);
+phone.onReset(() => (phoneMedia = new FakeMedia(() => phone.server)));
+
+const never = new Promise<never>(() => {});
+let processId = 0;
+phone.onKill(() => processId++);
+
+/**
+ * Saves any 200 reply, and names another status only in its message. Android writes straight into
+ * the destination and never settles once cancelled; iOS moves the file in when it is complete.
+ */
+export class DownloadTask {
+  constructor(
+    private readonly url: string,
+    private readonly destination: File,
+    private readonly options: { signal?: AbortSignal; onProgress?(progress: object): void } = {},
+  ) {}
+
+  downloadAsync(): Promise<File> {
+    const { signal } = this.options;
+    const startedIn = processId;
+    const dead = () => signal?.aborted || startedIn !== processId;
+    return new Promise((resolve, reject) => {
+      signal?.addEventListener('abort', () => {
+        if (Platform.OS === 'ios') reject(new Error('The operation was aborted.'));
+      });
+      this.receive(dead).then(resolve, ({ message }) => {
+        if (!dead()) reject(new Error(`Unable to download a file: ${message}`));
+      });
+    });
+  }
+
+  private async receive(dead: () => boolean): Promise<File> {
+    let content: Buffer;
+    if (phone.network === 'NONE') throw new Error('The connection was lost');
+    for await (content of phoneMedia.get(this.url)) {
+      if (dead()) return never;
+      if (phone.network === 'NONE') throw new Error('The connection was lost');
+      if (Platform.OS === 'android') this.destination.write(content);
+      this.options.onProgress?.({ bytesWritten: content.length, totalBytes: -1 });
+    }
+    if (dead()) return never;
+    this.destination.write(content);
+    return this.destination;
+  }
+}

@@ -1,0 +1,60 @@
+import type { Failure } from './record';
+
+/** Why a file could not be had. */
+export class MediaError extends Error {
+  constructor(
+    readonly failure: Failure,
+    cause?: unknown,
+  ) {
+    super(`Could not get the file: ${failure}`, { cause });
+  }
+}
+
+export interface OpenFile {
+  uri: string;
+  release(): void;
+}
+
+/** One flat folder of media files, for downloads and for what was only opened. */
+export interface FileStore {
+  list(): Promise<string[]>;
+  /** Undefined where there is no such file. */
+  stat(name: string): Promise<{ size: number; storedAt: number } | undefined>;
+  /**
+   * Streams the reply into `name`. Rejects with a `MediaError`, at once on abort, and may then
+   * leave part of the file.
+   */
+  fetch(
+    url: string,
+    name: string,
+    options: { signal: AbortSignal; onBytes(written: number): void },
+  ): Promise<void>;
+  /** Replaces any file called `to`. */
+  rename(from: string, to: string): Promise<void>;
+  open(name: string): Promise<OpenFile>;
+  readText(name: string): Promise<string>;
+  readBytes(name: string): Promise<Uint8Array>;
+  /** A file that is not there is no fault. */
+  remove(name: string): Promise<void>;
+  clear(): Promise<void>;
+  /** Undefined where the device does not tell. */
+  freeBytes(): Promise<number | undefined>;
+}
+
+/** The whole percent of each running download, by item id. */
+export type DownloadProgress = Record<string, number | undefined>;
+
+/** The browser's other tabs, which share the records and the files. */
+export interface OtherTabs {
+  /** Resolves, with the way to end the turn, once no other tab is running the queue. */
+  takeTurn(): Promise<() => void>;
+  tellProgress(progress: DownloadProgress): void;
+  onProgress(listener: (progress: DownloadProgress) => void): void;
+}
+
+export interface DownloadDevices {
+  files: FileStore;
+  otherTabs?: OtherTabs;
+  /** Whether the PDF view fetches ranges by itself. If not, it is given a whole local file. */
+  streamsPdf: boolean;
+}

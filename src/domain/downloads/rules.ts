@@ -1,0 +1,71 @@
+import type { ConnectionState } from '../connection/connectionService';
+import { fileNameOf, sameEdition } from './edition';
+import type { Download, Edition, Failure } from './record';
+
+export const MAX_RUNNING = 2;
+export const FREE_SPACE_FLOOR = 200e6;
+export const CACHE_LIMIT = 200e6;
+
+export function leavesRoom(freeBytes: number | undefined, neededBytes: number): boolean {
+  return freeBytes === undefined || freeBytes - neededBytes >= FREE_SPACE_FLOOR;
+}
+
+/** The edition that is whole on the device, if any. */
+export function copyOf(download: Download | undefined): Edition | undefined {
+  return download?.state === 'done' ? download.edition : download?.previous;
+}
+
+export function isPending({ state }: Download): boolean {
+  return state === 'queued' || state === 'downloading';
+}
+
+export function inQueueOrder(downloads: Download[]): Download[] {
+  return downloads.sort((a, b) => a.order - b.order);
+}
+
+/** What keeps a download from starting, apart from its turn. */
+export function obstacleTo(
+  download: Download,
+  { network, online }: ConnectionState,
+  wifiOnly: boolean,
+): 'wifi' | 'connection' | undefined {
+  if (wifiOnly && network === 'cellular' && !download.anyNetwork) return 'wifi';
+  return online ? undefined : 'connection';
+}
+
+/** The one way to change state, so that the fields which follow from it always agree. */
+export function withState(
+  download: Omit<Download, 'state' | 'progress' | 'localPath' | 'sizeBytes' | 'error'>,
+  state: Download['state'],
+  error: Failure | null = null,
+): Download {
+  const done = state === 'done';
+  const copy = done ? download.edition : download.previous;
+  return {
+    ...download,
+    state,
+    error,
+    progress: done ? 1 : 0,
+    localPath: copy ? fileNameOf(copy.path) : null,
+    sizeBytes: download.edition.sizeBytes,
+    anyNetwork: download.anyNetwork && !done,
+    previous: done ? undefined : download.previous,
+  };
+}
+
+/** After the publisher has replaced the item. */
+export function withEdition(download: Download, edition: Edition): Download {
+  if (sameEdition(download.edition, edition)) return download;
+  const previous = copyOf(download);
+  const state = sameEdition(previous, edition) ? 'done' : 'queued';
+  return withState({ ...download, edition, previous }, state);
+}
+
+/** After a file of `lost` turned out to be gone. */
+export function withoutCopy(download: Download, lost: Edition): Download {
+  if (!sameEdition(copyOf(download), lost)) return download;
+  const rest = { ...download, previous: undefined };
+  return download.state === 'done'
+    ? withState(rest, 'failed', 'missing')
+    : withState(rest, download.state, download.error);
+}
