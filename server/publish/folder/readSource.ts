@@ -58,7 +58,7 @@ export async function readSource(root: string, findings: Findings): Promise<Sour
     else skip(folder, OUTSIDE);
   }
 
-  const named = top.files.filter(({ name }) => /^glossary(?:\.csv)?$/i.test(name));
+  const named = top.files.filter(({ name }) => name.toLowerCase() === 'glossary');
   const glossary = named.find(({ extension }) => extension === 'csv');
   for (const file of top.files) {
     if (file === glossary) continue;

@@ -60,6 +60,7 @@ export class TracksReader {
     for (const file of files) {
       if (file.extension === 'pdf') pdfs.push(file);
       else if (trail.length === 0 && isDescription(file)) await this.describe(track, file);
+      else if (isDescription(file)) this.skip(file, 'only a track has a description');
       else if (await isMeantAs('audio', file)) lessons.push(toSourceFile(file, NOUNS.lesson));
       else this.skip(file, 'not a recording or a PDF');
     }
@@ -107,7 +108,6 @@ export class TracksReader {
   }
 }
 
-// Windows hides extensions, so people save «description.txt.txt» without knowing.
 function isDescription({ name, extension }: Entry): boolean {
-  return extension === 'txt' && /^description(?:\.txt)?$/i.test(name);
+  return extension === 'txt' && name.toLowerCase() === 'description';
 }

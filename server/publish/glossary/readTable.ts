@@ -116,7 +116,7 @@ export function readTable(text: string): { rows: TableRow[]; unreadColumns: stri
     const term = record[termAt]?.trim() ?? '';
     const definition = record[definitionAt]?.trim() ?? '';
     // Two glossaries pasted together repeat their header.
-    if (columnOf(term) === 'term' && columnOf(definition) === 'definition') return [];
+    if ([termAt, definitionAt].every((at) => record[at] === header?.record[at])) return [];
     const lessons = record.filter((_, at) => columns[at] === 'lessons').join('|');
     return [
       { row, term, definition, lessons, fault: faultOf(record, raw, columns.length, delimiter) },

@@ -11,13 +11,14 @@ const NOT_MEDIA = /^(hls|dash|concat|imf|tty)$/;
 const number = z.coerce.number().catch(0);
 const reportSchema = z.object({
   format: z.object({ format_name: z.string(), duration: number }),
-  streams: z.array(z.object({ index: z.int(), duration: number })).default([]),
+  streams: z.array(z.object({ index: z.int(), duration: number, channels: number })).default([]),
   packets: z.array(z.object({ size: number, duration_time: number })).default([]),
 });
 
 export interface Probe {
   /** The first stream of the kind asked for. Cover art is no video. */
   stream?: number;
+  channels: number;
   /** What the file says of its length, or 0. */
   seconds: number;
   /** Whether that length was stored by the recorder, so that a shorter file has been cut. */
@@ -45,7 +46,7 @@ export async function probeMedia(file: string, kind: 'audio' | 'video'): Promise
   const result = await ffprobe(file, [
     ...['-select_streams', kind === 'audio' ? 'a:0' : 'V:0', '-of', 'json=compact=1'],
     ...['-read_intervals', `%+#${SAMPLED_PACKETS}`, '-show_entries'],
-    'format=format_name,duration:stream=index,duration:packet=size,duration_time',
+    'format=format_name,duration:stream=index,duration,channels:packet=size,duration_time',
   ]);
   const report = result && reportSchema.parse(JSON.parse(result.stdout.toString()));
   const [stream] = report?.streams ?? [];
@@ -56,6 +57,7 @@ export async function probeMedia(file: string, kind: 'audio' | 'video'): Promise
   const isLengthGuessed = Boolean(result?.stderr.includes('Estimating duration from bitrate'));
   return {
     stream: packets.length === 0 || NOT_MEDIA.test(format) ? undefined : stream?.index,
+    channels: stream?.channels ?? 0,
     // A clip lasts as long as its sound, even if its picture is one still.
     seconds: (kind === 'audio' && stream?.duration) || report?.format.duration || 0,
     isLengthStored: !isLengthGuessed && /^(mov|mp3|flac)\b/.test(format),

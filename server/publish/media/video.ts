@@ -47,11 +47,11 @@ export const videoConverter: Converter<VideoFields> = {
     const { seconds } = await probeMedia(draft, 'video');
     checkDecodedLength('video', seconds, probe);
 
-    // A little way in, past a fade from black.
+    // The most typical frame of the opening, which passes over a fade from black.
     const thumbnail = workspace.draftPath('jpg');
     await runFfmpeg([
-      ...['-ss', String(Math.min(10, Math.floor(seconds / 4))), ...inputOptions(draft)],
-      ...['-vf', `${fitWithin(640)},thumbnail=30`, '-frames:v', '1', '-q:v', '4'],
+      ...['-t', '10', ...inputOptions(draft), '-frames:v', '1', '-q:v', '4'],
+      ...['-vf', `select='not(mod(n,10))',${fitWithin(640)},thumbnail=30`],
       ...[...NO_METADATA, '-f', 'mjpeg', thumbnail],
     ]);
     const video = await workspace.storeMedia(draft);

@@ -31,6 +31,11 @@ export class WaveformMeter {
     this.rest = bytes.subarray(end);
   }
 
+  /** The root mean square of all samples, from 0 to 1. */
+  level(): number {
+    return Math.sqrt(this.energy.reduce((a, b) => a + b) / this.samples) / 2 ** 15;
+  }
+
   /** Mean loudness and not the loudest sample, which in speech is the same everywhere. */
   peaks(): number[] {
     const bins = this.samples / this.binSize;

@@ -23,8 +23,8 @@ const VALUES = new Map([
 ]);
 
 const WORD = [...VALUES.keys()].join('|');
-const PART = `(?:${WORD})(?: ?عشره?)?(?!\\p{L})`;
-// «ربيع الأول» and «جمادى الأولى» are months, not places in a series.
+const PART = `(?:${WORD})(?: ?عشره?)?(?!\\p{L}| النوويه| حديثا)`;
+// «ربيع الأول» and «جمادى الأولى» are months, and «الأربعون النووية» a book: none counts.
 const ORDINAL = new RegExp(`(?<!\\p{L}|ربيع |جمادي )${PART}(?: (?:و ?|بعد )${PART})*`, 'gu');
 const ONE_PART = new RegExp(`(${WORD})( ?عشره?)?(?!\\p{L})`, 'gu');
 

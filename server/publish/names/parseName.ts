@@ -18,10 +18,12 @@ export const DATE = [
   .join('|');
 
 const LEADING_DATE = new RegExp(`^(?:${DATE})`);
-const LEADING_NUMBER = /^(?:\(\s?(\d+)\s?\)|(\d+)(?=$|[ \-–—_.)]))[ \-–—_.)]*/;
+// Windows hides extensions and converters add theirs: «درس.mp3.mp3», «درس.m4a.mp3».
+const INNER_EXTENSIONS = /(?:\.(?:mp[34]|m4a|wav|wma|amr|aac|ogg|opus|mov|pdf|docx?|txt|csv))+$/i;
+const LEADING_NUMBER = /^(?:\(\s?(\d+)\s?\)|(\d+(?:\.\d+)*)(?=$|[ \-–—_.)]))[ \-–—_.)]*/;
 
 export interface ParsedName {
-  /** The leading number, in Western digits without leading zeros. */
+  /** The leading number, in Western digits without leading zeros. It may have parts: 5.2. */
   number?: string;
   /** Empty when the name is only a number. */
   title: string;
@@ -40,7 +42,8 @@ export function tidyName(name: string): string {
 export function splitExtension(name: string): { stem: string; extension: string } {
   const match = /\.(?=\d*[a-z])[a-z\d]{1,10}$/i.exec(name);
   if (!match) return { stem: name, extension: '' };
-  return { stem: name.slice(0, match.index).trim(), extension: match[0].slice(1).toLowerCase() };
+  const stem = name.slice(0, match.index).replace(INNER_EXTENSIONS, '').trim();
+  return { stem, extension: match[0].slice(1).toLowerCase() };
 }
 
 /** Splits a tidy name, without its extension, into its leading number and its title. */

@@ -1,12 +1,13 @@
 import { foldArabic } from '@/core/text/fold';
 
 import { ordinalsToDigits } from './ordinals';
-import { DATE, parseName } from './parseName';
+import { DATE } from './parseName';
 
 /** A number, or the text between numbers. */
 type Token = bigint | string;
 
 const ANY_DATE = new RegExp(String.raw`(?<!\d)(?:${DATE})`, 'g');
+const LEADING = /^\d+(?:\.\d+)*\p{L}?/u;
 const OPENING = /^(?:ال)?(?:مقدمه|تمهيد)(?!\p{L})/u;
 const CLOSING = /^(?:ال)?خاتمه(?!\p{L})/u;
 const RANK = { numbered: 0, opening: 1, series: 2, other: 3, closing: 4 };
@@ -22,14 +23,10 @@ function dateToNumber(date: string): string {
   return year + month.padStart(2, '0') + day.padStart(2, '0');
 }
 
-function tokensOf(folded: string, { numbered }: { numbered: boolean }): Token[] {
+function tokensOf(folded: string): Token[] {
   const spaced = folded.replace(ANY_DATE, dateToNumber).replace(/[^\p{L}\d]+/gu, ' ');
-  const tokens = (ordinalsToDigits(spaced).match(/\d+|\D+/g) ?? []).map((part, index) => {
-    if (/\d/.test(part)) return BigInt(part);
-    // The space after a leading number is kept, which puts «01 شرح» before «01أ شرح».
-    return numbered && index === 1 ? part.trimEnd() : part.trim();
-  });
-  return tokens.filter((token) => token !== '');
+  const parts = ordinalsToDigits(spaced).match(/\d+|[^\d ]\D*/g) ?? [];
+  return parts.map((part) => (/\d/.test(part) ? BigInt(part) : part.trim()));
 }
 
 function compareTokens(a: Token[], b: Token[]): number {
@@ -47,34 +44,37 @@ function compareTokens(a: Token[], b: Token[]): number {
 
 function describeName(name: string) {
   const folded = foldArabic(name).replace(/^[^\p{L}\d]+/u, '');
-  const numbered = /^\d/.test(folded) && (parseName(name).number !== undefined || !isDated(folded));
-  const tokens = tokensOf(folded, { numbered });
-  return { name, folded, numbered, tokens, number: tokens.find((t) => typeof t === 'bigint') };
+  // With a letter attached it is still a leading number: «01أ» comes between «01» and «02».
+  const leading = folded.search(ANY_DATE) === 0 ? '' : (LEADING.exec(folded)?.[0] ?? '');
+  const tokens = tokensOf(folded);
+  const number = leading ? undefined : tokens.find((token) => typeof token === 'bigint');
+  return { name, folded, tokens, leading, number };
 }
 
-const isDated = (folded: string) => folded.search(ANY_DATE) === 0;
+/** The group that a name sorts in, and what orders it there before its words do. */
+function placeOf(described: ReturnType<typeof describeName>, isSeries: boolean) {
+  const { folded, leading, number } = described;
+  if (leading) return { rank: RANK.numbered, key: tokensOf(leading) };
+  if (isSeries && number !== undefined) return { rank: RANK.series, key: [number] };
+  const group = OPENING.test(folded) ? 'opening' : CLOSING.test(folded) ? 'closing' : 'other';
+  return { rank: RANK[group], key: [] };
+}
 
 /** Sorts siblings as a person would. The result does not depend on the order given. */
 export function sortByName<T extends { name: string }>(items: readonly T[]): T[] {
   const described = items.map((item) => ({ item, ...describeName(item.name) }));
-  const numbers = described.flatMap((it) => (it.numbered || it.number === undefined ? [] : [it]));
   // When no number repeats they form one series, whatever words stand before them. Otherwise
   // there are several («شرح الأصول 1», «شرح القواعد 1»), and the words come first.
-  const distinct = new Set(numbers.map((it) => it.number)).size;
-  const isSeries = distinct > 1 && distinct === new Set(numbers.map((it) => it.name)).size;
+  const counted = described.filter(({ number }) => number !== undefined);
+  const numbers = new Set(counted.map(({ number }) => number)).size;
+  const isSeries = numbers > 1 && numbers === new Set(counted.map(({ name }) => name)).size;
 
-  const keyed = described.map(({ item, name, folded, numbered, tokens, number }) => {
-    if (numbered) return { item, name, rank: RANK.numbered, tokens };
-    if (isSeries && number !== undefined) {
-      return { item, name, rank: RANK.series, tokens: [number, ...tokens] };
-    }
-    const rank = OPENING.test(folded) ? 'opening' : CLOSING.test(folded) ? 'closing' : 'other';
-    return { item, name, rank: RANK[rank], tokens };
-  });
-  return keyed
+  return described
+    .map((it) => ({ ...it, ...placeOf(it, isSeries) }))
     .sort(
       (a, b) =>
         a.rank - b.rank ||
+        compareTokens(a.key, b.key) ||
         compareTokens(a.tokens, b.tokens) ||
         Number(a.name > b.name) - Number(a.name < b.name),
     )

@@ -104,6 +104,10 @@ test('keeps two meanings of one word, and names a column that it does not read',
   assert.match(skipped.join(), /the column «المصدر»/);
 });
 
+test('a term that reads like a header is still a term', async () => {
+  assert.deepEqual((await read('term,definition\nاللفظ,المعنى')).rows, [['اللفظ', 'المعنى']]);
+});
+
 test('lists every faulty row by its number in the sheet', async () => {
   const lines = ['معجم', 'term,definition,lessons', 'سند,"سطر\nوسطر",', '', 'متن,نص,غائب', ',يتيم'];
   const { problems } = await read([...lines, 'علة,', 'شاذ,أ,ب,ج', '???,???'].join('\n'));

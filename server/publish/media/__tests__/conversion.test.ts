@@ -74,16 +74,39 @@ test('cover art, joined files and unfamiliar formats give plain MP3s', async (t)
   assert.equal(lessons[0].sizeBytes, statSync(site.media(lessons[0].audioUrl)).size);
 });
 
+test('stereo channels in opposite phase do not cancel into silence', async (t) => {
+  const site = new TestSite(t);
+  makeWithFfmpeg(site.path('tracks/t/1.wav'), '-i - -af pan=stereo|c0=c0|c1=-1*c0', wav(1));
+  makeWithFfmpeg(site.path('tracks/t/2.wav'), '-i - -af pan=stereo|c0=0.02*c0|c1=0.02*c0', wav(1));
+  await site.publish();
+  const [opposed, faint] = site.catalog().lessons.map(({ audioUrl }) => {
+    const samples = execFileSync('ffmpeg', [
+      '-v',
+      'error',
+      '-i',
+      site.media(audioUrl),
+      '-f',
+      's16le',
+      '-',
+    ]);
+    return Math.max(...new Int16Array(Uint8Array.from(samples).buffer));
+  });
+  assert.ok(opposed > 5000 && faint > 100, `${opposed} and ${faint}`);
+});
+
 test('a clip becomes an H.264/AAC MP4 with its index first, and a thumbnail', async (t) => {
   const site = new TestSite(t);
   const source = '-f lavfi -i testsrc=s=1401x201:d=2:r=5 -i - -c:v mjpeg -metadata location=secret';
   makeWithFfmpeg(site.path('videos/1 آداب.MKV'), source, wav(1, 2));
   makeWithFfmpeg(site.path('videos/2.avi'), '-f lavfi -i testsrc=s=63x95:d=0.3:r=10');
+  makeWithFfmpeg(site.path('videos/3.mp4'), '-f lavfi -i testsrc=s=64x64:d=0.04 -i -', wav(1, 9));
   await site.publish();
 
-  const [clip, silent] = site.catalog().videos;
+  const [clip, silent, still] = site.catalog().videos;
   assert.deepEqual([clip.title, clip.order, clip.durationSec], ['آداب', 1, 2]);
   assert.deepEqual([silent.title, silent.order, silent.durationSec], ['المقطع 2', 2, 1]);
+  assert.equal(still.durationSec, 9);
+  assert.equal(describeFile(site.media(still.thumbUrl)).streams[0].width, 64);
   const [picture, sound] = describeFile(site.media(clip.videoUrl)).streams;
   assert.deepEqual(
     [picture.codec_name, picture.pix_fmt, picture.width, picture.height, sound.codec_name],

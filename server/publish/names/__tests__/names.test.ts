@@ -25,6 +25,7 @@ test('a leading number is not part of the title, unless it begins a date', () =>
     '۰۲ مقدمة': 'مقدمة',
     '01 40 حديثًا': '40 حديثًا',
     '01 1445-03-12': '1445-03-12',
+    '5.2 غزوة أحد': 'غزوة أحد',
     '1500 حديث': 'حديث',
     '007': 'الدرس 7',
     '١٢': 'الدرس 12',
@@ -40,6 +41,7 @@ test('a leading number is not part of the title, unless it begins a date', () =>
 
 test('an extension is found in any case, and a dot in a title is none', () => {
   assert.deepEqual(splitExtension('1. درس .MP3'), { stem: '1. درس', extension: 'mp3' });
+  assert.deepEqual(splitExtension('002.m4a.mp3.mp3'), { stem: '002', extension: 'mp3' });
   assert.deepEqual(splitExtension('a.b.3gp'), { stem: 'a.b', extension: '3gp' });
   assert.deepEqual(splitExtension('1445.03.12'), { stem: '1445.03.12', extension: '' });
   assert.deepEqual(splitExtension('1.درس'), { stem: '1.درس', extension: '' });
@@ -69,13 +71,14 @@ test('ordinal words become their numbers', () => {
   for (const [words, value] of Object.entries(ordinals)) {
     assert.equal(ordinalsToDigits(foldArabic(`الدرس ${words} منه`)), `الدرس ${value} منه`);
   }
-  for (const words of ['ربيع الأول', 'الأولياء', 'الأصول الثلاثة']) {
+  for (const words of ['ربيع الأول', 'الأولياء', 'الأصول الثلاثة', 'الأربعون النووية']) {
     assert.equal(ordinalsToDigits(foldArabic(words)), foldArabic(words));
   }
 });
 
 const ORDERS = {
   'leading numbers': ['1 ي', '٢ و', '03-ه', '10 ب', '100 أ', 'بلا رقم'],
+  'numbers with parts': ['5 ي', '5.1 و', '5.2 ه', '5.10 ب', '6 أ'],
   'bare numbers': ['1', '2', '010', '11'],
   'parts of a lesson': ['01 شرح', '01أ شرح', '01ب شرح', '02 شرح', '10أ شرح'],
   'numbers anywhere': ['شرح 1', 'شرح ٢', 'شرح 12', 'شرح 100'],
