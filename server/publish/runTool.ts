@@ -14,7 +14,7 @@ const PACKAGES = {
   },
 };
 
-export type Tool = 'ffmpeg' | 'ffprobe' | 'tesseract' | `pdf${string}`;
+type Tool = 'ffmpeg' | 'ffprobe' | 'tesseract' | `pdf${string}`;
 
 /** Enough for any real message, however long a damaged file makes a tool complain. */
 const STDERR_KEPT = 8192;

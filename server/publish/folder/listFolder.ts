@@ -21,7 +21,7 @@ export interface FolderEntry extends Entry {
   ancestors: string[];
 }
 
-export interface Listing {
+interface Listing {
   files: Entry[];
   folders: FolderEntry[];
 }

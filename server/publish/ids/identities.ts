@@ -8,7 +8,7 @@ import type { Placed, Source, SourceFile, SourceTerm } from '../folder/source';
 import { lessonsOf, sectionsOf } from '../folder/source';
 import { matchFiles, matchFolders, type Known, type Origin } from './matching';
 
-export interface Identity {
+interface Identity {
   kind: CatalogKind;
   id: string;
   origin: Origin;

@@ -22,7 +22,7 @@ const LEADING_DATE = new RegExp(`^(?:${DATE})`);
 const INNER_EXTENSIONS = /(?:\.(?:mp[34]|m4a|wav|wma|amr|aac|ogg|opus|mov|pdf|docx?|txt|csv))+$/i;
 const LEADING_NUMBER = /^(?:\(\s?(\d+)\s?\)|(\d+(?:\.\d+)*)(?=$|[ \-–—_.)]))[ \-–—_.)]*/;
 
-export interface ParsedName {
+interface ParsedName {
   /** The leading number, in Western digits without leading zeros. It may have parts: 5.2. */
   number?: string;
   /** Empty when the name is only a number. */

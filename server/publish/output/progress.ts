@@ -1,6 +1,6 @@
 import type { PublishOutput } from './output';
 
-export interface Task {
+interface Task {
   /** `share` runs from 0 to 1. */
   advance(share: number): void;
   finish(succeeded: boolean): void;
