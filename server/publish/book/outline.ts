@@ -4,10 +4,13 @@ import type { PDFDocumentProxy } from 'pdfjs-dist';
 
 import type { BookOutline } from '@/domain/reading/bookFiles';
 
+import { runTool } from '../runTool';
 import { DamagedPdfError } from './inspectPdf';
 
 type Entry = Awaited<ReturnType<PDFDocumentProxy['getOutline']>>[number];
 type Chapter = BookOutline['chapters'][number];
+
+const PAGE_SHAPE = /^Page +\d+ size: +(\S+) x (\S+) pts.*\s+Page +\d+ rot: +(\d+)/gm;
 
 function tidy(text: string): string {
   return text
@@ -44,11 +47,16 @@ async function toChapters(
   return branches.sort((a, b) => a.page - b.page).flatMap((branch) => branch.chapters);
 }
 
-async function readAspects(pdf: PDFDocumentProxy): Promise<number[]> {
-  const aspects: number[] = [];
-  for (let page = 1; page <= pdf.numPages; page++) {
-    const { width, height } = (await pdf.getPage(page)).getViewport({ scale: 1 });
-    aspects.push(Number((width / height).toPrecision(4)));
+/** From poppler, because pdf.js takes time that grows with the square of a scan's pages. */
+async function readAspects(file: string, pages: number): Promise<number[]> {
+  const { stdout } = await runTool('pdfinfo', ['-f', '1', '-l', `${pages}`, file]);
+  const shapes = [...stdout.toString().matchAll(PAGE_SHAPE)].slice(-pages);
+  const aspects = shapes.map(([, width, height, rotation]) => {
+    const upright = Number(width) / Number(height);
+    return Number((Number(rotation) % 180 === 0 ? upright : 1 / upright).toPrecision(4));
+  });
+  if (aspects.length < pages || !aspects.every((aspect) => aspect > 0 && aspect < Infinity)) {
+    throw new DamagedPdfError('some of its pages are missing or have no size');
   }
   return aspects;
 }
@@ -60,22 +68,25 @@ async function readLabels(pdf: PDFDocumentProxy): Promise<string[] | null> {
 }
 
 /** Read by pdf.js, as the browser will read it; poppler's programs do not give page labels. */
-export async function readOutline(file: string): Promise<BookOutline> {
+export async function readOutline(file: string, pages: number): Promise<BookOutline> {
+  const aspects = await readAspects(file, pages);
   const { getDocument, VerbosityLevel } = await import('pdfjs-dist/legacy/build/pdf.mjs');
   const loading = getDocument({
     url: pathToFileURL(file),
     disableAutoFetch: true,
     disableStream: true,
+    rangeChunkSize: 4096,
     isEvalSupported: false,
     verbosity: VerbosityLevel.ERRORS,
   });
   try {
     const pdf = await loading.promise;
+    if (pdf.numPages !== pages) throw new Error('its list of pages is broken');
     return {
       v: 1,
       chapters: await toChapters(pdf, (await pdf.getOutline()) ?? [], 0),
       labels: await readLabels(pdf),
-      aspects: await readAspects(pdf),
+      aspects,
     };
   } catch (error) {
     throw new DamagedPdfError(error instanceof Error ? error.message : String(error));

@@ -5,7 +5,7 @@ import { join, resolve } from 'node:path';
 import type { LimitFunction } from 'p-limit';
 
 import { missingPages, moveFolderWhole, saveJson, writeWhole } from './files';
-import { DamagedPdfError, inspectPdf } from './inspectPdf';
+import { inspectPdf } from './inspectPdf';
 import { canReadArabic, recognisePages } from './ocr';
 import { readOutline } from './outline';
 import { drawCover, drawPages } from './pictures';
@@ -90,9 +90,8 @@ async function prepare(job: BookJob): Promise<PreparedBook> {
   let outline = earlier?.outline;
   let aspects: number[] = [];
   if (!outline || !existsSync(inMedia(outline)) || undrawn.length > 0) {
-    const content = await limit(readOutline, pdf);
+    const content = await limit(readOutline, pdf, pages);
     aspects = content.aspects;
-    if (aspects.length !== pages) throw new DamagedPdfError('its list of pages is broken');
     outline = await saveJson(mediaDir, 'outline', content);
   }
 
