@@ -1,11 +1,12 @@
 // Rebuilds sample/catalog from sample/text: npx tsx sample/make.ts
 // Besides the publisher's programs it needs espeak-ng, qpdf and chromium on the PATH.
-import { cpSync, existsSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { delimiter, join } from 'node:path';
+import { join } from 'node:path';
 
 import { chromium } from '@playwright/test';
 
+import { LAUNCH_OPTIONS } from '../e2e/support/browser';
 import { publish } from '../server/publish/publish';
 import { layOutBook, layOutTranscript } from './parts/layout';
 import { GREEN } from './parts/look';
@@ -82,10 +83,7 @@ async function makeSource(studio: Studio, source: string) {
 }
 
 async function main() {
-  const executablePath = process.env.PATH?.split(delimiter)
-    .map((folder) => join(folder, 'chromium'))
-    .find((file) => existsSync(file));
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch(LAUNCH_OPTIONS);
   const scratch = mkdtempSync(join(tmpdir(), 'durus-sample-'));
   try {
     const folder = join(scratch, 'source');
