@@ -1,0 +1,35 @@
+import type { NotebookGroup } from '@/domain/bookmarks/notebook';
+import type { Bookmark } from '@/domain/bookmarks/record';
+
+import { AppText } from '../../components/AppText';
+import { SectionTitle } from '../../components/SectionTitle';
+import { BookmarkRow } from '../bookmarks/BookmarkRow';
+
+type Line = { key: string } & (
+  | { type: 'shelf'; title: string }
+  | { type: 'group'; group: NotebookGroup }
+  | { type: 'bookmark'; bookmark: Bookmark }
+);
+
+/** The groups as one list, under their headings. */
+export function notebookLines(groups: NotebookGroup[]): Line[] {
+  return groups.flatMap((group, i): Line[] => [
+    ...(groups[i - 1]?.shelf === group.shelf
+      ? []
+      : [{ type: 'shelf', key: `shelf/${group.id}`, title: group.shelf } as const]),
+    { type: 'group', key: `group/${group.id}`, group },
+    ...group.bookmarks.map((bookmark): Line => ({ type: 'bookmark', key: bookmark.id, bookmark })),
+  ]);
+}
+
+export function renderNotebookLine({ item }: { item: Line }) {
+  if (item.type === 'bookmark') return <BookmarkRow bookmark={item.bookmark} />;
+  if (item.type === 'shelf') return <SectionTitle title={item.title} />;
+  const { title, section } = item.group;
+  return (
+    <AppText role="heading" aria-level={3} variant="label" tone="primary" className="pb-2 pt-1">
+      {title}
+      {section && <AppText variant="caption" tone="secondary">{` · ${section}`}</AppText>}
+    </AppText>
+  );
+}
