@@ -3,10 +3,10 @@ import { foldArabic } from '@/core/text/fold';
 import type { Term } from '../catalog/schema';
 
 const ARTICLE = 'ال';
-// An alef with a hamza, or a lam with a vowel of its own, belongs to the word: إلحاد، آلة، أَلَم.
+// An alef with a hamza belongs to the word: إلحاد، آلة، أَلَم.
 const WRITTEN_ARTICLE = /^[اٱ][\p{M}\u0640]*ل/u;
-// These begin with the same two letters as the article does: التزام، التفات، التماس.
-const HAS_KASRA = /^[اٱ]\u0650/;
+// Only their harakat tell these from a word with the article: اِلتزام، الْتفات.
+const SOUNDED_LAM = /^[اٱ](\u0650|ل\u0652ت)/;
 const NAME_OF_GOD = /^(الله|اللهم)( |$)/;
 
 interface Entry {
@@ -19,10 +19,10 @@ interface Entry {
 
 function entryOf(term: Term): Entry {
   const written = term.term.normalize('NFKC').replace(/^[^\p{L}\p{N}]+/u, '');
-  const name = foldArabic(written).replace(/^ء/, 'ا');
+  const name = foldArabic(written);
   const hasArticle =
     WRITTEN_ARTICLE.test(written) &&
-    !HAS_KASRA.test(written) &&
+    !SOUNDED_LAM.test(written) &&
     !NAME_OF_GOD.test(name) &&
     name.length > ARTICLE.length + 1;
   return { term, name, stem: hasArticle ? name.slice(ARTICLE.length) : name };
@@ -48,7 +48,7 @@ export class Glossary {
    * or hold it anywhere. An article on either side does not count.
    */
   search(typed: string): readonly Term[] {
-    const query = foldArabic(typed).replace(/^ء/, 'ا');
+    const query = foldArabic(typed);
     if (query === '') return this.terms;
     const bare = query.startsWith(ARTICLE) ? query.slice(ARTICLE.length) || query : query;
     const wordStarts = [` ${bare}`, ` ${ARTICLE}${bare}`];

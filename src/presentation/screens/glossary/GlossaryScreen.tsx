@@ -1,5 +1,50 @@
+import { useMemo } from 'react';
+
+import { strings } from '@/core/strings';
+import type { Term } from '@/domain/catalog/schema';
+import { Glossary } from '@/domain/glossary/glossary';
+
 import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SearchList, useSearchWindow } from '../../components/SearchList';
+import { StateView } from '../../components/StateView';
+import { TermRow } from './TermRow';
+import { TermsGate, type Terms } from './TermsGate';
+
+const words = strings.glossary;
 
 export function GlossaryScreen() {
-  return <Screen>{null}</Screen>;
+  return (
+    <Screen>
+      <ScreenHeader back title={words.title} />
+      <TermsGate>
+        {(terms) =>
+          terms.size > 0 ? (
+            <TermSearch terms={terms} />
+          ) : (
+            <StateView icon="scroll" title={words.empty} hint={words.emptyHint} />
+          )
+        }
+      </TermsGate>
+    </Screen>
+  );
 }
+
+function TermSearch({ terms }: { terms: Terms }) {
+  const search = useSearchWindow();
+  const { query, limit } = search;
+  const glossary = useMemo(() => new Glossary(terms.values()), [terms]);
+  const found = useMemo(() => glossary.search(query).slice(0, limit), [glossary, query, limit]);
+  return (
+    <SearchList
+      search={search}
+      searchTestID="glossary-search"
+      placeholder={words.search}
+      data={found}
+      keyExtractor={({ id }) => id}
+      renderItem={renderTerm}
+    />
+  );
+}
+
+const renderTerm = ({ item }: { item: Term }) => <TermRow term={item} />;

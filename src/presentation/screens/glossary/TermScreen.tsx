@@ -1,5 +1,93 @@
-import { Screen } from '../../components/Screen';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { View } from 'react-native';
 
-export function TermScreen() {
-  return <Screen>{null}</Screen>;
+import { formatClock } from '@/core/format/time';
+import { strings } from '@/core/strings';
+import type { Lesson, Term } from '@/domain/catalog/schema';
+
+import { AppText } from '../../components/AppText';
+import { HeroCard } from '../../components/HeroCard';
+import { IconChip } from '../../components/IconChip';
+import { NotFoundView } from '../../components/NotFoundView';
+import { Row } from '../../components/Row';
+import { LIST_PADDING, Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SectionTitle } from '../../components/SectionTitle';
+import { useCatalog } from '../../hooks/useCatalog';
+import { useFocusedTestID } from '../../hooks/useFocusedTestID';
+import type { ScreenProps } from '../../routes';
+import { useCanOpen } from '../downloads/useCanOpen';
+import { useIsPlaying } from '../player/useIsPlaying';
+import { useOpenLesson } from '../player/useOpenLesson';
+import { TermsGate } from './TermsGate';
+
+const words = strings.glossary;
+
+export function TermScreen({ route }: ScreenProps<'Term'>) {
+  return (
+    <Screen>
+      <ScreenHeader back title={words.title} />
+      <TermsGate>
+        {(terms) => {
+          const term = terms.get(route.params.id);
+          return term ? <TermDetail term={term} /> : <NotFoundView />;
+        }}
+      </TermsGate>
+    </Screen>
+  );
+}
+
+function TermDetail({ term }: { term: Term }) {
+  const catalog = useCatalog();
+  const lessons = useMemo(() => catalog?.lessonsUsing(term.id) ?? [], [catalog, term]);
+  return (
+    <FlashList
+      data={lessons}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <TermLesson lesson={item} />}
+      contentContainerStyle={LIST_PADDING}
+      // A long definition with no lesson under it has nothing else by which a keyboard can scroll.
+      tabIndex={0}
+      ListHeaderComponent={
+        <View className="gap-3">
+          <HeroCard>
+            <AppText role="heading" aria-level={2} variant="title" tone="primary" selectable>
+              {term.term}
+            </AppText>
+            <AppText testID="term-definition" variant="reading" selectable>
+              {term.definition}
+            </AppText>
+          </HeroCard>
+          <SectionTitle title={words.lessons} />
+        </View>
+      }
+      ListEmptyComponent={
+        <AppText variant="caption" tone="secondary">
+          {words.noLessons}
+        </AppText>
+      }
+    />
+  );
+}
+
+function TermLesson({ lesson }: { lesson: Lesson }) {
+  const openLesson = useOpenLesson();
+  const canOpen = useCanOpen(lesson.id);
+  const playing = useIsPlaying(lesson.id);
+  const section = useCatalog()?.section(lesson.sectionId)?.title;
+  const state = canOpen ? formatClock(lesson.durationSec) : strings.requiresConnection;
+  return (
+    <Row
+      testID={useFocusedTestID(`lesson-${lesson.id}`)}
+      className="mb-2.5"
+      title={lesson.title}
+      caption={[section, state].filter(Boolean).join(' · ')}
+      leading={
+        <IconChip icon={playing ? 'volume-up' : 'play'} tint={canOpen ? 'primary' : 'muted'} />
+      }
+      disabled={!canOpen}
+      onPress={() => openLesson(lesson.id)}
+    />
+  );
 }
