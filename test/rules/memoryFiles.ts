@@ -61,6 +61,6 @@ export class MemoryFiles {
       name,
       (...args) => alive().then(() => call(...args)),
     ]);
-    return { files: Object.fromEntries(mortal), streamsPdf };
+    return { files: Object.fromEntries(mortal), streamsPdf, tellsNetworkKind: true };
   }
 }

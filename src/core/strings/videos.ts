@@ -1,1 +1,6 @@
-export const videos = {};
+export const videos = {
+  title: 'مقاطع قصيرة',
+  offlineHint: 'هذا المقطع غير منزَّل. اتصل بالإنترنت لتشاهده.',
+  failed: 'تعذّر تشغيل المقطع',
+  failedHint: 'تحقّق من اتصالك، ثم أعد المحاولة.',
+};

@@ -4,5 +4,5 @@ import { createPhoneFileStore } from './phoneFileStore';
 
 export function createDownloadDevices(): DownloadDevices {
   // Given an address, the PDF view would keep its own copy, beyond the reach of "erase all".
-  return { files: createPhoneFileStore(), streamsPdf: false };
+  return { files: createPhoneFileStore(), streamsPdf: false, tellsNetworkKind: true };
 }

@@ -4,5 +4,11 @@ import { createBrowserFileStore } from './browserFileStore';
 import { createOtherTabs } from './otherTabs';
 
 export function createDownloadDevices(): DownloadDevices {
-  return { files: createBrowserFileStore(), otherTabs: createOtherTabs(), streamsPdf: true };
+  const { connection } = navigator as { connection?: { type?: string } };
+  return {
+    files: createBrowserFileStore(),
+    otherTabs: createOtherTabs(),
+    streamsPdf: true,
+    tellsNetworkKind: connection?.type !== undefined,
+  };
 }

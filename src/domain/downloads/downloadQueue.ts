@@ -3,16 +3,21 @@ import { State } from '../observable';
 import { pathsOf, sameEdition } from './edition';
 import type { MediaFiles } from './mediaFiles';
 import { MediaError, type DownloadDevices, type DownloadProgress } from './ports';
-import type { Download, Edition, Failure } from './record';
+import type { Download, Failure } from './record';
 import { inQueueOrder, isPending, MAX_RUNNING, obstacleTo, withState } from './rules';
 
 type Deps = Pick<Foundation, 'records' | 'storage' | 'connection'> &
   DownloadDevices & { mediaFiles: MediaFiles };
 
+interface Run {
+  download: Download;
+  stop: AbortController;
+}
+
 /** Runs the pending downloads. The records are the queue, so it carries on after a kill. */
 export class DownloadQueue {
   readonly progress = new State<DownloadProgress>({});
-  private readonly runs = new Map<string, { edition: Edition; stop: AbortController }>();
+  private readonly runs = new Map<string, Run>();
   private turn: 'none' | 'awaited' | { end(): void } = 'none';
   private halted = false;
 
@@ -40,17 +45,20 @@ export class DownloadQueue {
 
   private advance(): void {
     const { downloads } = this.deps.records;
-    for (const [id, { edition, stop }] of this.runs) {
-      const download = downloads.find(id);
-      const wanted = download && sameEdition(download.edition, edition);
-      if (!wanted || this.obstacleTo(download) === 'wifi') stop.abort();
+    for (const [id, { download, stop }] of this.runs) {
+      const current = downloads.find(id);
+      const wanted = current && sameEdition(current.edition, download.edition);
+      if (!wanted || this.obstacleTo(current) === 'wifi') stop.abort();
     }
     if (this.turn === 'awaited' || this.runs.size >= MAX_RUNNING) return;
-    const [next] = this.halted ? [] : this.startable();
+    const next = this.halted ? [] : this.startable().slice(0, MAX_RUNNING - this.runs.size);
     if (this.turn === 'none') {
-      if (next) void this.takeTurn();
-    } else if (next) {
-      void this.run(next);
+      if (next.length > 0) void this.takeTurn();
+    } else if (next.length > 0) {
+      // All take their slots before any starts, since starting one brings us back here.
+      const runs = next.map((download) => ({ download, stop: new AbortController() }));
+      for (const run of runs) this.runs.set(run.download.itemId, run);
+      for (const run of runs) void this.run(run);
     } else if (this.runs.size === 0) {
       this.turn.end();
       this.turn = 'none';
@@ -83,12 +91,10 @@ export class DownloadQueue {
     this.advance();
   }
 
-  private async run(download: Download): Promise<void> {
+  private async run({ download, stop }: Run): Promise<void> {
     const { mediaFiles, connection, records } = this.deps;
     const { itemId, edition } = download;
-    const stop = new AbortController();
     const fetched: string[] = [];
-    this.runs.set(itemId, { edition, stop });
     try {
       await this.settle(download, 'downloading');
       // Another tab may have finished it, unknown to this one until that write.

@@ -5,14 +5,22 @@ import { editionOfItem, fileNameOf, findItem, pathsOf, sameEdition } from './edi
 import type { MediaFiles } from './mediaFiles';
 import type { DownloadDevices } from './ports';
 import type { Download, Edition, ItemType } from './record';
-import { copyOf, isPending, leavesRoom, withEdition, withoutCopy, withState } from './rules';
+import {
+  canQueue,
+  copyOf,
+  isPending,
+  leavesRoom,
+  totalBytes,
+  withEdition,
+  withoutCopy,
+  withState,
+} from './rules';
 
 type Deps = Foundation & DownloadDevices & { mediaFiles: MediaFiles };
 
 /** What the learner does with downloads, and what the publisher and the system do to them. */
 export class DownloadService {
   private readonly queue: DownloadQueue;
-  private erasures = 0;
 
   constructor(private readonly deps: Deps) {
     this.queue = new DownloadQueue(deps);
@@ -33,16 +41,14 @@ export class DownloadService {
     ids: string[],
     { anyNetwork = false } = {},
   ): Promise<'queued' | 'no-space'> {
-    const { catalog, files, records } = this.deps;
-    const { erasures } = this;
+    const { catalog, files, mediaFiles, records } = this.deps;
+    const erased = mediaFiles.watchForErasure();
     const freeBytes = await files.freeBytes();
-    const isWanted = (download?: Download) => !download || download.state === 'failed';
     const items = ids
-      .filter((id) => erasures === this.erasures && isWanted(records.downloads.find(id)))
+      .filter((id) => canQueue(records.downloads.find(id)))
       .flatMap((id) => findItem(catalog.current, itemType, id) ?? []);
-    if (items.length === 0) return 'queued';
-    const neededBytes = items.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
-    if (!leavesRoom(freeBytes, neededBytes)) return 'no-space';
+    if (items.length === 0 || erased()) return 'queued';
+    if (!leavesRoom(freeBytes, totalBytes(items))) return 'no-space';
 
     const first = this.nextOrder();
     this.queue.resume();
@@ -52,7 +58,7 @@ export class DownloadService {
         const fields = { itemId, itemType, title, order: first + i, anyNetwork };
         const edition = editionOfItem(item);
         const change: Change<Download> = (old) =>
-          isWanted(old) ? withState({ ...fields, edition, previous: copyOf(old) }, 'queued') : old;
+          canQueue(old) ? withState({ ...fields, edition, previous: copyOf(old) }, 'queued') : old;
         return [itemId, change];
       }),
     );
@@ -104,7 +110,6 @@ export class DownloadService {
   }
 
   private eraseFiles(): Promise<void> {
-    this.erasures++;
     this.queue.halt();
     return this.deps.mediaFiles.erase();
   }

@@ -32,11 +32,17 @@ export class MediaFiles {
     return found !== undefined && (sizeBytes === undefined || found.size === sizeBytes);
   }
 
+  /** Tells whether everything has been erased since this call. */
+  watchForErasure(): () => boolean {
+    const { erasures } = this;
+    return () => erasures !== this.erasures;
+  }
+
   /** Resolves true if it had to be fetched. */
   async obtain(file: MediaFile, watcher: Watcher = {}): Promise<boolean> {
-    const { erasures } = this;
+    const erased = this.watchForErasure();
     if (await this.has(file)) return false;
-    if (erasures !== this.erasures) throw stoppedError();
+    if (erased()) throw stoppedError();
     await this.transfers.fetch(file, watcher);
     return true;
   }

@@ -6,7 +6,7 @@ import type { MediaFiles } from './mediaFiles';
 import { MediaError, type DownloadDevices, type OpenFile } from './ports';
 import type { Edition } from './record';
 import { copyOf } from './rules';
-import { parseJson, type Watcher } from './transfers';
+import { parseJson, stoppedError, type Watcher } from './transfers';
 
 /** Call `release` when done with it: until then a local file outlives its deletion. */
 export interface MediaSource extends OpenFile {
@@ -48,8 +48,10 @@ export class MediaService {
   /** Rejects with a `MediaError`, or with an `AbortError` once `signal` is aborted. */
   async openPdf(book: Book, watcher: Watcher = {}): Promise<MediaSource> {
     const edition = editionOfItem(book);
+    const erased = this.deps.mediaFiles.watchForErasure();
     const onDevice = await this.openEdition(book.id, edition);
     if (onDevice) return onDevice;
+    if (erased()) throw stoppedError();
     if (this.deps.streamsPdf) return this.remote(edition);
     return this.withFile(edition, watcher, async () => {
       const fetched = await this.openEdition(book.id, edition);

@@ -57,4 +57,6 @@ export interface DownloadDevices {
   otherTabs?: OtherTabs;
   /** Whether the PDF view fetches ranges by itself. If not, it is given a whole local file. */
   streamsPdf: boolean;
+  /** Whether it can ever tell Wi-Fi from cellular, which a device that is offline does not show. */
+  tellsNetworkKind: boolean;
 }

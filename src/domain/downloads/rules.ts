@@ -69,3 +69,25 @@ export function withoutCopy(download: Download, lost: Edition): Download {
     ? withState(rest, 'failed', 'missing')
     : withState(rest, download.state, download.error);
 }
+
+export type DownloadStatus = ReturnType<typeof statusOf>;
+
+/** The stored state, or what a pending download is waiting for. */
+export function statusOf(download: Download, connection: ConnectionState, wifiOnly: boolean) {
+  const obstacle = isPending(download) ? obstacleTo(download, connection, wifiOnly) : undefined;
+  return obstacle ?? download.state;
+}
+
+/** What the whole copies take up, by the catalog's sizes. */
+export function bytesOnDevice(downloads: Download[]): number {
+  return totalBytes(downloads.flatMap((download) => copyOf(download) ?? []));
+}
+
+export function totalBytes(items: readonly { sizeBytes: number }[]): number {
+  return items.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+}
+
+/** Whether asking for it would start a download. */
+export function canQueue(download: Download | undefined): boolean {
+  return !download || download.state === 'failed';
+}

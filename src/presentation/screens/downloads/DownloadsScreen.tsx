@@ -1,5 +1,66 @@
-import { Screen } from '../../components/Screen';
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 
-export function DownloadsScreen() {
-  return <Screen>{null}</Screen>;
+import { strings } from '@/core/strings';
+import type { Download } from '@/domain/downloads/record';
+import { inQueueOrder } from '@/domain/downloads/rules';
+
+import { LIST_PADDING, Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SectionTitle } from '../../components/SectionTitle';
+import { StateView } from '../../components/StateView';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import type { ScreenProps } from '../../routes';
+import { DownloadRow } from './DownloadRow';
+import { DownloadSheet } from './DownloadSheet';
+import { DownloadsSummary } from './DownloadsSummary';
+import { useDownloadState } from './useDownloadState';
+
+const text = strings.downloads;
+// Holding on to a row would follow it to the other end of the list when it finishes.
+const NO_ANCHOR = { disabled: true };
+
+/** A heading, or a download. */
+type Line = string | Download;
+
+const under = (heading: string, downloads: Download[]): Line[] =>
+  downloads.length > 0 ? [heading, ...downloads] : [];
+
+export function DownloadsScreen({ navigation }: ScreenProps<'Downloads'>) {
+  const all = inQueueOrder(useAppSelector((state) => state.downloads).values());
+  const [removingId, setRemovingId] = useState('');
+  const removing = useDownloadState(removingId);
+  const queue = all.filter(({ state }) => state !== 'done');
+  const done = all.filter(({ state }) => state === 'done');
+  const toTracks = () => navigation.navigate('Tabs', { screen: 'Tracks' }, { pop: true });
+  return (
+    <Screen>
+      <ScreenHeader back title={text.title} />
+      {all.length === 0 ? (
+        <StateView
+          icon="download"
+          title={text.empty}
+          hint={text.emptyHint}
+          action={{ label: text.toTracks, onPress: toTracks }}
+        />
+      ) : (
+        <FlashList
+          data={[...under(text.queue, queue), ...under(text.onDevice, done)]}
+          keyExtractor={(line) => (typeof line === 'string' ? line : line.itemId)}
+          getItemType={(line) => typeof line}
+          renderItem={({ item }) =>
+            typeof item === 'string' ? (
+              <SectionTitle title={item} />
+            ) : (
+              <DownloadRow itemId={item.itemId} onAskToRemove={setRemovingId} />
+            )
+          }
+          maintainVisibleContentPosition={NO_ANCHOR}
+          contentContainerStyle={LIST_PADDING}
+          ListHeaderComponent={<DownloadsSummary all={all} />}
+        />
+      )}
+      {removing && <DownloadSheet state={removing} onClose={() => setRemovingId('')} />}
+    </Screen>
+  );
 }

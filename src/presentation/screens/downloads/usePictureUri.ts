@@ -1,6 +1,19 @@
+import { useMemo } from 'react';
+
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
+import { selectDownloadedExtras } from '../../store/downloads';
+import { useMediaSource } from './useMediaSource';
 
 /** Where to load a cover or thumbnail from: the device if it was downloaded, else the server. */
 export function usePictureUri(mediaPath: string): string | undefined {
-  return useServices().serverUrl + mediaPath;
+  const { media, serverUrl } = useServices();
+  const downloaded = useAppSelector((state) => selectDownloadedExtras(state).has(mediaPath));
+  const source = useMediaSource(
+    useMemo(
+      () => (downloaded ? () => media.pictureOf(mediaPath) : undefined),
+      [downloaded, media, mediaPath],
+    ),
+  );
+  return downloaded ? source?.uri : serverUrl + mediaPath;
 }
