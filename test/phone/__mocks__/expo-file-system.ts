@@ -70,6 +70,10 @@ export class File extends Entry {
     return this.content().toString();
   }
 
+  async base64() {
+    return this.content().toString('base64');
+  }
+
   async bytes() {
     return new Uint8Array(this.content());
   }
