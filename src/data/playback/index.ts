@@ -1,5 +1,7 @@
 import type { PlaybackDevices } from '@/domain/playback';
 
+import { createAudioEngine } from './audioEngine';
+
 export function createPlaybackDevices(): PlaybackDevices {
-  return {};
+  return { audioEngine: createAudioEngine() };
 }

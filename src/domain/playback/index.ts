@@ -1,9 +1,10 @@
-import type { Foundation } from '../foundation';
+import type { AudioEngine } from './audioEngine';
+import { PlaybackService, type PlaybackDeps } from './playbackService';
 
-export type PlaybackDevices = object;
-
-export function createPlaybackServices(deps: Foundation & PlaybackDevices) {
-  return {};
+export interface PlaybackDevices {
+  audioEngine: AudioEngine;
 }
 
-export type PlaybackServices = ReturnType<typeof createPlaybackServices>;
+export function createPlaybackServices(deps: PlaybackDeps) {
+  return { playback: new PlaybackService(deps) };
+}

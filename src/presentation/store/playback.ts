@@ -1,3 +1,7 @@
 import type { Services } from '@/domain/services';
 
-export const playbackSources = ({ records }: Services) => ({ listening: records.listening });
+export const playbackSources = ({ records, playback }: Services) => ({
+  listening: records.listening,
+  playback: playback.state,
+  sleepTimer: playback.sleepTimer.state,
+});

@@ -1,3 +1,5 @@
+import { useAppSelector } from '../../hooks/useAppSelector';
+
 export function useIsPlaying(lessonId: string): boolean {
-  return lessonId === '';
+  return useAppSelector(({ playback }) => playback.playing && playback.lessonId === lessonId);
 }

@@ -1,0 +1,182 @@
+import { createAudioPlayer, setAudioModeAsync, type AudioStatus } from 'expo-audio';
+import { Platform } from 'react-native';
+
+import { Signal, type Unsubscribe } from '@/domain/observable';
+import type { AudioEngine, EngineStatus, NowPlaying } from '@/domain/playback/audioEngine';
+
+import { clock } from '../system/clock';
+import { lifecycle } from '../system/lifecycle';
+import { LockScreen } from './lockScreen';
+
+type Activity = EngineStatus['activity'];
+
+/** iOS may send nothing when a stream stalls, so after this much silence it is asked. */
+const SILENCE_MS = 2000;
+
+/** The mode is replaced whole, never merged. A video clip changes it, so it is set again and again. */
+const claimAudio = () =>
+  setAudioModeAsync({
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+    interruptionMode: 'doNotMix',
+  }).catch(() => undefined);
+
+/** expo-audio's events name no source and may be overtaken by our calls, hence the stages. */
+class PhoneAudioEngine implements AudioEngine {
+  // Otherwise iOS gives up the audio session between two lessons.
+  private readonly player = createAudioPlayer(null, { keepAudioSessionActive: true });
+  private readonly lockScreen = new LockScreen(this.player);
+  private readonly status = new Signal<EngineStatus>();
+  private stage: 'empty' | 'loading' | 'seeking' | 'starting' | 'settled' = 'empty';
+  /** Counts loads and seeks, so that one that was overtaken does not go on. */
+  private turn = 0;
+  private targetSec = 0;
+  private wantsToPlay = false;
+  private rate = 1;
+  /** Undefined after a call of ours, until a status has been confirmed. */
+  private activity?: Activity;
+  private cancelWatch?: Unsubscribe;
+
+  constructor() {
+    this.player.addListener('playbackStatusUpdate', (event) => this.take(event));
+    // The next play may come from the lock screen, after a clip has changed the mode.
+    lifecycle.onChange((state) => {
+      if (state === 'background' && this.lockScreen.active) void claimAudio();
+    });
+  }
+
+  load(uri: string, atSec: number): void {
+    this.unload();
+    this.stage = 'loading';
+    this.targetSec = atSec;
+    this.player.replace({ uri });
+  }
+
+  /** The native player cannot be emptied. Left playing, it would start its next source at 0. */
+  unload(): void {
+    this.turn++;
+    this.stage = 'empty';
+    this.pause();
+  }
+
+  play(): void {
+    this.wantsToPlay = true;
+    // Android starts a service here, which it allows only while the app is in front.
+    this.lockScreen.activate();
+    if (this.stage === 'settled') void this.start();
+  }
+
+  pause(): void {
+    this.wantsToPlay = false;
+    this.activity = undefined;
+    this.player.pause();
+  }
+
+  seek(toSec: number): void {
+    this.targetSec = toSec;
+    if (this.stage !== 'empty' && this.stage !== 'loading') void this.goToTarget();
+  }
+
+  setRate(rate: number): void {
+    this.rate = rate;
+    this.player.setPlaybackRate(rate, 'high');
+  }
+
+  setVolume(volume: number): void {
+    this.player.volume = volume;
+  }
+
+  describe(nowPlaying: NowPlaying | undefined): void {
+    this.lockScreen.describe(nowPlaying);
+  }
+
+  onStatus(listener: (status: EngineStatus) => void): Unsubscribe {
+    return this.status.subscribe(listener);
+  }
+
+  private async goToTarget(): Promise<void> {
+    const turn = ++this.turn;
+    this.stage = 'seeking';
+    if (this.wantsToPlay) this.status.emit({ activity: 'buffering', positionSec: this.targetSec });
+    // Without the tolerances, iOS lands wherever is quickest.
+    await this.player.seekTo(this.targetSec, 0, 0).catch(() => undefined);
+    if (turn !== this.turn) return;
+    this.stage = 'settled';
+    this.activity = undefined;
+    if (this.wantsToPlay) await this.start();
+  }
+
+  private async start(): Promise<void> {
+    const turn = ++this.turn;
+    this.stage = 'starting';
+    await claimAudio();
+    if (turn !== this.turn) return;
+    this.stage = 'settled';
+    if (!this.wantsToPlay) return;
+    this.activity = undefined;
+    try {
+      // iOS keeps the pitch by source, not by player.
+      this.setRate(this.rate);
+      this.player.play();
+      this.watch();
+    } catch {
+      // iOS refuses during a phone call.
+      this.wantsToPlay = false;
+      this.report(this.player.currentStatus);
+    }
+  }
+
+  private take(event: AudioStatus): void {
+    if (this.stage === 'empty') {
+      if (event.playing) this.player.pause();
+    } else if (event.error) {
+      this.status.emit({ activity: 'failed', positionSec: event.currentTime });
+    } else if (this.stage === 'loading') {
+      if (event.isLoaded && this.player.isLoaded) void this.goToTarget();
+    } else if (this.stage === 'settled') {
+      if (event.didJustFinish) this.finish(event.currentTime);
+      // An event may be older than our last call. Asking blocks Android, so only a change is checked.
+      else
+        this.report(this.activityOf(event) === this.activity ? event : this.player.currentStatus);
+    }
+  }
+
+  private finish(positionSec: number): void {
+    const { turn } = this;
+    this.pause();
+    this.status.emit({ activity: 'ended', positionSec });
+    // Left at its end, the lesson could not be played again from the lock screen.
+    if (turn === this.turn) this.seek(0);
+  }
+
+  private report(status: AudioStatus): void {
+    const activity = this.activityOf(status);
+    if (activity === 'playing') {
+      // Android takes no audio focus for a play from the lock screen, or after buffering.
+      if (this.activity !== 'playing' && Platform.OS === 'android') this.player.play();
+      // iOS comes back from an interruption at normal speed.
+      if (Math.abs(status.playbackRate - this.rate) > 0.01) this.setRate(this.rate);
+    }
+    this.activity = activity;
+    this.wantsToPlay = activity !== 'paused';
+    this.watch();
+    this.status.emit({ activity, positionSec: status.currentTime });
+  }
+
+  private watch(): void {
+    this.cancelWatch?.();
+    if (!this.wantsToPlay) return;
+    this.cancelWatch = clock.after(SILENCE_MS, () => {
+      if (this.stage === 'settled') this.report(this.player.currentStatus);
+    });
+  }
+
+  /** While it buffers, Android says that it is playing and iOS that it is not. */
+  private activityOf({ playing, isBuffering, timeControlStatus }: AudioStatus): Activity {
+    if (playing && !isBuffering) return 'playing';
+    const waiting = timeControlStatus !== 'paused' || (isBuffering && this.wantsToPlay);
+    return waiting ? 'buffering' : 'paused';
+  }
+}
+
+export const createAudioEngine = (): AudioEngine => new PhoneAudioEngine();

@@ -1,0 +1,59 @@
+import { Signal } from '@/domain/observable';
+import type { AudioEngine, EngineStatus } from '@/domain/playback/audioEngine';
+
+import { describeToBrowser, listenToBrowser } from './mediaSession';
+
+const STATUS_EVENTS = ['timeupdate', 'playing', 'waiting', 'pause', 'seeked', 'ended', 'error'];
+
+function activityOf(audio: HTMLAudioElement): EngineStatus['activity'] {
+  if (audio.error) return 'failed';
+  if (audio.ended) return 'ended';
+  if (audio.paused) return 'paused';
+  return audio.seeking || audio.readyState < audio.HAVE_FUTURE_DATA ? 'buffering' : 'playing';
+}
+
+export function createAudioEngine(): AudioEngine {
+  const audio = new Audio();
+  // A lesson that is only held fetches a short buffer at its place, not the whole file.
+  audio.preload = 'metadata';
+  const status = new Signal<EngineStatus>();
+  /** Where to go once the source's length is known. */
+  let pendingSec: number | undefined;
+
+  function report(): void {
+    status.emit({ activity: activityOf(audio), positionSec: pendingSec ?? audio.currentTime });
+  }
+
+  function seek(toSec: number): void {
+    pendingSec = audio.readyState === audio.HAVE_NOTHING ? toSec : undefined;
+    if (pendingSec === undefined && toSec !== audio.currentTime) audio.currentTime = toSec;
+  }
+
+  for (const event of STATUS_EVENTS) audio.addEventListener(event, report);
+  audio.addEventListener('loadedmetadata', () => seek(pendingSec ?? 0));
+
+  return {
+    load(uri, atSec) {
+      pendingSec = atSec;
+      audio.src = uri;
+    },
+    unload() {
+      audio.removeAttribute('src');
+      // Called during a tap, this also lets Safari play the source that is found a moment later.
+      audio.load();
+    },
+    // Where autoplay is blocked, the status says that the lesson is still paused.
+    play: () => void audio.play().catch((error: Error) => error.name !== 'AbortError' && report()),
+    pause: () => audio.pause(),
+    seek,
+    setRate(rate) {
+      // A new source starts at the default rate.
+      audio.defaultPlaybackRate = rate;
+      audio.playbackRate = rate;
+    },
+    setVolume: (volume) => void (audio.volume = volume),
+    describe: describeToBrowser,
+    onStatus: (listener) => status.subscribe(listener),
+    onCommand: listenToBrowser,
+  };
+}

@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { strings } from '@/core/strings';
+import type { Lesson } from '@/domain/catalog/schema';
+
+import { AppText } from '../../components/AppText';
+import { IconChip } from '../../components/IconChip';
+import { Touchable } from '../../components/Touchable';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useServices } from '../../hooks/useServices';
+import { LessonTermsSheet } from '../glossary/LessonTermsSheet';
+import { SleepRemaining, useSleepTimerIsOn } from '../night/SleepRemaining';
+import { OpenTextControl } from '../reader/OpenTextControl';
+
+const words = strings.player;
+
+export function LessonTools({ lesson }: { lesson: Lesson }) {
+  const [showingTerms, setShowingTerms] = useState(false);
+  return (
+    <View className="flex-row">
+      <SpeedTool />
+      <OpenTextControl lesson={lesson}>
+        {(open) => (
+          <Tool testID="open-text" label={words.text} onPress={open}>
+            <IconChip icon="book-open" tint={open ? 'primary' : 'muted'} />
+            <Caption>{open ? words.text : words.noText}</Caption>
+          </Tool>
+        )}
+      </OpenTextControl>
+      <Tool testID="terms-open" label={words.terms} onPress={() => setShowingTerms(true)}>
+        <IconChip icon="scroll" />
+        <Caption>{words.terms}</Caption>
+      </Tool>
+      <NightTool />
+      {showingTerms && <LessonTermsSheet lesson={lesson} onClose={() => setShowingTerms(false)} />}
+    </View>
+  );
+}
+
+function SpeedTool() {
+  const { playback } = useServices();
+  const speed = words.speedValue(useAppSelector(({ settings }) => settings.speed));
+  return (
+    <Tool label={`${words.speed} ${speed}`} onPress={() => playback.cycleSpeed()}>
+      <View className="h-[44px] min-w-[44px] justify-center rounded-xl bg-tint px-1">
+        <AppText testID="speed" variant="label" tone="primary" align="center">
+          {speed}
+        </AppText>
+      </View>
+      <Caption>{words.speed}</Caption>
+    </Tool>
+  );
+}
+
+function NightTool() {
+  const navigation = useNavigation();
+  const timerIsOn = useSleepTimerIsOn();
+  return (
+    <Tool
+      testID="night-open"
+      label={words.night.title}
+      onPress={() => navigation.navigate('Night')}
+    >
+      <IconChip icon="moon" tint={timerIsOn ? 'mark' : 'primary'} />
+      {timerIsOn ? (
+        <SleepRemaining variant="label" tone="mark" />
+      ) : (
+        <Caption>{words.night.title}</Caption>
+      )}
+    </Tool>
+  );
+}
+
+interface ToolProps {
+  label: string;
+  /** Without it the tool is disabled. */
+  onPress?(): void;
+  testID?: string;
+  children: ReactNode;
+}
+
+function Tool({ label, onPress, testID, children }: ToolProps) {
+  return (
+    <Touchable
+      testID={testID}
+      aria-label={label}
+      disabled={!onPress}
+      onPress={onPress}
+      className="flex-1 items-center gap-1 rounded-xl"
+    >
+      {children}
+    </Touchable>
+  );
+}
+
+function Caption({ children }: { children: string }) {
+  return (
+    <AppText variant="caption" tone="secondary" align="center">
+      {children}
+    </AppText>
+  );
+}

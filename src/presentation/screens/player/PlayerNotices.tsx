@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { strings } from '@/core/strings';
+import type { Track } from '@/domain/catalog/schema';
+
+import { Notice } from '../../components/Notice';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useServices } from '../../hooks/useServices';
+import { useTrackProgress } from '../../hooks/useTrackProgress';
+
+export function InterruptionNotice() {
+  const { playback } = useServices();
+  const interrupted = useAppSelector((state) => state.playback.interrupted);
+  const playing = useAppSelector((state) => state.playback.playing);
+  if (!interrupted) return null;
+  return (
+    <Notice
+      testID="playback-interrupted"
+      tint="error"
+      icon="wifi"
+      message={playing ? strings.player.interrupted : strings.player.interruptedPaused}
+      action={{ label: strings.retry, onPress: () => playback.retry(), testID: 'retry' }}
+    />
+  );
+}
+
+/** It only stands there: the lesson plays on, and a sleeper is not woken. */
+export function CertificateOffer({ track }: { track: Track }) {
+  const navigation = useNavigation();
+  if (useTrackProgress(track.id).percent < 100) return null;
+  return (
+    <Notice
+      tint="primary"
+      icon="award"
+      message={strings.tracks.finished(track.title)}
+      action={{
+        label: strings.tracks.issueCertificate,
+        onPress: () => navigation.navigate('Certificate', { id: track.id }),
+        testID: 'offer-certificate',
+      }}
+    />
+  );
+}

@@ -1,0 +1,180 @@
+import { Platform } from 'react-native';
+
+import { phone } from '../phone';
+
+const IOS = Platform.OS === 'ios';
+const TICK_MS = 500;
+
+/** The phone's side of expo-audio, for tests to read and to act on. */
+export const speaker = {
+  player: undefined as Player | undefined,
+  mode: undefined as object | undefined,
+  /** Every stretch that reached the ear. */
+  heard: [] as { uri: string; fromSec: number; toSec: number; volume: number }[],
+};
+phone.onKill(() => {
+  speaker.player?.listeners.clear();
+  Object.assign(speaker, { player: undefined, mode: undefined });
+});
+phone.onReset(() => (speaker.heard = []));
+
+export async function setAudioModeAsync(mode: object) {
+  speaker.mode = mode;
+}
+
+export function createAudioPlayer(_source: null, options = {}) {
+  if (speaker.player) throw new Error('The app must keep one player.');
+  return (speaker.player = new Player(options));
+}
+
+/** Time moves only through `tick`, which no timer drives, as with the screen locked on Android. */
+class Player {
+  readonly listeners = new Set<(status: object) => void>();
+  uri?: string;
+  volume = 1;
+  currentTime = 0;
+  rate = 1;
+  keepsPitch = !IOS;
+  hasFocus = false;
+  stalled = false;
+  lockScreen?: { metadata: Record<string, string>; options: Record<string, boolean> };
+  activations = 0;
+  private state: 'idle' | 'loading' | 'ready' | 'ended' = 'idle';
+  private playWhenReady = false;
+
+  constructor(readonly options: object) {}
+
+  get isLoaded() {
+    return this.state === 'ready' || this.state === 'ended';
+  }
+
+  get sounding() {
+    return this.playWhenReady && this.state === 'ready' && !this.stalled;
+  }
+
+  get currentStatus() {
+    const isBuffering = this.state === 'loading' || (this.stalled && this.state === 'ready');
+    const waiting = isBuffering && this.playWhenReady;
+    const playing = this.sounding || (waiting && !IOS);
+    return {
+      currentTime: this.currentTime,
+      playing,
+      isBuffering,
+      isLoaded: this.isLoaded && (IOS || !isBuffering),
+      timeControlStatus: playing ? 'playing' : waiting ? 'waitingToPlayAtSpecifiedRate' : 'paused',
+      playbackRate: this.rate,
+      didJustFinish: false,
+      error: null,
+    };
+  }
+
+  addListener(_event: string, listener: (status: object) => void) {
+    this.listeners.add(listener);
+    return { remove: () => this.listeners.delete(listener) };
+  }
+
+  /** If it was playing, or on Android had ended, it plays the new source from 0. */
+  replace({ uri }: { uri: string }) {
+    // A status of the old source is still on its way.
+    this.emit();
+    Object.assign(this, { uri, currentTime: 0, state: 'loading', stalled: false });
+    this.keepsPitch = !IOS;
+    process.nextTick(() => {
+      if (this.uri !== uri || this.state !== 'loading') return;
+      if (uri.startsWith('http') && (phone.network === 'NONE' || phone.server.fault)) {
+        return this.fail();
+      }
+      this.state = 'ready';
+      this.emit();
+    });
+  }
+
+  play() {
+    this.hasFocus = true;
+    this.setPlaying(true);
+  }
+
+  pause() {
+    this.emit();
+    this.setPlaying(false);
+  }
+
+  async seekTo(seconds: number, before?: number, after?: number) {
+    this.emit();
+    const exact = !IOS || (before === 0 && after === 0);
+    this.currentTime = exact ? seconds : Math.max(0, seconds - 4);
+    if (this.state === 'ended') this.state = 'ready';
+    this.emit();
+  }
+
+  setPlaybackRate(rate: number, quality?: string) {
+    this.rate = rate;
+    this.keepsPitch = !IOS || quality !== 'low';
+  }
+
+  setActiveForLockScreen(active: boolean, metadata?, options?) {
+    if (metadata?.artworkUrl) new URL(metadata.artworkUrl);
+    if (active) this.activations++;
+    this.lockScreen = active ? { metadata, options } : undefined;
+  }
+
+  updateLockScreenMetadata(metadata) {
+    if (metadata.artworkUrl) new URL(metadata.artworkUrl);
+    if (this.lockScreen) this.lockScreen.metadata = metadata;
+  }
+
+  /** Half a second passes. No status comes unless audio plays. */
+  tick() {
+    jest.setSystemTime(Date.now() + TICK_MS);
+    if (!this.sounding) return;
+    const { uri, volume, currentTime: fromSec } = this;
+    this.currentTime = Math.min(this.duration, fromSec + (TICK_MS / 1000) * this.rate);
+    speaker.heard.push({ uri, fromSec, toSec: this.currentTime, volume });
+    if (this.currentTime < this.duration) return this.emit();
+    this.state = 'ended';
+    if (IOS) this.playWhenReady = false;
+    this.emit({ didJustFinish: true, playing: false });
+  }
+
+  /** The lock screen acts on the player directly, and takes no audio focus. */
+  pressOnLockScreen(button: 'play' | 'pause' | { seekTo: number }) {
+    if (typeof button === 'object') void this.seekTo(button.seekTo, 0, 0);
+    else this.setPlaying(button === 'play');
+  }
+
+  /** iOS comes back from a call at normal speed. */
+  resumeAfterCall() {
+    if (IOS) this.rate = 1;
+    this.setPlaying(true);
+  }
+
+  /** Android reports an error. iOS just falls silent. */
+  cutStream() {
+    if (IOS) this.stalled = true;
+    else this.fail();
+  }
+
+  private get duration() {
+    const { lessons } = phone.server.catalog;
+    const named = ({ audioUrl }) => this.uri.endsWith(audioUrl.split('/').pop());
+    return lessons.find(named)?.durationSec ?? 600;
+  }
+
+  private fail() {
+    this.state = 'idle';
+    this.emit({ error: 'Source error' });
+  }
+
+  private setPlaying(playing: boolean) {
+    if (this.playWhenReady === playing) return;
+    this.playWhenReady = playing;
+    if (!playing) this.hasFocus = false;
+    this.emit();
+  }
+
+  /** An event reaches JavaScript later, and tells of the moment when it was sent. */
+  private emit(fields = {}) {
+    const status = { ...this.currentStatus, ...fields };
+    process.nextTick(() => this.listeners.forEach((listener) => listener(status)));
+  }
+}
