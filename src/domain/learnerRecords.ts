@@ -24,8 +24,8 @@ export function learnerRecords(storage: RecordStore) {
     reading: kind('reading', readingStateSchema),
     /** By date. */
     days: kind('days', dailyStatSchema),
-    /** By item id. */
-    downloads: kind('downloads', downloadSchema),
+    /** By item id. Not mirrored, since the server can give them again. */
+    downloads: kind('downloads', downloadSchema, false),
     certificates: kind('certificates', certificateSchema),
     reminders: kind('reminders', reminderSchema),
     listening: new Single(kind('listening', listeningSchema), NOT_LISTENING),
