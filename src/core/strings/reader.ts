@@ -13,6 +13,10 @@ export const reader = {
   nightPage: 'الصفحة الليلية',
   opening: 'جارٍ فتح الصفحة…',
   picturesOnly: (size: string) => `هذه صور الصفحات. نزِّل الكتاب (${size}) لتقرأه بدقة أعلى.`,
+  download: 'نزِّله',
+  downloading: (percent: string) => `جارٍ تنزيل الكتاب: ${percent}`,
+  queued: 'أُضيف الكتاب إلى التنزيلات.',
+  noSpace: 'لا تكفي المساحة الفارغة على الجهاز لتنزيل الكتاب.',
   fileFailed: 'تعذّر فتح ملف الكتاب، وهذه صور صفحاته.',
   cannotShow: {
     title: 'تعذّر عرض الصفحة',
@@ -24,6 +28,7 @@ export const reader = {
     numbering: 'الترقيم',
     numberings: { file: 'ترقيم الملف', printed: 'ترقيم المطبوع' },
     fields: { file: 'رقم الصفحة', printed: 'رقم الصفحة في المطبوع' },
+    range: (pages: number) => `من 1 إلى ${pages}`,
     outOfRange: (pages: number) => `اكتب رقمًا من 1 إلى ${pages}.`,
     notPrinted: 'ليس في المطبوع صفحة بهذا الرقم.',
     go: 'انتقل',

@@ -21,9 +21,11 @@ export class ReadingService {
     return stored && pageWithin(book, stored.lastPage);
   }
 
-  /** Makes it the book to continue. Its place stays as it is. */
-  open(book: Book): Promise<boolean> {
-    return this.change(book.id, () => ({}));
+  /** Makes it the book to continue. Its place stays as it is, unless a link names a page. */
+  open(book: Book, linkedPage?: number): Promise<boolean> {
+    if (linkedPage === undefined) return this.change(book.id, () => ({}));
+    const from = this.resumePage(book);
+    return from ? this.jump(book, from, linkedPage, 'revise') : this.turnTo(book, linkedPage);
   }
 
   turnTo(book: Book, page: number): Promise<boolean> {

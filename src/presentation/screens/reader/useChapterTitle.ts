@@ -1,5 +1,10 @@
 import type { Book } from '@/domain/catalog/schema';
+import { chapterAt } from '@/domain/reading/chapters';
 
-export function useChapterTitle(_book: Book, _page: number): string | undefined {
-  return undefined;
+import { useOutline } from './useBookFiles';
+import { useEdition } from './useEdition';
+
+export function useChapterTitle(book: Book, page: number): string | undefined {
+  const outline = useOutline(useEdition(book)).data;
+  return outline && chapterAt(outline.chapters, page)?.title;
 }

@@ -1,0 +1,170 @@
+import fc from 'fast-check';
+
+import { aBook } from '@test/support/catalogFixture';
+import { settle, World } from '@test/rules/world';
+
+import { pagesReadOn } from '../../activity/record';
+import { createReadingServices } from '..';
+import { explains } from '../margin';
+import { afterJump, afterTurn } from '../place';
+
+const book = aBook('b1');
+
+async function launch(world = new World()) {
+  await settle();
+  const foundation = await world.launch();
+  const { records } = foundation;
+  return {
+    ...foundation,
+    ...createReadingServices(foundation),
+    world,
+    stored: () => records.reading.find(book.id),
+    today: () => records.days.get().values().map(pagesReadOn),
+  };
+}
+
+describe('the resume point', () => {
+  it('is stored at every turn, for each book, and opening leaves it alone', async () => {
+    const { reading, world } = await launch();
+    expect(reading.resumePage(book)).toBeUndefined();
+    void reading.turnTo(book, 37);
+    void reading.turnTo(aBook('b2'), 5);
+
+    const again = await launch(world);
+    await again.reading.open(book);
+    expect(again.reading.resumePage(book)).toBe(37);
+    expect(again.reading.resumePage(aBook('b2'))).toBe(5);
+  });
+
+  it('is the last page of a shorter edition, and comes back with a longer one', async () => {
+    const { reading } = await launch();
+    const shorter = { ...book, pages: 30 };
+    await reading.turnTo(book, 37);
+    await reading.open(shorter);
+    expect(reading.resumePage(shorter)).toBe(30);
+    expect(reading.resumePage(book)).toBe(37);
+  });
+});
+
+describe('the way back', () => {
+  it('outlasts further jumps and a restart after a link, until it is dismissed', async () => {
+    const { reading, world } = await launch();
+    await reading.turnTo(book, 37);
+    await reading.open(book, 5);
+    await reading.jump(book, 5, 90, 'revise');
+    await reading.jump(book, 90, 60, 'browse');
+
+    const again = await launch(world);
+    expect(again.stored()).toMatchObject({ lastPage: 60, returnTo: { page: 37 } });
+    await again.reading.dismissReturn(book);
+    expect(again.stored().returnTo).toBeUndefined();
+  });
+
+  it('follows each jump while the learner is only browsing', async () => {
+    const { reading, stored } = await launch();
+    await reading.jump(book, 1, 80, 'browse');
+    await reading.turnTo(book, 81);
+    await reading.jump(book, 81, 10, 'revise');
+    expect(stored().returnTo.page).toBe(81);
+  });
+
+  it('is not offered by a link into a book that was never opened', async () => {
+    const { reading, stored } = await launch();
+    await reading.open(book, 999);
+    expect(stored()).toMatchObject({ lastPage: 120, returnTo: undefined });
+  });
+
+  it('never leads to the current page, and a held one is never replaced', () => {
+    const move = fc.tuple(
+      fc.constantFrom('turn', 'revise', 'browse'),
+      fc.integer({ min: 1, max: 6 }),
+    );
+    fc.assert(
+      fc.property(fc.array(move), (moves) => {
+        let place: ReturnType<typeof afterTurn> = { lastPage: 1 };
+        for (const [how, to] of moves) {
+          const before = place;
+          place = how === 'turn' ? afterTurn(place, to) : afterJump(place, place.lastPage, to, how);
+          expect(place.lastPage).toBe(to);
+          expect(place.returnTo?.page).not.toBe(to);
+          if (before.returnTo?.held && before.returnTo.page !== to) {
+            expect(place.returnTo).toEqual(before.returnTo);
+          }
+        }
+      }),
+    );
+  });
+});
+
+describe('pages read', () => {
+  it('counts a page after 2 s, once a day, and nothing that is flicked past', async () => {
+    const { reading, world, stored, today } = await launch();
+    const stay = (page: number, ms: number) => {
+      const leave = reading.watchPage(book.id, page);
+      world.clock.advance(ms);
+      leave();
+    };
+    stay(1, 1999);
+    stay(2, 2000);
+    stay(1, 1999);
+    stay(2, 9000);
+    expect(today()).toEqual([1]);
+    world.clock.advance(86_400_000);
+    stay(2, 2000);
+    expect(today()).toEqual([1, 1]);
+    expect(stored().pagesRead).toEqual([2]);
+  });
+
+  it('counts no time while the app is hidden', async () => {
+    const { reading, world, today } = await launch();
+    reading.watchPage(book.id, 3, { inForeground: false });
+    world.clock.advance(5000);
+    await world.goTo('foreground');
+    world.clock.advance(1500);
+    await world.goTo('background');
+    world.clock.advance(5000);
+    expect(today()).toEqual([]);
+    await world.goTo('foreground');
+    world.clock.advance(2000);
+    expect(today()).toEqual([1]);
+  });
+
+  it('writes nothing back after everything is erased', async () => {
+    const { reading, world, storage, stored, today } = await launch();
+    reading.watchPage(book.id, 3);
+    await storage.erase();
+    await world.goTo('foreground');
+    world.clock.advance(5000);
+    expect([stored(), today()]).toEqual([undefined, []]);
+  });
+});
+
+it('keeps and forgets the printed page that the learner gave', async () => {
+  const { reading, stored } = await launch();
+  await reading.setPrintedPage(book, 37, 33);
+  expect(stored().printedOffset).toBe(-4);
+  await reading.setPrintedPage(book, 37, undefined);
+  expect(stored().printedOffset).toBeUndefined();
+});
+
+describe("a lesson's texts", () => {
+  it('come with the one used last in front', async () => {
+    const { reading, catalog, world } = await launch();
+    const textsOf = (id: string) =>
+      reading.textsFor(catalog.state.get().catalog.lesson(id)).map((text) => text.id);
+    expect(textsOf('l1')).toEqual(['b3', 'b1']);
+    await reading.open(aBook('b3'));
+    world.clock.advance(1000);
+    await reading.open(book);
+    expect(textsOf('l1')).toEqual(['b1', 'b3']);
+    expect(textsOf('l4')).toEqual([]);
+  });
+
+  it('are the only books that take its moment unasked', async () => {
+    const { catalog } = (await launch()).catalog.state.get();
+    for (const lesson of catalog.items.lessons.values()) {
+      const explained = catalog.books.filter((text) => explains(lesson, text));
+      expect(new Set(explained)).toEqual(new Set(catalog.textsOf(lesson)));
+    }
+  });
+});

@@ -1,0 +1,69 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { strings } from '@/core/strings';
+import type { Book } from '@/domain/catalog/schema';
+import { pagePicturePath } from '@/domain/reading/bookFiles';
+
+import { AppText } from '../../components/AppText';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useServices } from '../../hooks/useServices';
+import { NightShade } from './page/NightShade';
+import { PagePicture } from './page/PagePicture';
+import { usePageLook } from './usePageLook';
+
+/** The pages that the finger only passes over are not fetched. */
+const REST_MS = 120;
+
+interface Props {
+  book: Book;
+  page: number;
+  chapter: string | undefined;
+  label: string | undefined;
+}
+
+/** Floats above the slider. Where there are no pictures, it gives the page and chapter alone. */
+export function PagePreview({ book, page, chapter, label }: Props) {
+  const { serverUrl } = useServices();
+  const { night } = usePageLook();
+  const online = useAppSelector((state) => state.connection.online);
+  const [restedOn, setRestedOn] = useState<number>();
+  const [failed, setFailed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setRestedOn(page), REST_MS);
+    return () => clearTimeout(timer);
+  }, [page]);
+
+  return (
+    <View
+      aria-hidden
+      pointerEvents="none"
+      testID="page-preview"
+      className="absolute bottom-[52px] w-[176px] items-center self-center rounded-2xl border border-border bg-card p-2"
+    >
+      {online && !failed && (
+        <View className="mb-1 h-[170px] w-[120px] overflow-hidden rounded-md border border-border">
+          <NightShade night={night}>
+            <View className="flex-1 bg-white">
+              {restedOn && (
+                <PagePicture
+                  uri={serverUrl + pagePicturePath(book, restedOn)}
+                  onLoad={() => undefined}
+                  onError={() => setFailed(true)}
+                />
+              )}
+            </View>
+          </NightShade>
+        </View>
+      )}
+      <AppText variant="label" align="center">
+        {[strings.reader.page(page), label && strings.reader.printed(label)]
+          .filter(Boolean)
+          .join(' · ')}
+      </AppText>
+      <AppText variant="caption" tone="secondary" align="center" numberOfLines={1}>
+        {chapter ?? book.title}
+      </AppText>
+    </View>
+  );
+}

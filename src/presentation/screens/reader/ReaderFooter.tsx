@@ -1,0 +1,109 @@
+import { useWindowDimensions, View } from 'react-native';
+
+import { strings } from '@/core/strings';
+import type { Book } from '@/domain/catalog/schema';
+import type { Chapter } from '@/domain/reading/chapters';
+import type { PrintedPages } from '@/domain/reading/printedPages';
+
+import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
+import { ReturnPill } from '../../components/ReturnPill';
+import { Touchable } from '../../components/Touchable';
+import { PageSlider } from './PageSlider';
+import { usePageLook } from './usePageLook';
+import type { Place } from './usePlace';
+
+const words = strings.reader;
+/** From here the controls share one line, which a phone on its side has no height to spare for. */
+const ONE_LINE_WIDTH = 640;
+
+interface Props {
+  book: Book;
+  place: Place;
+  chapters: readonly Chapter[];
+  printed: PrintedPages;
+  onPageNumber(): void;
+}
+
+export function ReaderFooter({ book, place, chapters, printed, onPageNumber }: Props) {
+  const { page, returnPage } = place;
+  const oneLine = useWindowDimensions().width >= ONE_LINE_WIDTH;
+  const label = printed.labelOf(page);
+  return (
+    <View className={`px-2 ${oneLine ? 'flex-row items-center gap-2' : ''}`}>
+      <View className={`z-10 flex-row items-center ${oneLine ? 'flex-1' : ''}`}>
+        <IconButton
+          icon="chevron-right"
+          size={15}
+          label={words.previous}
+          disabled={page === 1}
+          onPress={() => place.turnTo(page - 1)}
+          testID="page-previous"
+        />
+        <PageSlider
+          {...{ book, page, chapters, printed }}
+          onChoose={(to) => place.jump(to, 'browse')}
+        />
+        <IconButton
+          icon="chevron-left"
+          size={15}
+          label={words.next}
+          disabled={page === book.pages}
+          onPress={() => place.turnTo(page + 1)}
+          testID="page-next"
+        />
+      </View>
+      <View className="flex-row items-center">
+        <View className={`flex-row ${oneLine ? '' : returnPage ? 'shrink grow' : 'flex-1'}`}>
+          {returnPage && (
+            <ReturnPill
+              label={words.returnTo(returnPage)}
+              onReturn={place.goBack}
+              onDismiss={place.stay}
+              testID="page-return"
+            />
+          )}
+        </View>
+        <Touchable
+          aria-label={`${strings.library.pageOf(page, book.pages)}، ${label ? `${words.printed(label)}، ` : ''}${words.jump.title}`}
+          onPress={onPageNumber}
+          testID="page-number"
+          className="min-h-[44px] min-w-[72px] justify-center rounded-xl px-2"
+        >
+          <AppText variant="label" align="center" aria-live="polite">
+            {strings.outOf(page, book.pages)}
+          </AppText>
+          {label && (
+            <AppText variant="tiny" tone="secondary" align="center" numberOfLines={1}>
+              {` ${words.printed(label)}`}
+            </AppText>
+          )}
+        </Touchable>
+        <LookButtons grows={!oneLine && !returnPage} />
+      </View>
+    </View>
+  );
+}
+
+function LookButtons({ grows }: { grows: boolean }) {
+  const { night, otherFit, switchNight, switchFit } = usePageLook();
+  return (
+    <View className={`flex-row justify-end ${grows ? 'flex-1' : ''}`}>
+      <IconButton
+        role="switch"
+        aria-checked={night}
+        icon="adjust"
+        tone={night ? 'primary' : 'ink'}
+        label={words.nightPage}
+        onPress={switchNight}
+        testID="night-page"
+      />
+      <IconButton
+        icon={otherFit === 'width' ? 'arrows-alt-h' : 'expand'}
+        label={words.fitTo[otherFit]}
+        onPress={switchFit}
+        testID="page-fit"
+      />
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export const drawnTestID = (page: number) => `page-drawn-${page}`;

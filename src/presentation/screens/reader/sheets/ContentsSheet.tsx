@@ -1,0 +1,101 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { strings } from '@/core/strings';
+import type { Book } from '@/domain/catalog/schema';
+import type { JumpReason } from '@/domain/reading/place';
+import { readablePage } from '@/domain/reading/readablePage';
+
+import { AppText } from '../../../components/AppText';
+import { Notice } from '../../../components/Notice';
+import { LIST_PADDING } from '../../../components/Screen';
+import { Segmented } from '../../../components/Segmented';
+import { Sheet } from '../../../components/Sheet';
+import { StateView } from '../../../components/StateView';
+import { BookmarkEditorProvider } from '../../bookmarks/BookmarkEditorProvider';
+import { BookmarkRow } from '../../bookmarks/BookmarkRow';
+import { useBookBookmarks } from '../../bookmarks/useBookmarks';
+import { useBookText } from '../useBookFiles';
+import { FileGate } from './FileGate';
+import { OutlineList } from './OutlineList';
+
+const words = strings.reader.contents;
+const PARTS = (['outline', 'bookmarks', 'text'] as const).map((value) => ({
+  value,
+  label: words.parts[value],
+  testID: `contents-${value}`,
+}));
+
+interface Props {
+  book: Book;
+  page: number;
+  first: 'outline' | 'bookmarks';
+  onJump(page: number, reason: JumpReason): void;
+  onClose(): void;
+}
+
+export function ContentsSheet({ book, page, first, onJump, onClose }: Props) {
+  const [part, setPart] = useState<(typeof PARTS)[number]['value']>(first);
+  return (
+    <Sheet tall title={book.title} onClose={onClose}>
+      <View className="px-4 pb-2">
+        <Segmented label={words.title} options={PARTS} value={part} onChange={setPart} />
+      </View>
+      {part === 'outline' && (
+        <OutlineList book={book} page={page} onOpen={(to) => onJump(to, 'browse')} />
+      )}
+      {part === 'bookmarks' && (
+        <BookmarkEditorProvider>
+          <Bookmarks book={book} onOpen={(to) => onJump(to, 'revise')} onLeave={onClose} />
+        </BookmarkEditorProvider>
+      )}
+      {part === 'text' && <PageText book={book} page={page} />}
+    </Sheet>
+  );
+}
+
+function Bookmarks(props: { book: Book; onOpen(page: number): void; onLeave(): void }) {
+  return (
+    <FlashList
+      data={useBookBookmarks(props.book.id)}
+      keyExtractor={({ id }) => id}
+      contentContainerStyle={LIST_PADDING}
+      ListEmptyComponent={
+        <StateView
+          icon="bookmark"
+          tint="mark"
+          title={words.noBookmarks}
+          hint={words.noBookmarksHint}
+        />
+      }
+      renderItem={({ item }) => (
+        <BookmarkRow
+          bookmark={item}
+          onOpen={({ page }) => page && props.onOpen(page)}
+          onLeave={props.onLeave}
+        />
+      )}
+    />
+  );
+}
+
+/** For a screen reader, to which a page is only a picture, and for copying. */
+function PageText({ book, page }: { book: Book; page: number }) {
+  return (
+    <FileGate file={useBookText(book)}>
+      {({ text }) => {
+        const content = readablePage(text, page);
+        if (content === '') return <StateView icon="image" tint="muted" title={words.noText} />;
+        return (
+          <ScrollView tabIndex={0} contentContainerClassName="gap-3 px-4 pb-6 pt-1">
+            <Notice message={words.textCaution} />
+            <AppText selectable variant="reading" testID="page-text">
+              {content}
+            </AppText>
+          </ScrollView>
+        );
+      }}
+    </FileGate>
+  );
+}

@@ -1,0 +1,137 @@
+import { useState } from 'react';
+
+import { parseWholeNumber } from '@/core/numbers';
+import { strings } from '@/core/strings';
+import type { Book } from '@/domain/catalog/schema';
+import type { Numbering, PrintedPages } from '@/domain/reading/printedPages';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Segmented } from '../../../components/Segmented';
+import { Sheet } from '../../../components/Sheet';
+import { TextField } from '../../../components/TextField';
+import { useServices } from '../../../hooks/useServices';
+
+const { jump, offset } = strings.reader;
+const NUMBERINGS = (['file', 'printed'] as const).map((value) => ({
+  value,
+  label: jump.numberings[value],
+  testID: `numbering-${value}`,
+}));
+
+interface Props {
+  book: Book;
+  page: number;
+  printed: PrintedPages;
+  onJump(page: number): void;
+  onClose(): void;
+}
+
+export function JumpSheet(props: Props) {
+  const [settingOffset, setSettingOffset] = useState(false);
+  return (
+    <Sheet title={settingOffset ? offset.title : jump.title} onClose={props.onClose}>
+      {settingOffset ? <OffsetForm {...props} /> : <JumpForm {...props} />}
+      {!settingOffset && !props.printed.fromFile && (
+        <Button
+          look="plain"
+          label={offset.title}
+          onPress={() => setSettingOffset(true)}
+          testID="printed-open"
+        />
+      )}
+    </Sheet>
+  );
+}
+
+function JumpForm({ book, printed, onJump }: Props) {
+  const [numbering, setNumbering] = useState<Numbering>('file');
+  const [typed, setTyped] = useState('');
+  const [refused, setRefused] = useState(false);
+  const byFile = numbering === 'file';
+  const error = byFile ? jump.outOfRange(book.pages) : jump.notPrinted;
+
+  function submit() {
+    const found = printed.find(typed, numbering);
+    if (found) onJump(found);
+    else setRefused(true);
+  }
+
+  return (
+    <>
+      {printed.differ && (
+        <Segmented
+          label={jump.numbering}
+          options={NUMBERINGS}
+          value={numbering}
+          onChange={(chosen) => {
+            setNumbering(chosen);
+            setRefused(false);
+          }}
+        />
+      )}
+      <TextField
+        key={numbering}
+        autoFocus
+        label={jump.fields[numbering]}
+        aside={byFile ? jump.range(book.pages) : undefined}
+        // A preface is numbered with letters.
+        inputMode={byFile || !printed.fromFile ? 'numeric' : 'text'}
+        enterKeyHint="go"
+        blurOnSubmit={false}
+        value={typed}
+        onChangeText={(text) => {
+          setTyped(text);
+          setRefused(false);
+        }}
+        onSubmitEditing={submit}
+        error={refused ? error : undefined}
+        testID="page-input"
+        errorTestID="page-error"
+      />
+      <Button label={jump.go} onPress={submit} testID="page-go" />
+    </>
+  );
+}
+
+function OffsetForm({ book, page, printed, onClose }: Props) {
+  const { reading } = useServices();
+  const [typed, setTyped] = useState(printed.labelOf(page) ?? '');
+  const [refused, setRefused] = useState(false);
+
+  function save(number: number | undefined) {
+    void reading.setPrintedPage(book, page, number);
+    onClose();
+  }
+
+  function submit() {
+    const number = parseWholeNumber(typed);
+    if (number) save(number);
+    else setRefused(true);
+  }
+
+  return (
+    <>
+      <AppText tone="secondary">{offset.hint}</AppText>
+      <TextField
+        autoFocus
+        label={offset.field}
+        inputMode="numeric"
+        enterKeyHint="done"
+        blurOnSubmit={false}
+        value={typed}
+        onChangeText={(text) => {
+          setTyped(text);
+          setRefused(false);
+        }}
+        onSubmitEditing={submit}
+        error={refused ? offset.invalid : undefined}
+        testID="printed-input"
+      />
+      <Button label={strings.save} onPress={submit} testID="printed-save" />
+      {printed.differ && (
+        <Button look="plain" label={offset.forget} onPress={() => save(undefined)} />
+      )}
+    </>
+  );
+}
