@@ -5,10 +5,23 @@ import path from 'node:path';
 import { createServer } from '../server/api/createServer';
 import { audioState } from './support/browser';
 import { scratchFolder } from './support/server';
-import { expect, test } from './support/test';
+import { expect, test as appTest } from './support/test';
 
 const BUILT_APP = path.resolve(__dirname, '../dist/web');
 const PDFJS = `/pdfjs/${readdirSync(path.join(BUILT_APP, 'pdfjs'))[0]}`;
+
+/** `site` serves a copy of the app, which a test may turn into a later release. */
+const test = appTest.extend<{ site: { url: string; webDir: string } }>({
+  site: async ({}, provide) => {
+    const webDir = scratchFolder();
+    cpSync(BUILT_APP, webDir, { recursive: true, filter: (file) => !/\.(br|gz)$/.test(file) });
+    const sampleDir = path.resolve(__dirname, '../sample/catalog');
+    const app = createServer({ dataDir: scratchFolder(), webDir, sampleDir });
+    await provide({ url: await app.listen({ port: 0, host: '127.0.0.1' }), webDir });
+    app.server.closeAllConnections();
+    await app.close();
+  },
+});
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -103,46 +116,55 @@ test('with no server, any screen opens and pdf.js draws', async ({ page, ownServ
 test('a new release leaves a lesson playing, and is used from the next start', async ({
   page,
   sample,
+  site: { url, webDir },
 }) => {
-  const webDir = scratchFolder();
-  cpSync(BUILT_APP, webDir, { recursive: true, filter: (file) => !/\.(br|gz)$/.test(file) });
-  const sampleDir = path.resolve(__dirname, '../sample/catalog');
-  const server = createServer({ dataDir: scratchFolder(), webDir, sampleDir });
-  const url = await server.listen({ port: 0, host: '127.0.0.1' });
-  try {
-    await openAndInstall(page, `${url}/tracks/${sample.tracks[0].id}`);
-    await page.getByTestId(`lesson-${sample.lesson.id}`).click();
-    await expect.poll(async () => (await audioState(page)).currentTime).toBeGreaterThan(0);
-    const oldScript = await entryScript(page);
-    const nextScript = await makeNextRelease(webDir, oldScript);
+  await openAndInstall(page, `${url}/tracks/${sample.tracks[0].id}`);
+  await page.getByTestId(`lesson-${sample.lesson.id}`).click();
+  await expect.poll(async () => (await audioState(page)).currentTime).toBeGreaterThan(0);
+  const oldScript = await entryScript(page);
+  const nextScript = await makeNextRelease(webDir, oldScript);
 
-    // The learner comes back to the tab.
-    await page.evaluate(async () => {
-      const takenOver = new Promise((done) => (navigator.serviceWorker.oncontrollerchange = done));
-      document.dispatchEvent(new Event('visibilitychange'));
-      await takenOver;
+  // The learner comes back to the tab.
+  await page.evaluate(async () => {
+    const takenOver = new Promise((done) => (navigator.serviceWorker.oncontrollerchange = done));
+    document.dispatchEvent(new Event('visibilitychange'));
+    await takenOver;
+  });
+  const { currentTime } = await audioState(page);
+  await expect.poll(async () => (await audioState(page)).currentTime).toBeGreaterThan(currentTime);
+
+  // A second tab gets the new release, and the first keeps what it has yet to load.
+  const second = await page.context().newPage();
+  await second.goto(url);
+  await expect(second.getByTestId('tab-home')).toBeVisible();
+  expect([await entryScript(page), await entryScript(second)]).toEqual([oldScript, nextScript]);
+  await clearHttpCache(page);
+  const loadLate = `import('${PDFJS}/pdf.min.mjs').then(({ version }) => version)`;
+  expect(await page.evaluate(loadLate)).toBe(path.basename(PDFJS));
+
+  await second.close();
+  await page.goto(url);
+  expect(await entryScript(page)).toBe(nextScript);
+  await expect.poll(() => keptPaths(page)).not.toContain(oldScript);
+  expect(await keptPaths(page)).toContain(nextScript);
+});
+
+test('a release is not kept with the page of the one before', async ({ page, site }) => {
+  await openAndInstall(page, site.url);
+  const index = path.join(site.webDir, 'index.html');
+  const oldPage = readFileSync(index);
+  await makeNextRelease(site.webDir, await entryScript(page));
+  const nextPage = readFileSync(index);
+  const installOutcome = () =>
+    page.evaluate(async () => {
+      const { installing } = await (await navigator.serviceWorker.ready).update();
+      await new Promise((done) => (installing.onstatechange = done));
+      return installing.state;
     });
-    const { currentTime } = await audioState(page);
-    await expect
-      .poll(async () => (await audioState(page)).currentTime)
-      .toBeGreaterThan(currentTime);
 
-    // A second tab gets the new release, and the first keeps what it has yet to load.
-    const second = await page.context().newPage();
-    await second.goto(url);
-    await expect(second.getByTestId('tab-home')).toBeVisible();
-    expect([await entryScript(page), await entryScript(second)]).toEqual([oldScript, nextScript]);
-    await clearHttpCache(page);
-    const loadLate = `import('${PDFJS}/pdf.min.mjs').then(({ version }) => version)`;
-    expect(await page.evaluate(loadLate)).toBe(path.basename(PDFJS));
-
-    await second.close();
-    await page.goto(url);
-    expect(await entryScript(page)).toBe(nextScript);
-    await expect.poll(() => keptPaths(page)).not.toContain(oldScript);
-    expect(await keptPaths(page)).toContain(nextScript);
-  } finally {
-    server.server.closeAllConnections();
-    await server.close();
-  }
+  // As a cache in between would answer for a few seconds.
+  writeFileSync(index, oldPage);
+  expect(await installOutcome()).toBe('redundant');
+  writeFileSync(index, nextPage);
+  expect(await installOutcome()).not.toBe('redundant');
 });

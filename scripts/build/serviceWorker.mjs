@@ -1,4 +1,6 @@
 import { build } from 'esbuild';
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { getManifest } from 'workbox-build';
 
@@ -20,6 +22,12 @@ export async function buildServiceWorker(webDir) {
     maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
   });
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
+
+  // Just after a release, a cache in between may still hold the last one's page, whose script is
+  // gone. With this the install fails, and is tried again, instead of keeping that page.
+  const page = manifestEntries.find(({ url }) => url === 'index.html');
+  const hash = createHash('sha256').update(readFileSync(path.join(webDir, page.url)));
+  page.integrity = `sha256-${hash.digest('base64')}`;
 
   await build({
     absWorkingDir: ROOT,

@@ -10,7 +10,11 @@ export async function run(program, args, env = {}) {
     stdio: 'inherit',
     env: { ...process.env, ...env },
   });
+  // Steps run side by side, and one that fails ends this script while others are under way.
+  const abandon = () => child.kill();
+  process.once('exit', abandon);
   const [exitCode] = await once(child, 'exit');
+  process.off('exit', abandon);
   return exitCode ?? 1;
 }
 

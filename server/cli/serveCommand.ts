@@ -1,8 +1,10 @@
 import type { FastifyInstance } from 'fastify';
+import { existsSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 
 import { createServer } from '../api/createServer';
+import { catalogPath } from '../db/catalogFile';
 import { SERVE_USAGE, readServeOptions, type ServeOptions } from './serveOptions';
 import { waitForStopRequest } from './stopRequest';
 
@@ -39,7 +41,9 @@ export async function runServeCommand(args: string[]): Promise<number> {
     return 1;
   }
   console.log(`Serving at ${addressOf(app)}`);
-  console.log(`Data folder: ${options.dataDir}`);
+  const published = existsSync(catalogPath(options.dataDir));
+  const note = published ? '' : ' (nothing is published there yet, so the sample is served)';
+  console.log(`Data folder: ${options.dataDir}${note}`);
 
   await stopRequested;
   setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS).unref();
