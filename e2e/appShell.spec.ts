@@ -143,9 +143,12 @@ test('a new release leaves a lesson playing, and is used from the next start', a
   expect(await page.evaluate(loadLate)).toBe(path.basename(PDFJS));
 
   await second.close();
-  await page.goto(url);
+  // The browser may count a closed tab for a moment longer, which leaves tidying to a later start.
+  await expect(async () => {
+    await page.goto(url);
+    await expect.poll(() => keptPaths(page), { timeout: 5000 }).not.toContain(oldScript);
+  }).toPass();
   expect(await entryScript(page)).toBe(nextScript);
-  await expect.poll(() => keptPaths(page)).not.toContain(oldScript);
   expect(await keptPaths(page)).toContain(nextScript);
 });
 
