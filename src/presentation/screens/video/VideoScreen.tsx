@@ -1,5 +1,93 @@
-import { Screen } from '../../components/Screen';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useCallback, useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-export function VideoScreen() {
-  return <Screen>{null}</Screen>;
+import { strings } from '@/core/strings';
+import type { Video } from '@/domain/catalog/schema';
+
+import { CatalogGate } from '../../components/CatalogGate';
+import { NotFoundView } from '../../components/NotFoundView';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { StateView } from '../../components/StateView';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useCatalog } from '../../hooks/useCatalog';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../routes';
+import { ThemeScope } from '../../theme/ThemeScope';
+import { DownloadButton } from '../downloads/DownloadButton';
+import { useCanOpen } from '../downloads/useCanOpen';
+import { useMediaSource } from '../downloads/useMediaSource';
+import { ClipView } from './ClipView';
+
+export function VideoScreen({ route }: ScreenProps<'Video'>) {
+  const { id } = route.params;
+  const video = useCatalog()?.video(id);
+  const focused = useIsFocused();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  return (
+    <ThemeScope scheme="dark">
+      {focused && <StatusBar style="light" />}
+      <View
+        className="flex-1 bg-black"
+        style={{ paddingTop: top, paddingBottom: bottom, paddingHorizontal: Math.max(left, right) }}
+      >
+        <ScreenHeader back title={video?.title ?? strings.videos.title}>
+          {video && <DownloadButton type="video" id={id} />}
+        </ScreenHeader>
+        <CatalogGate>
+          {() => (video ? focused && <Clip key={id} video={video} /> : <NotFoundView />)}
+        </CatalogGate>
+      </View>
+    </ThemeScope>
+  );
+}
+
+function Clip({ video }: { video: Video }) {
+  const { connection } = useServices();
+  const canOpen = useCanOpen(video.id);
+  // A clip that has begun plays on from its buffer when the connection goes.
+  const [stopped, setStopped] = useState(!canOpen);
+  const [couldOpen, setCouldOpen] = useState(canOpen);
+  if (couldOpen !== canOpen) {
+    setCouldOpen(canOpen);
+    if (canOpen) setStopped(false);
+  }
+  const onError = useCallback(() => {
+    setStopped(true);
+    void connection.check();
+  }, [connection]);
+
+  if (!stopped) return <Playing video={video} onError={onError} />;
+  const retry = () => (canOpen ? setStopped(false) : void connection.check());
+  return (
+    <StateView
+      icon={canOpen ? 'exclamation-circle' : 'wifi'}
+      tint={canOpen ? 'error' : 'muted'}
+      title={canOpen ? strings.videos.failed : strings.requiresConnection}
+      hint={canOpen ? strings.videos.failedHint : strings.videos.offlineHint}
+      action={{ label: strings.retry, onPress: retry, testID: 'retry' }}
+    />
+  );
+}
+
+function Playing({ video, onError }: { video: Video; onError(): void }) {
+  const { media, playback } = useServices();
+  // Chosen once, so that a catalog refresh does not restart the clip.
+  const [open] = useState(() => () => media.sourceOf(video));
+  const source = useMediaSource(open);
+  const lessonPlaying = useAppSelector((state) => state.playback.playing);
+  const pauseLesson = useCallback(() => void playback.pause(), [playback]);
+  useEffect(pauseLesson, [pauseLesson]);
+  if (!source) return null;
+  return (
+    <ClipView
+      uri={source.uri}
+      title={video.title}
+      interrupted={lessonPlaying}
+      onPlay={pauseLesson}
+      onError={onError}
+    />
+  );
 }
