@@ -86,12 +86,12 @@ export class MediaService {
     });
   }
 
-  private async withFile<T>(file: MediaFile, watcher: Watcher, use: () => Promise<T>): Promise<T> {
+  private async withFile<T>(file: MediaFile, watcher: Watcher, job: () => Promise<T>): Promise<T> {
     const { mediaFiles, connection } = this.deps;
     const letGo = mediaFiles.hold([file.path]);
     try {
       await mediaFiles.obtain(file, watcher);
-      return await use();
+      return await job();
     } catch (error) {
       if (error instanceof MediaError) void connection.check();
       throw error;

@@ -2,6 +2,7 @@ import { memo } from 'react';
 
 import { strings } from '@/core/strings';
 
+import type { IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { IconChip } from '../../components/IconChip';
 import { Row } from '../../components/Row';
@@ -25,7 +26,15 @@ export const DownloadRow = memo(function DownloadRow({ itemId, onAskToRemove }: 
   const place = useCatalog()?.placeOf(state?.download.edition.book?.lessonId ?? itemId);
   if (!state) return null;
   const { download, status } = state;
-  const named = (action: string) => `${action}: ${download.title}`;
+  const action = (icon: IconName, name: string, onPress: () => void) => (
+    <IconButton
+      icon={icon}
+      size={16}
+      tone="secondary"
+      label={`${name}: ${download.title}`}
+      onPress={onPress}
+    />
+  );
   const tint = status === 'done' ? 'primary' : status === 'failed' ? 'error' : 'muted';
   return (
     <Row
@@ -36,40 +45,12 @@ export const DownloadRow = memo(function DownloadRow({ itemId, onAskToRemove }: 
       leading={<IconChip icon={ICONS[download.itemType]} tint={tint} />}
       trailing={
         <>
-          {status === 'wifi' && (
-            <IconButton
-              icon="download"
-              size={16}
-              tone="primary"
-              label={named(text.downloadNow)}
-              onPress={() => downloads.downloadNow([itemId])}
-            />
-          )}
-          {status === 'failed' && (
-            <IconButton
-              icon="redo"
-              size={16}
-              tone="primary"
-              label={named(strings.retry)}
-              onPress={() => downloads.retry([itemId])}
-            />
-          )}
-          {status === 'done' ? (
-            <IconButton
-              icon="trash-alt"
-              size={16}
-              tone="secondary"
-              label={named(text.remove)}
-              onPress={() => onAskToRemove(itemId)}
-            />
-          ) : (
-            <IconButton
-              icon="times"
-              tone="secondary"
-              label={named(text.cancel)}
-              onPress={() => downloads.cancel([itemId])}
-            />
-          )}
+          {status === 'wifi' &&
+            action('download', text.downloadNow, () => downloads.downloadNow([itemId]))}
+          {status === 'failed' && action('redo', strings.retry, () => downloads.retry([itemId]))}
+          {status === 'done'
+            ? action('trash-alt', text.remove, () => onAskToRemove(itemId))
+            : action('times', text.cancel, () => downloads.cancel([itemId]))}
         </>
       }
     >

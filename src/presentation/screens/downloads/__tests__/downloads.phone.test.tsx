@@ -165,7 +165,7 @@ describe('clips', () => {
     const { playback } = await launchApp();
     act(() => playback.play('l1'));
     await pass(500);
-    for (const _ of ['first', 'second']) {
+    for (let visit = 0; visit < 2; visit++) {
       await tap('video-v1');
       expect([speaker.player.sounding, videoPlayers[0].playing]).toEqual([false, true]);
       await tapLabel('رجوع');
