@@ -7,7 +7,7 @@ import type { DailyStat } from './record';
 
 /** Keeps each day's figures. */
 export class ActivityService {
-  constructor(private readonly deps: { records: LearnerRecords; clock: Clock }) {}
+  constructor(private readonly deps: { records: LearnerRecords; clock: Clock; newId(): string }) {}
 
   /** Counts a stretch of wall-clock time during which audio played. */
   addListening(fromMs: number, toMs: number): void {
@@ -31,7 +31,8 @@ export class ActivityService {
   private changeDay(atMs: number, change: (day: DailyStat) => Partial<DailyStat>): void {
     const date = localDate(atMs);
     const utcOffsetMin = dayjs(atMs).utcOffset();
-    const empty = { date, listenSec: 0, pages: {}, lessonsCompleted: 0, utcOffsetMin };
+    const origin = this.deps.newId();
+    const empty = { date, listenSec: 0, pages: {}, lessonsCompleted: 0, utcOffsetMin, origin };
     void this.deps.records.days.update(date, (day = empty) => ({ ...day, ...change(day) }));
   }
 }

@@ -14,7 +14,8 @@ export function dayNumber(date: string): number {
 export function splitAtMidnight(fromMs: number, toMs: number): { startMs: number; sec: number }[] {
   const parts = [];
   for (let startMs = fromMs; startMs < toMs;) {
-    const midnight = dayjs(startMs).add(1, 'day').startOf('day').valueOf();
+    // Not a day added to the start: tomorrow may lack this hour, as in Greenland in spring.
+    const midnight = dayjs(startMs).hour(12).add(1, 'day').startOf('day').valueOf();
     const endMs = Math.min(toMs, midnight);
     parts.push({ startMs, sec: (endMs - startMs) / 1000 });
     startMs = endMs;

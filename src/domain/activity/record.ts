@@ -9,6 +9,10 @@ export const dailyStatSchema = z.object({
   lessonsCompleted: z.int().nonnegative(),
   /** Where the clock stood that day, so that a date skipped by crossing the date line is known. */
   utcOffsetMin: z.int(),
+  /** Names this device's share of the day, so that a restore counts it once. */
+  origin: z.string().optional(),
+  /** The part of `listenSec` that restores brought in, by origin. */
+  restoredSec: z.record(z.string(), z.number().nonnegative()).optional(),
 });
 
 export type DailyStat = z.infer<typeof dailyStatSchema>;
