@@ -1,5 +1,8 @@
 import type { ReminderDevices } from '@/domain/reminders';
 
+import { locator } from './locator';
+import { createScheduler } from './scheduler';
+
 export function createReminderDevices(): ReminderDevices {
-  return {};
+  return { scheduler: createScheduler(), locator };
 }

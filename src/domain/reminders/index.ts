@@ -1,9 +1,14 @@
 import type { Foundation } from '../foundation';
+import type { Locator, Scheduler } from './ports';
+import { ReminderService } from './reminderService';
 
-export type ReminderDevices = object;
+export interface ReminderDevices {
+  scheduler: Scheduler;
+  locator: Locator;
+}
 
 export function createReminderServices(deps: Foundation & ReminderDevices) {
-  return { reminders: { cancelAll: (): Promise<void> => Promise.resolve() } };
+  return { reminders: new ReminderService(deps) };
 }
 
 export type ReminderServices = ReturnType<typeof createReminderServices>;

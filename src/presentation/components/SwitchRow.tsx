@@ -1,9 +1,8 @@
 import { View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconChip } from './IconChip';
+import { Row } from './Row';
 import { Touchable } from './Touchable';
 
 interface SwitchProps {
@@ -22,23 +21,13 @@ interface Props extends SwitchProps {
 /** A setting that is on or off. The whole row is the switch. */
 export function SwitchRow({ title, caption, icon, ...control }: Props) {
   return (
-    <Card>
-      <Touchable
-        className="min-h-[68px] flex-row items-center gap-3 rounded-2xl py-2.5 pe-2 ps-3"
-        {...asSwitch(control)}
-      >
-        <IconChip icon={icon} />
-        <View className="flex-1">
-          <AppText variant="strong">{title}</AppText>
-          {caption ? (
-            <AppText variant="caption" tone="secondary">
-              {caption}
-            </AppText>
-          ) : null}
-        </View>
-        <SwitchFace value={control.value} />
-      </Touchable>
-    </Card>
+    <Row
+      title={title}
+      caption={caption}
+      leading={<IconChip icon={icon} />}
+      accessory={<SwitchFace value={control.value} />}
+      {...asSwitch(control)}
+    />
   );
 }
 
@@ -47,7 +36,7 @@ export function Switch({ label, ...control }: SwitchProps & { label: string }) {
   return (
     <Touchable
       aria-label={label}
-      className="min-h-[44px] justify-center rounded-xl"
+      className="min-h-[44px] justify-center rounded-xl px-2"
       {...asSwitch(control)}
     >
       <SwitchFace value={control.value} />
@@ -70,9 +59,7 @@ function SwitchFace({ value }: { value: boolean }) {
     : 'items-start border-secondary bg-well';
   const thumb = value ? 'h-[20px] w-[20px] bg-on-primary' : 'h-[16px] w-[16px] bg-secondary';
   return (
-    <View
-      className={`mx-1 h-[28px] w-[48px] justify-center rounded-full border-2 px-[3px] ${track}`}
-    >
+    <View className={`h-[28px] w-[48px] justify-center rounded-full border-2 px-[3px] ${track}`}>
       <View className={`rounded-full ${thumb}`} />
     </View>
   );

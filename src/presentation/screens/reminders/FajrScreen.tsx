@@ -1,5 +1,101 @@
-import { Screen } from '../../components/Screen';
+import { useState } from 'react';
+
+import { strings } from '@/core/strings';
+import { calculatedPlace } from '@/domain/reminders/occurrences';
+import { FAJR_ID } from '@/domain/reminders/record';
+
+import { AppText } from '../../components/AppText';
+import { IconChip } from '../../components/IconChip';
+import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
+import { Screen, ScreenScroll } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SectionTitle } from '../../components/SectionTitle';
+import { Segmented } from '../../components/Segmented';
+import { SwitchRow } from '../../components/SwitchRow';
+import { useServices } from '../../hooks/useServices';
+import { FajrTimeSheet, MethodSheet, OffsetSheet } from './FajrSheets';
+import { NotificationNotices } from './NotificationNotices';
+import { useFajrAlarm } from './useFajrAlarm';
+import { useLocating } from './useLocating';
+
+const words = strings.reminders.fajr;
+const MODES = [
+  { value: 'manual', label: words.manual, testID: 'fajr-manual' },
+  { value: 'calculated', label: words.calculated, testID: 'fajr-calculated' },
+] as const;
 
 export function FajrScreen() {
-  return <Screen>{null}</Screen>;
+  const { reminders } = useServices();
+  const { alarm, settings, nextRing } = useFajrAlarm();
+  const { status, locate, chooseManual } = useLocating();
+  const [sheet, setSheet] = useState<'time' | 'method' | 'offset'>();
+  const close = () => setSheet(undefined);
+  const mode = calculatedPlace(settings) ? 'calculated' : 'manual';
+  return (
+    <Screen>
+      <ScreenHeader back title={words.title} />
+      <ScreenScroll>
+        <SwitchRow
+          testID="fajr-switch"
+          icon="mosque"
+          title={words.switch}
+          caption={nextRing}
+          value={alarm.enabled}
+          onChange={(on) => void reminders.setEnabled(FAJR_ID, on)}
+        />
+        <NotificationNotices />
+        <SectionTitle title={words.mode} />
+        <Segmented
+          label={words.mode}
+          options={MODES}
+          value={mode}
+          onChange={(chosen) => (chosen === 'manual' ? chooseManual() : void locate())}
+        />
+        {status === 'locating' && <Notice icon="location-arrow" message={words.locating} />}
+        {(status === 'denied' || status === 'unavailable') && (
+          <Notice testID="location-notice" tint="mark" message={words.locateProblem[status]} />
+        )}
+        {mode === 'manual' ? (
+          <Row
+            testID="fajr-time"
+            leading={<IconChip icon="clock" />}
+            title={words.time}
+            caption={alarm.time}
+            onPress={() => setSheet('time')}
+          />
+        ) : (
+          <>
+            <Row
+              testID="fajr-method"
+              leading={<IconChip icon="calculator" />}
+              title={words.method}
+              caption={words.methods[settings.method]}
+              onPress={() => setSheet('method')}
+            />
+            <Row
+              testID="fajr-relocate"
+              leading={<IconChip icon="map-marker-alt" />}
+              title={words.relocate}
+              caption={words.relocateHint}
+              onPress={() => void locate()}
+            />
+          </>
+        )}
+        <Row
+          testID="fajr-offset"
+          leading={<IconChip icon="sliders-h" />}
+          title={words.offset}
+          caption={words.offsetValue(settings.offsetMin)}
+          onPress={() => setSheet('offset')}
+        />
+        <AppText variant="caption" tone="secondary" className="px-1">
+          {`${words.hint} ${strings.reminders.renewal}`}
+        </AppText>
+      </ScreenScroll>
+      {sheet === 'time' && <FajrTimeSheet time={alarm.time} onClose={close} />}
+      {sheet === 'method' && <MethodSheet method={settings.method} onClose={close} />}
+      {sheet === 'offset' && <OffsetSheet offsetMin={settings.offsetMin} onClose={close} />}
+    </Screen>
+  );
 }

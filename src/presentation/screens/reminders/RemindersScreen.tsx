@@ -1,5 +1,78 @@
-import { Screen } from '../../components/Screen';
+import { useState } from 'react';
+
+import { strings } from '@/core/strings';
+import type { Reminder } from '@/domain/reminders/record';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { IconChip } from '../../components/IconChip';
+import { Row } from '../../components/Row';
+import { Screen, ScreenScroll } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { StateView } from '../../components/StateView';
+import { Switch } from '../../components/SwitchRow';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useServices } from '../../hooks/useServices';
+import { NotificationNotices } from './NotificationNotices';
+import { ReminderSheet } from './ReminderSheet';
+
+const words = strings.reminders.study;
 
 export function RemindersScreen() {
-  return <Screen>{null}</Screen>;
+  const list = useAppSelector((state) => state.reminders)
+    .values()
+    .filter(({ kind }) => kind === 'study')
+    .sort((a, b) => (a.time + a.id < b.time + b.id ? -1 : 1));
+  const [editing, setEditing] = useState<{ reminder?: Reminder }>();
+  return (
+    <Screen>
+      <ScreenHeader back title={words.title} />
+      <ScreenScroll>
+        <NotificationNotices />
+        {list.length === 0 && <StateView icon="bell" title={words.empty} hint={words.emptyHint} />}
+        {list.map((reminder) => (
+          <ReminderRow
+            key={reminder.id}
+            reminder={reminder}
+            onEdit={() => setEditing({ reminder })}
+          />
+        ))}
+        <Button
+          testID="reminder-add"
+          icon="plus"
+          label={words.add}
+          onPress={() => setEditing({})}
+        />
+        {list.length > 0 && (
+          <AppText variant="caption" tone="secondary" className="px-1">
+            {strings.reminders.renewal}
+          </AppText>
+        )}
+      </ScreenScroll>
+      {editing && <ReminderSheet {...editing} onClose={() => setEditing(undefined)} />}
+    </Screen>
+  );
+}
+
+function ReminderRow({ reminder, onEdit }: { reminder: Reminder; onEdit(): void }) {
+  const { reminders } = useServices();
+  const { id, time, weekdays, enabled } = reminder;
+  const name = reminder.label || words.name;
+  return (
+    <Row
+      testID="reminder-row"
+      leading={<IconChip icon="bell" tint={enabled ? 'primary' : 'muted'} />}
+      title={name}
+      caption={`${time} · ${words.days(weekdays)}`}
+      onPress={onEdit}
+      trailing={
+        <Switch
+          testID="reminder-switch"
+          label={words.switchLabel(name, time)}
+          value={enabled}
+          onChange={(on) => void reminders.setEnabled(id, on)}
+        />
+      }
+    />
+  );
 }

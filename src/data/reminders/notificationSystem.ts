@@ -1,0 +1,10 @@
+import { Linking } from 'react-native';
+
+/** iOS has no channels. */
+export function createChannels(): Promise<void> {
+  return Promise.resolve();
+}
+
+export function openSettings(): Promise<void> {
+  return Linking.openSettings();
+}

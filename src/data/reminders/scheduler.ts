@@ -1,0 +1,71 @@
+import {
+  AndroidNotificationPriority,
+  cancelScheduledNotificationAsync,
+  getAllScheduledNotificationsAsync,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
+
+import { notificationId, type Scheduler } from '@/domain/reminders/ports';
+
+import { CHANNEL_IDS } from './channels';
+import { createChannels, openSettings } from './notificationSystem';
+
+/** Local notifications only: nothing here asks for a push token. */
+export function createScheduler(): Scheduler {
+  // Without a handler, one that fires while the app is open is not shown.
+  setNotificationHandler({
+    handleNotification: () =>
+      Promise.resolve({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
+  });
+
+  let hasChannels = false;
+  async function ensureChannels() {
+    if (!hasChannels) await createChannels();
+    hasChannels = true;
+  }
+
+  return {
+    firesWhileClosed: true,
+    openSettings,
+    async schedule(reminder, fireAt) {
+      await ensureChannels();
+      return scheduleNotificationAsync({
+        identifier: notificationId(reminder, fireAt),
+        content: {
+          title: reminder.title,
+          body: reminder.body,
+          sound: true,
+          priority: AndroidNotificationPriority.HIGH,
+        },
+        trigger: {
+          type: SchedulableTriggerInputTypes.DATE,
+          date: fireAt,
+          channelId: CHANNEL_IDS[reminder.kind],
+        },
+      });
+    },
+    cancel: cancelScheduledNotificationAsync,
+    pending: async () =>
+      (await getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
+    async permission() {
+      // On Android only `status` tells that notifications were switched off in the settings.
+      const { status, granted, canAskAgain } = await getPermissionsAsync();
+      if (status === 'granted') return 'granted';
+      return canAskAgain && !granted ? 'unasked' : 'denied';
+    },
+    async requestPermission() {
+      // Android 13 puts its question only once a channel exists.
+      await ensureChannels();
+      await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import type { Reminder } from './record';
+
+/** `unasked` schedules nothing either, but the system's question has yet to be answered. */
+export type Permission = 'granted' | 'denied' | 'unasked';
+
+/** A reminder as its notification shows it. */
+export interface ReminderMessage extends Pick<Reminder, 'id' | 'kind'> {
+  title: string;
+  body: string;
+}
+
+export interface Scheduler {
+  /** Resolves to `notificationId(reminder, fireAt)`, and replaces one that has that id already. */
+  schedule(reminder: ReminderMessage, fireAt: number): Promise<string>;
+  cancel(id: string): Promise<void>;
+  /** The ids of all that have yet to fire. */
+  pending(): Promise<string[]>;
+  permission(): Promise<Permission>;
+  /** Puts the system's question, if it still may be put. */
+  requestPermission(): Promise<void>;
+  /** Absent in a browser, which has no link to its settings. */
+  openSettings?(): Promise<void>;
+  /** False in a browser. */
+  firesWhileClosed: boolean;
+}
+
+export interface Place {
+  lat: number;
+  lng: number;
+}
+
+export interface Locator {
+  /** Asks once for a coarse position. Rejects if it is allowed but cannot be found. */
+  locate(): Promise<Place | 'denied'>;
+}
+
+/** A notification that could not fire on time is still worth showing for this long. */
+export const LATE_LIMIT_MS = 15 * 60_000;
+
+/** The same in every launch and every tab, so that scheduling twice cannot ring twice. */
+export function notificationId(reminder: Pick<Reminder, 'id'>, fireAt: number): string {
+  return `${reminder.id}-${fireAt}`;
+}

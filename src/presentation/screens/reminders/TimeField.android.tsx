@@ -1,0 +1,27 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+
+import { strings } from '@/core/strings';
+import { atTime, timeOfDay } from '@/domain/reminders/timeOfDay';
+
+import { IconChip } from '../../components/IconChip';
+import { Row } from '../../components/Row';
+import { PICKER_DAY, type TimeFieldProps } from './timeFieldProps';
+
+export function TimeField({ value, onChange }: TimeFieldProps) {
+  const open = () =>
+    DateTimePickerAndroid.open({
+      mode: 'time',
+      is24Hour: true,
+      value: atTime(PICKER_DAY, value),
+      onValueChange: (_, date) => onChange(timeOfDay(date)),
+    });
+  return (
+    <Row
+      testID="time-picker"
+      leading={<IconChip icon="clock" />}
+      title={value}
+      caption={strings.reminders.time}
+      onPress={open}
+    />
+  );
+}

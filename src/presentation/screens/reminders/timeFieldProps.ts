@@ -1,0 +1,11 @@
+export interface TimeFieldProps {
+  /** HH:mm, or what has been typed so far. `parseTimeOfDay` reads it. */
+  value: string;
+  onChange(value: string): void;
+  onSubmit(): void;
+  /** Only where the time is typed can it be wrong. */
+  invalid: boolean;
+}
+
+/** A picker needs a date. On this one no clock changed, so every time of day exists. */
+export const PICKER_DAY = new Date(2025, 0, 15);

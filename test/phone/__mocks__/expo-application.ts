@@ -1,0 +1,1 @@
+export const applicationId = 'org.durus.app';
