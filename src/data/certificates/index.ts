@@ -1,5 +1,7 @@
 import type { CertificateDevices } from '@/domain/certificates';
 
+import { certificatePress } from './press';
+
 export function createCertificateDevices(): CertificateDevices {
-  return {};
+  return { certificatePress };
 }

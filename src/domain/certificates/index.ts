@@ -1,9 +1,15 @@
+import type { Documents } from '../backup/documents';
 import type { Foundation } from '../foundation';
+import { CertificateService, type CertificatePress } from './certificateService';
 
-export type CertificateDevices = object;
+export interface CertificateDevices {
+  certificatePress: CertificatePress;
+}
 
-export function createCertificateServices(deps: Foundation & CertificateDevices) {
-  return {};
+export function createCertificateServices(
+  deps: Foundation & CertificateDevices & { documents: Documents },
+) {
+  return { certificates: new CertificateService(deps) };
 }
 
 export type CertificateServices = ReturnType<typeof createCertificateServices>;

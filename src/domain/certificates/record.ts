@@ -6,8 +6,11 @@ export const certificateSchema = z.object({
   trackTitle: z.string(),
   name: z.string(),
   issuedAt: z.iso.datetime(),
+  /** The local date on which the last lesson was finished. Without it, the is shown. */
+  completedOn: z.iso.date().optional(),
   number: z.string(),
   totalSec: z.int().nonnegative(),
+  /** Always null: the file is made afresh for each save, and the app keeps no copy. */
   filePath: z.string().nullable(),
 });
 

@@ -1,5 +1,79 @@
-import { Screen } from '../../components/Screen';
+import { useNavigation } from '@react-navigation/native';
 
-export function CertificateScreen() {
-  return <Screen>{null}</Screen>;
+import { strings } from '@/core/strings';
+
+import { Button } from '../../components/Button';
+import { CatalogGate } from '../../components/CatalogGate';
+import { NotFoundView } from '../../components/NotFoundView';
+import { Screen, ScreenScroll } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SectionTitle } from '../../components/SectionTitle';
+import { StateView } from '../../components/StateView';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useTrackProgress } from '../../hooks/useTrackProgress';
+import type { ScreenProps } from '../../routes';
+import { CertificateRows } from './CertificateRows';
+import { IssuedCertificate } from './IssuedCertificate';
+import { NameForm } from './NameForm';
+
+const words = strings.certificate;
+
+export function CertificateScreen({ route, navigation }: ScreenProps<'Certificate'>) {
+  const { id, certificateId } = route.params;
+  const finished = useTrackProgress(id).percent === 100;
+  const issued = useAppSelector((state) => state.certificates)
+    .values()
+    .filter(({ trackId }) => trackId === id);
+  const shown = issued.find((certificate) => certificate.id === certificateId);
+  const show = (chosen?: string) => navigation.setParams({ certificateId: chosen });
+  return (
+    <Screen>
+      <ScreenHeader back title={words.title} />
+      {shown ? (
+        <ScreenScroll>
+          <IssuedCertificate certificate={shown} />
+          {finished && (
+            <Button
+              testID="certificate-reissue"
+              look="plain"
+              label={words.reissue}
+              onPress={() => show(undefined)}
+            />
+          )}
+        </ScreenScroll>
+      ) : (
+        <ScreenScroll>
+          <CatalogGate>
+            {(catalog) => {
+              const track = catalog.track(id);
+              if (!track) return issued.length === 0 && <NotFoundView />;
+              if (!finished) return <Unfinished trackId={id} />;
+              return <NameForm track={track} onIssued={show} />;
+            }}
+          </CatalogGate>
+          {issued.length > 0 && <SectionTitle title={words.earlier} />}
+          <CertificateRows certificates={issued} />
+        </ScreenScroll>
+      )}
+    </Screen>
+  );
+}
+
+function Unfinished({ trackId }: { trackId: string }) {
+  const navigation = useNavigation();
+  const openTrack = () =>
+    navigation.navigate(
+      'Tabs',
+      { screen: 'Tracks', params: { screen: 'Track', params: { id: trackId } } },
+      { pop: true },
+    );
+  return (
+    <StateView
+      icon="award"
+      tint="muted"
+      title={words.unfinished}
+      hint={words.unfinishedHint}
+      action={{ label: words.toTrack, onPress: openTrack }}
+    />
+  );
 }
