@@ -1,5 +1,25 @@
-import { Screen } from '../../components/Screen';
+import { View } from 'react-native';
+
+import { strings } from '@/core/strings';
+
+import { AppText } from '../../components/AppText';
+import { Screen, ScreenScroll } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SectionTitle } from '../../components/SectionTitle';
 
 export function PrivacyScreen() {
-  return <Screen>{null}</Screen>;
+  return (
+    <Screen>
+      <ScreenHeader back title={strings.settings.privacy} />
+      {/* It holds no control, so the keyboard must be able to stop on it to scroll. */}
+      <ScreenScroll tabIndex={0} testID="privacy-page">
+        {strings.settings.privacyPage.map(({ title, text }) => (
+          <View key={title}>
+            <SectionTitle title={title} />
+            <AppText tone="secondary">{text}</AppText>
+          </View>
+        ))}
+      </ScreenScroll>
+    </Screen>
+  );
 }
