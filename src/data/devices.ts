@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto';
-
 import type { Devices } from '@/domain/services';
 
 import { createBackupDevices } from './backup';
@@ -15,11 +13,12 @@ import { clock } from './system/clock';
 import { haptics } from './system/haptics';
 import { lifecycle } from './system/lifecycle';
 import { network } from './system/network';
+import { newId } from './system/newId';
 
 export function createDevices(): Devices {
   return {
     clock,
-    newId: randomUUID,
+    newId,
     lifecycle,
     network,
     haptics,
