@@ -1,10 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 
 import { formatClock } from '@/core/format/time';
 import { strings } from '@/core/strings';
 import { anchorOf } from '@/domain/bookmarks/anchor';
+import { noteLength } from '@/domain/bookmarks/note';
 import type { Bookmark } from '@/domain/bookmarks/record';
 
 import { AppText } from '../../components/AppText';
@@ -13,12 +14,13 @@ import { IconButton } from '../../components/IconButton';
 import { Pill } from '../../components/Pill';
 import { Touchable } from '../../components/Touchable';
 import { useCatalog } from '../../hooks/useCatalog';
-import { useFocusedTestID } from '../../hooks/useFocusedTestID';
 import { useCanOpen } from '../downloads/useCanOpen';
 import { useOpenLesson } from '../player/useOpenLesson';
 import { useEditBookmark } from './useBookmarkEditor';
 
 const words = strings.bookmarks;
+/** A longer note goes under the pills, where it has the row's whole width. */
+const BESIDE_PILLS = 40;
 
 interface Props {
   bookmark: Bookmark;
@@ -37,13 +39,15 @@ export const BookmarkRow = memo(function BookmarkRow(props: Props) {
   const navigation = useNavigation();
   const openLesson = useOpenLesson();
   const edit = useEditBookmark();
-  const testID = useFocusedTestID('bookmark-row');
+  const inFront = useIsFocused() && !covered;
+  const named = (testID: string) => (inFront ? testID : undefined);
   const { moment, page } = anchorOf(bookmark);
   const { lessonObstacle, bookObstacle } = useObstacles(bookmark);
   const obstacle = onOpen ? undefined : moment ? lessonObstacle : bookObstacle;
   const place = moment ? formatClock(moment.timeSec) : words.shortPage(page?.page ?? 1);
   const action = moment ? words.playFrom(place) : words.openPage(page?.page ?? 1);
   const note = bookmark.note.trim();
+  const stacked = lines === undefined && noteLength(note) > BESIDE_PILLS;
 
   function openPage() {
     onLeave?.();
@@ -60,14 +64,14 @@ export const BookmarkRow = memo(function BookmarkRow(props: Props) {
   return (
     <Card className="mb-2.5 flex-row items-center">
       <Touchable
-        testID={covered ? undefined : testID}
+        testID={named('bookmark-row')}
         aria-label={[action, note, obstacle].filter(Boolean).join('، ')}
         disabled={obstacle !== undefined}
         onPress={open}
-        className="min-h-[56px] flex-1 flex-row items-center gap-3 rounded-2xl py-2 ps-3"
+        className={`min-h-[56px] flex-1 rounded-2xl ps-3 ${stacked ? 'items-start gap-2 py-3 pe-3' : 'flex-row items-center gap-3 py-2'}`}
       >
         <Pill icon="bookmark" tint={obstacle ? 'muted' : 'mark'} label={place} />
-        <View className="flex-1">
+        <View className={stacked ? 'self-stretch' : 'flex-1'}>
           <AppText tone={note ? 'ink' : 'secondary'} numberOfLines={lines}>
             {note || words.noNote}
           </AppText>
@@ -78,25 +82,27 @@ export const BookmarkRow = memo(function BookmarkRow(props: Props) {
           )}
         </View>
       </Touchable>
-      {moment && page && (
-        <Touchable
-          testID={testID && !covered ? 'bookmark-page' : undefined}
-          aria-label={[words.openPage(page.page), bookObstacle].filter(Boolean).join('، ')}
-          disabled={bookObstacle !== undefined}
-          onPress={openPage}
-          className="min-h-[44px] justify-center ps-2"
-        >
-          <Pill tint={bookObstacle ? 'muted' : 'primary'} label={words.shortPage(page.page)} />
-        </Touchable>
-      )}
-      <IconButton
-        testID={testID && !covered ? 'bookmark-edit' : undefined}
-        icon="pen"
-        size={13}
-        tone="secondary"
-        label={words.edit(place)}
-        onPress={() => edit(bookmark.id)}
-      />
+      <View className={`flex-row items-center ${stacked ? 'absolute end-0 top-[5px]' : ''}`}>
+        {moment && page && (
+          <Touchable
+            testID={named('bookmark-page')}
+            aria-label={[words.openPage(page.page), bookObstacle].filter(Boolean).join('، ')}
+            disabled={bookObstacle !== undefined}
+            onPress={openPage}
+            className="min-h-[44px] justify-center ps-2"
+          >
+            <Pill tint={bookObstacle ? 'muted' : 'primary'} label={words.shortPage(page.page)} />
+          </Touchable>
+        )}
+        <IconButton
+          testID={named('bookmark-edit')}
+          icon="pen"
+          size={13}
+          tone="secondary"
+          label={words.edit(place)}
+          onPress={() => edit(bookmark.id)}
+        />
+      </View>
     </Card>
   );
 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { strings } from '@/core/strings';
-import { anchorOf } from '@/domain/bookmarks/anchor';
+import { anchorOf, titlesOf } from '@/domain/bookmarks/anchor';
 import type { Undo } from '@/domain/bookmarks/bookmarkService';
 import { fitNote, NOTE_LIMIT, noteLength } from '@/domain/bookmarks/note';
 import type { Bookmark } from '@/domain/bookmarks/record';
@@ -11,6 +11,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
+import { useCatalog } from '../../hooks/useCatalog';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { MomentLink } from './MomentLink';
@@ -30,7 +31,8 @@ export function NoteSheet({ id, bookmark, isNew, offeredMoment, onClose }: Props
   const toast = useToast();
   const [overflowed, setOverflowed] = useState(false);
   const { moment, page } = anchorOf(bookmark);
-  const { note, titles } = bookmark;
+  const { note } = bookmark;
+  const titles = titlesOf(bookmark, useCatalog(), bookmark.titles);
   const where = page ? [titles.book, strings.bookmarks.page(page.page)] : [titles.lesson];
 
   const offerUndo = (message: string, undo: Undo | undefined) =>

@@ -3,8 +3,12 @@ import { strings } from '@/core/strings';
 import type { Moment } from '@/domain/bookmarks/record';
 
 import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
 import { LeftToRight } from '../../components/LeftToRight';
 import { Touchable } from '../../components/Touchable';
+import { useCatalog } from '../../hooks/useCatalog';
+import { useServices } from '../../hooks/useServices';
+import { useCanOpen } from '../downloads/useCanOpen';
 
 const words = strings.bookmarks.sheet;
 
@@ -13,8 +17,12 @@ interface Props {
   onNudge(bySec: number): void;
 }
 
-/** Runs left to right, as the waveform does. */
+/** Runs left to right, as the waveform does. The time plays, so that a nudge can be heard. */
 export function NudgeBar({ moment, onNudge }: Props) {
+  const { playback } = useServices();
+  const listed = useCatalog()?.lesson(moment.lessonId) !== undefined;
+  const canPlay = useCanOpen(moment.lessonId) && listed;
+  const time = formatClock(moment.timeSec);
   const step = (bySec: number) => (
     <Touchable
       testID={`bookmark-nudge${bySec < 0 ? '-back' : '-forward'}-${Math.abs(bySec)}`}
@@ -31,16 +39,18 @@ export function NudgeBar({ moment, onNudge }: Props) {
     <LeftToRight className="flex-row items-center gap-1.5 rounded-2xl bg-mark-tint p-1.5">
       {step(-5)}
       {step(-1)}
-      <AppText
+      <Touchable
         testID="bookmark-time"
-        aria-live="polite"
-        variant="title"
-        tone="mark"
-        align="center"
-        className="flex-1"
+        aria-label={strings.bookmarks.playFrom(time)}
+        disabled={!canPlay}
+        onPress={() => playback.play(moment.lessonId, { atSec: moment.timeSec })}
+        className="min-h-[44px] flex-1 flex-row items-center justify-center gap-2"
       >
-        {formatClock(moment.timeSec)}
-      </AppText>
+        {canPlay && <Icon name="play" size={12} tone="mark" />}
+        <AppText aria-live="polite" variant="heading" tone="mark" align="center" className="shrink">
+          {time}
+        </AppText>
+      </Touchable>
       {step(1)}
       {step(5)}
     </LeftToRight>

@@ -55,7 +55,7 @@ function TermDetail({ term }: { term: Term }) {
             <AppText role="heading" aria-level={2} variant="title" tone="primary" selectable>
               {term.term}
             </AppText>
-            <AppText testID="term-definition" variant="reading" selectable>
+            <AppText testID="definition" variant="reading" selectable>
               {term.definition}
             </AppText>
           </HeroCard>
