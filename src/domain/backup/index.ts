@@ -1,16 +1,12 @@
 import type { Foundation } from '../foundation';
+import { BackupService } from './backupService';
 import type { Documents } from './documents';
+import { eraseEverything, type EraseDeps } from './erase';
 
 export interface BackupDevices {
   documents: Documents;
 }
 
-export function createBackupServices(deps: Foundation & BackupDevices) {
-  return {
-    eraseEverything: () =>
-      Promise.all([deps.documents.clearTemporary(), deps.storage.erase()]).then(
-        () => true,
-        () => false,
-      ),
-  };
+export function createBackupServices(deps: Foundation & EraseDeps) {
+  return { backup: new BackupService(deps), eraseEverything: () => eraseEverything(deps) };
 }

@@ -4,5 +4,3 @@ import { BookmarkService } from './bookmarkService';
 export function createBookmarkServices(deps: Foundation) {
   return { bookmarks: new BookmarkService(deps) };
 }
-
-export type BookmarkServices = ReturnType<typeof createBookmarkServices>;

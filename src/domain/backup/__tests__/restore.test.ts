@@ -1,0 +1,168 @@
+import fc from 'fast-check';
+
+import { placeKey } from '../../bookmarks/anchor';
+import { aDevice, VERSION_1 } from './device';
+
+type Device = Awaited<ReturnType<typeof aDevice>>;
+
+const study = fc.array(
+  fc.record({
+    action: fc.constantFrom('note', 'nudge', 'listen', 'mark', 'read'),
+    n: fc.nat(3),
+    text: fc.constantFrom('أ', 'أب', 'ب ', 'ج\nد', 'ه'.repeat(200)),
+  }),
+  { maxLength: 12, size: 'max' },
+);
+
+/** Uses a device as a learner would, in few enough places that two devices often meet. */
+async function use(device: Device, steps) {
+  const { world, bookmarks, records, progress, activity, catalog } = device;
+  for (const { action, n, text } of steps) {
+    world.clock.advance(n * 1000);
+    const now = world.clock.now();
+    const lesson = catalog.current.lesson(n % 2 ? 'l1' : 'l2');
+    if (action === 'note') {
+      void bookmarks.setNote(bookmarks.add({ moment: { lessonId: 'l1', timeSec: n } }).id, text);
+    } else if (action === 'nudge') {
+      bookmarks.nudge(records.bookmarks.get().values()[n]?.id, 1);
+    } else if (action === 'listen') {
+      activity.addListening(now - 60_100, now);
+      void progress.savePosition(lesson, text.length + n, { heard: true });
+    } else if (action === 'mark') {
+      progress.toggleCompleted(lesson);
+    } else {
+      activity.addPage('b1', n + 1);
+      void records.reading.update('b1', (state) => ({
+        bookId: 'b1',
+        lastPage: n + 1,
+        pagesRead: [...new Set([...(state?.pagesRead ?? []), n + 1])],
+        updatedAt: new Date(now).toISOString(),
+      }));
+    }
+  }
+  return device.backUp();
+}
+
+/** What the learner sees, whatever the ids and the order in storage. */
+function seen({ records }: Device) {
+  const by = (collection, keyOf, shown) =>
+    Object.fromEntries(
+      collection
+        .get()
+        .values()
+        .map((record) => [keyOf(record), shown(record)]),
+    );
+  const sorted = (pages: number[] = []) => [...pages].sort();
+  return {
+    count: records.bookmarks.get().size,
+    bookmarks: by(records.bookmarks, placeKey, (b) => ({ ...b, id: '', note: b.note.trim() })),
+    progress: by(
+      records.progress,
+      (p) => p.lessonId,
+      (p) => p,
+    ),
+    reading: by(
+      records.reading,
+      (r) => r.bookId,
+      (r) => [r.lastPage, sorted(r.pagesRead)],
+    ),
+    days: by(
+      records.days,
+      (d) => d.date,
+      (d) => [d.listenSec, sorted(d.pages.b1), d.lessonsCompleted],
+    ),
+  };
+}
+
+async function restoredFrom(...backups: string[]) {
+  const device = await aDevice();
+  for (const text of backups) await device.restore(text);
+  return device;
+}
+
+/** An early and a late backup of one phone, and one of another. */
+const overBackups = (check: (backups: string[], phones: Device[]) => Promise<void>) =>
+  fc.assert(
+    fc.asyncProperty(study, study, study, async (early, late, elsewhere) => {
+      const [a, b] = [await aDevice(), await aDevice()];
+      await check([await use(a, early), await use(a, late), await use(b, elsewhere)], [a, b]);
+    }),
+    { numRuns: 60 },
+  );
+
+test('restoring again changes nothing', () =>
+  overBackups(async (backups, [phone]) => {
+    for (const text of backups) await phone.restore(text);
+    for (const text of [...backups, await phone.backUp()]) {
+      expect(await phone.restore(text)).toMatchObject({ changed: false, newBookmarks: 0 });
+    }
+  }));
+
+test('the order of restores does not matter, nor which phone restores which', () =>
+  overBackups(async ([early, late, elsewhere], [a, b]) => {
+    const expected = seen(await restoredFrom(early, late, elsewhere));
+    expect(seen(await restoredFrom(elsewhere, late, early))).toEqual(expected);
+    await a.restore(elsewhere);
+    await a.restore(early);
+    await b.restore(await a.backUp());
+    expect([seen(a), seen(b)]).toEqual([expected, expected]);
+  }));
+
+test('nothing of either side is lost, and each minute counts once', () =>
+  overBackups(async (backups, [a, b]) => {
+    const listened = (device: Device) => device.records.days.find('2027-01-06')?.listenSec ?? 0;
+    const total = listened(a) + listened(b);
+    for (const text of backups) await a.restore(text);
+    expect(listened(a)).toBeCloseTo(total);
+    const kept = seen(await aDevice(a.world));
+    for (const side of backups.map((text) => JSON.parse(text))) {
+      for (const bookmark of side.bookmarks) {
+        const { note } = kept.bookmarks[placeKey(bookmark)];
+        for (const part of bookmark.note.split('—')) expect(note).toContain(part.trim());
+      }
+      for (const { lessonId, completed, maxPositionSec } of side.progress) {
+        expect(kept.progress[lessonId].completed || !completed).toBe(true);
+        expect(kept.progress[lessonId].maxPositionSec).toBeGreaterThanOrEqual(maxPositionSec);
+      }
+      for (const { pagesRead } of side.reading) {
+        expect(kept.reading.b1[1]).toEqual(expect.arrayContaining(pagesRead));
+      }
+    }
+  }));
+
+test('the place is that of the side last used', async () => {
+  const { records, progress, catalog, restore } = await aDevice();
+  await progress.savePosition(catalog.current.lesson('l2'), 40, { heard: true });
+  const updatedAt = '2027-01-06T00:00:00.000Z';
+  await records.reading.put('b1', { bookId: 'b1', lastPage: 3, pagesRead: [3], updatedAt });
+  await restore(VERSION_1);
+  expect(records.progress.find('l2')).toMatchObject({ positionSec: 40, maxPositionSec: 1122 });
+  expect(records.reading.find('b1')).toMatchObject({ lastPage: 3, printedOffset: -4 });
+});
+
+test('a reminder set up again by hand is not doubled, and choices made here stand', async () => {
+  const { records, restore } = await aDevice();
+  const [fajr, evening] = JSON.parse(VERSION_1).reminders;
+  await records.reminders.put('fajr', { ...fajr, time: '05:15' });
+  await records.reminders.put('again', { ...evening, id: 'again' });
+  await records.settings.patch({ theme: 'light' });
+  await restore(VERSION_1);
+  await restore(VERSION_1);
+  expect(records.reminders.get().values()).toMatchObject([{ time: '05:15' }, { id: 'again' }]);
+  expect(records.settings.get()).toMatchObject({ theme: 'light', dailyGoalMin: 30 });
+  expect(records.fajr.get().offsetMin).toBe(0);
+});
+
+test('coordinates stay behind, so a calculated Fajr arrives switched off and the learner is told', async () => {
+  const old = await restoredFrom(VERSION_1);
+  await old.records.fajr.patch({ mode: 'calculated', lat: 30.04, lng: 31.24 });
+  const text = await old.backUp();
+  expect(text).not.toMatch(/30\.04|31\.24/);
+  expect(await old.restore(text)).toMatchObject({ changed: false, fajrOff: false });
+
+  const { records, restore } = await aDevice();
+  expect(await restore(text)).toMatchObject({ fajrOff: true });
+  expect(records.reminders.find('fajr').enabled).toBe(false);
+  expect(records.reminders.find('r1').enabled).toBe(true);
+  expect(records.fajr.get()).toMatchObject({ mode: 'manual', method: 'Egyptian', offsetMin: 10 });
+});
