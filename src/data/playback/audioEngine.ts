@@ -6,9 +6,8 @@ import type { AudioEngine, EngineStatus, NowPlaying } from '@/domain/playback/au
 
 import { clock } from '../system/clock';
 import { lifecycle } from '../system/lifecycle';
+import { activityOf, type Activity } from './activityOf';
 import { LockScreen } from './lockScreen';
-
-type Activity = EngineStatus['activity'];
 
 /** iOS may send nothing when a stream stalls, so after this much silence it is asked. */
 const SILENCE_MS = 2000;
@@ -134,10 +133,9 @@ class PhoneAudioEngine implements AudioEngine {
     } else if (this.stage === 'loading') {
       if (event.isLoaded && this.player.isLoaded) void this.goToTarget();
     } else if (this.stage === 'settled') {
-      if (event.didJustFinish) this.finish(event.currentTime);
       // An event may be older than our last call. Asking blocks Android, so only a change is checked.
-      else
-        this.report(this.activityOf(event) === this.activity ? event : this.player.currentStatus);
+      const trusted = event.didJustFinish || activityOf(event, this.wantsToPlay) === this.activity;
+      this.report(trusted ? event : this.player.currentStatus);
     }
   }
 
@@ -150,7 +148,8 @@ class PhoneAudioEngine implements AudioEngine {
   }
 
   private report(status: AudioStatus): void {
-    const activity = this.activityOf(status);
+    const activity = activityOf(status, this.wantsToPlay);
+    if (activity === 'ended') return this.finish(status.currentTime);
     if (activity === 'playing') {
       // Android takes no audio focus for a play from the lock screen, or after buffering.
       if (this.activity !== 'playing' && Platform.OS === 'android') this.player.play();
@@ -158,7 +157,7 @@ class PhoneAudioEngine implements AudioEngine {
       if (Math.abs(status.playbackRate - this.rate) > 0.01) this.setRate(this.rate);
     }
     this.activity = activity;
-    this.wantsToPlay = activity !== 'paused';
+    this.wantsToPlay = activity === 'playing' || activity === 'buffering';
     this.watch();
     this.status.emit({ activity, positionSec: status.currentTime });
   }
@@ -169,13 +168,6 @@ class PhoneAudioEngine implements AudioEngine {
     this.cancelWatch = clock.after(SILENCE_MS, () => {
       if (this.stage === 'settled') this.report(this.player.currentStatus);
     });
-  }
-
-  /** While it buffers, Android says that it is playing and iOS that it is not. */
-  private activityOf({ playing, isBuffering, timeControlStatus }: AudioStatus): Activity {
-    if (playing && !isBuffering) return 'playing';
-    const waiting = timeControlStatus !== 'paused' || (isBuffering && this.wantsToPlay);
-    return waiting ? 'buffering' : 'paused';
   }
 }
 

@@ -3,11 +3,11 @@ import type { AudioEngine, EngineStatus } from '@/domain/playback/audioEngine';
 
 import { describeToBrowser, listenToBrowser } from './mediaSession';
 
-const STATUS_EVENTS = ['timeupdate', 'playing', 'waiting', 'pause', 'seeked', 'ended', 'error'];
+const STATUS_EVENTS = ['timeupdate', 'playing', 'waiting', 'pause', 'seeking', 'ended', 'error'];
 
 function activityOf(audio: HTMLAudioElement): EngineStatus['activity'] {
   if (audio.error) return 'failed';
-  if (audio.ended) return 'ended';
+  if (audio.ended && !audio.seeking) return 'ended';
   if (audio.paused) return 'paused';
   return audio.seeking || audio.readyState < audio.HAVE_FUTURE_DATA ? 'buffering' : 'playing';
 }

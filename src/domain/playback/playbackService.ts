@@ -3,6 +3,7 @@ import type { Foundation } from '../foundation';
 import type { Observable } from '../observable';
 import type { AudioEngine, RemoteCommand } from './audioEngine';
 import { Deck, type PlaybackState, type SeekReason } from './deck';
+import { preferDownloadedCopy } from './downloadedCopy';
 import { countListeningTime } from './listeningTime';
 import { PlaceKeeper } from './placeKeeper';
 import { ReturnPoints } from './returnPoints';
@@ -31,6 +32,7 @@ export class PlaybackService {
     this.returnPoints = new ReturnPoints(deck, deps);
     this.sleepTimer = new SleepTimer(deck, deps);
     countListeningTime(deck, deps);
+    preferDownloadedCopy(deck, deps);
     new StreamRecovery(deck, deps);
 
     this.sleepTimer.slept.subscribe((moment) => this.returnPoints.keepSleep(moment));

@@ -41,6 +41,8 @@ class Player {
   activations = 0;
   private state: 'idle' | 'loading' | 'ready' | 'ended' = 'idle';
   private playWhenReady = false;
+  /** What Android reports while it buffers. A pause made meanwhile does not change it. */
+  private lastPlayed = false;
 
   constructor(readonly options: object) {}
 
@@ -55,13 +57,15 @@ class Player {
   get currentStatus() {
     const isBuffering = this.state === 'loading' || (this.stalled && this.state === 'ready');
     const waiting = isBuffering && this.playWhenReady;
-    const playing = this.sounding || (waiting && !IOS);
+    const playing = this.sounding || (isBuffering && this.lastPlayed && !IOS);
     return {
       currentTime: this.currentTime,
+      duration: this.isLoaded ? this.duration : 0,
+      playbackState: IOS ? 'readyToPlay' : isBuffering ? 'buffering' : this.state,
       playing,
       isBuffering,
       isLoaded: this.isLoaded && (IOS || !isBuffering),
-      timeControlStatus: playing ? 'playing' : waiting ? 'waitingToPlayAtSpecifiedRate' : 'paused',
+      timeControlStatus: playing ? 'playing' : waiting && IOS ? 'waitingToPlayAtSpecifiedRate' : 'paused',
       playbackRate: this.rate,
       didJustFinish: false,
       error: null,
@@ -95,7 +99,7 @@ class Player {
   }
 
   pause() {
-    this.emit();
+    if (this.sounding) this.emit();
     this.setPlaying(false);
   }
 
@@ -132,7 +136,9 @@ class Player {
     speaker.heard.push({ uri, fromSec, toSec: this.currentTime, volume });
     if (this.currentTime < this.duration) return this.emit();
     this.state = 'ended';
-    if (IOS) this.playWhenReady = false;
+    this.lastPlayed = false;
+    // iOS tells of the stop before it tells of the ending.
+    if (IOS) this.setPlaying(false);
     this.emit({ didJustFinish: true, playing: false });
   }
 
@@ -160,7 +166,14 @@ class Player {
     return lessons.find(named)?.durationSec ?? 600;
   }
 
+  /** The network is too slow for the audio, and the player says so. */
+  stall(stalled: boolean) {
+    this.stalled = stalled;
+    this.emit();
+  }
+
   private fail() {
+    this.emit();
     this.state = 'idle';
     this.emit({ error: 'Source error' });
   }
@@ -169,6 +182,7 @@ class Player {
     if (this.playWhenReady === playing) return;
     this.playWhenReady = playing;
     if (!playing) this.hasFocus = false;
+    if (this.state === 'ready' && !this.stalled) this.lastPlayed = playing;
     this.emit();
   }
 

@@ -7,15 +7,20 @@ import type { ScreenProps } from '../../routes';
 /** Keeps the player's address and the lesson that it holds the same, whichever of them changes. */
 export function useLessonLink({ route, navigation }: ScreenProps<'Player'>): void {
   const { id, t } = route.params;
-  const { playback } = useServices();
-  const published = useAppSelector(({ catalog }) => catalog.catalog?.lesson(id) !== undefined);
+  const { playback, catalog } = useServices();
+  const published = useAppSelector((state) => state.catalog.catalog?.lesson(id) !== undefined);
 
   useEffect(() => {
     if (!published) return;
     if (t !== undefined || playback.state.get().lessonId !== id) playback.play(id, { atSec: t });
     if (t !== undefined) navigation.setParams({ t: undefined });
+    let shownId: string | null = id;
     return playback.state.subscribe(({ lessonId }) => {
-      if (lessonId !== null && lessonId !== id) navigation.setParams({ id: lessonId });
+      if (lessonId === shownId) return;
+      shownId = lessonId;
+      if (lessonId !== null) navigation.setParams({ id: lessonId });
+      // The player was emptied from elsewhere, as when another tab erases all data.
+      else if (catalog.current?.lesson(id)) navigation.navigate('Tabs', undefined, { pop: true });
     });
-  }, [id, t, published, playback, navigation]);
+  }, [id, t, published, playback, catalog, navigation]);
 }

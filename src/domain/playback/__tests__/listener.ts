@@ -1,0 +1,45 @@
+import { FakeAudioEngine } from '@test/rules/fakeAudioEngine';
+import { MemoryFiles } from '@test/rules/memoryFiles';
+import { settle, World } from '@test/rules/world';
+
+import { createPlaybackServices } from '..';
+import { createDownloadServices } from '../../downloads';
+import { offeredPoint } from '../returnPoints';
+
+/** A device that plays lessons. Each `start` is a relaunch, or another tab. */
+export class Listener extends World {
+  readonly files = new MemoryFiles(this);
+
+  async start(options: { sync?: boolean } = {}) {
+    const devices = this.files.connect({});
+    const foundation = await this.launch(options);
+    const stored = { ...foundation, ...createDownloadServices({ ...foundation, ...devices }) };
+    const engine = new FakeAudioEngine(this);
+    const { playback } = createPlaybackServices({ ...stored, audioEngine: engine });
+    await settle();
+    const { records, catalog } = foundation;
+    return {
+      ...stored,
+      world: this,
+      engine,
+      playback,
+      timer: playback.sleepTimer,
+      state: () => playback.state.get(),
+      lesson: (id: string) => catalog.current.lesson(id),
+      /** As it is on the disk. */
+      saved: (id: string) =>
+        JSON.parse(this.disk.values.get(`learner/progress/${id}`) ?? '{}').data,
+      listened: (date = '2027-01-06') => records.days.find(date)?.listenSec ?? 0,
+      offered: () => offeredPoint(records.listening.get().returnPoints, catalog.current),
+      /** Plays a lesson from a second, with nothing to go back to. */
+      async listenAt(id: string, sec: number) {
+        playback.play(id);
+        playback.scrubTo(sec);
+        await settle();
+        await records.listening.patch({ returnPoints: [] });
+      },
+    };
+  }
+}
+
+export const aListener = () => new Listener().start();
