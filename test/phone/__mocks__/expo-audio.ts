@@ -65,7 +65,11 @@ class Player {
       playing,
       isBuffering,
       isLoaded: this.isLoaded && (IOS || !isBuffering),
-      timeControlStatus: playing ? 'playing' : waiting && IOS ? 'waitingToPlayAtSpecifiedRate' : 'paused',
+      timeControlStatus: playing
+        ? 'playing'
+        : waiting && IOS
+          ? 'waitingToPlayAtSpecifiedRate'
+          : 'paused',
       playbackRate: this.rate,
       didJustFinish: false,
       error: null,

@@ -33,7 +33,9 @@ test('the fade runs on into the next lesson', async () => {
   const { engine, state, offered } = await asleep(15, 'l2', 2000);
   await engine.run(901);
   expect(state()).toMatchObject({ lessonId: 'l3', playing: false });
-  expect(engine.heard.every(({ volume }, i, all) => volume <= (all[i - 1]?.volume ?? 1))).toBe(true);
+  expect(engine.heard.every(({ volume }, i, all) => volume <= (all[i - 1]?.volume ?? 1))).toBe(
+    true,
+  );
   expect(offered()).toMatchObject({ lessonId: 'l2', positionSec: 2600 });
 });
 
@@ -115,7 +117,10 @@ test('a timer outlasts a relaunch, unless it has run out', async () => {
   expect((await world.start()).timer.remainingSec()).toBe(1740);
   world.clock.advance(3600_000);
   const late = await world.start();
-  expect([late.timer.remainingSec(), late.records.settings.get().sleepTimer]).toEqual([undefined, OFF]);
+  expect([late.timer.remainingSec(), late.records.settings.get().sleepTimer]).toEqual([
+    undefined,
+    OFF,
+  ]);
 });
 
 test("another tab that clears the stored timer does not leave the sleeper's lesson playing", async () => {
