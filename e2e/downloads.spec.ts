@@ -1,4 +1,7 @@
 import type { Page } from '@playwright/test';
+import { once } from 'node:events';
+import { createServer, type ServerResponse } from 'node:http';
+import type { AddressInfo } from 'node:net';
 
 import { audioState } from './support/browser';
 import { storedRecords } from './support/records';
@@ -122,40 +125,48 @@ test('failures leave nothing and say why, and a large file is stored in pieces',
   page,
   sample,
 }) => {
-  const lesson = { ...sample.lesson, sizeBytes: 9e6 };
+  const lesson = { ...sample.lesson, sizeBytes: 20e6 };
   await page.route('**/catalog*', (route) =>
     route.fulfill({ json: { ...sample, lessons: [lesson] } }),
   );
-  let reply;
-  await page.route(`**${lesson.audioUrl}`, (route) =>
-    reply ? route.fulfill(reply) : route.abort(),
-  );
+  let reply = (response: ServerResponse) => {
+    response.writeHead(200, { 'content-length': lesson.sizeBytes });
+    response.write(Buffer.alloc(lesson.sizeBytes / 4), () => response.socket.end());
+  };
+  const media = createServer((_, response) => reply(response))
+    .unref()
+    .listen(0, '127.0.0.1');
+  await once(media, 'listening');
+  const url = `http://127.0.0.1:${(media.address() as AddressInfo).port}`;
+  await page.route(`**${lesson.audioUrl}`, (route) => route.continue({ url }));
   await page.goto(trackOf(sample));
   await button(page, lesson).click();
   await expect(button(page, lesson)).toHaveAccessibleName(/^تعذّر التنزيل/);
   await button(page, lesson).click();
   await expect(page.getByText('انقطع الاتصال')).toBeVisible();
+  expect(await stored(page)).toEqual([0, 0]);
   await expectAccessible(page);
 
   await page.goto('/downloads');
   const row = page.getByTestId(`downloads-row-${lesson.id}`);
-  for (const [next, cause] of [
-    [{ status: 503, body: 'Unavailable' }, 'لم يرسل الخادم'],
-    [{ contentType: 'text/html', body: '<html>Sign in</html>' }, 'تسجيل الدخول'],
+  for (const [status, cause] of [
+    [503, 'لم يرسل الخادم'],
+    [200, 'تسجيل الدخول'],
   ] as const) {
-    reply = next;
+    reply = (response) => response.writeHead(status).end('<html>Sign in</html>');
     await page.getByTestId('retry').click();
     await expect(row).toContainText(cause);
     expect(await stored(page)).toEqual([0, 0]);
   }
   await expectAccessible(page);
 
-  reply = { body: Buffer.alloc(lesson.sizeBytes) };
+  reply = (response) => response.end(Buffer.alloc(lesson.sizeBytes));
   await page.getByTestId('retry').click();
-  await expect(row).toContainText('منزَّل · 9 ميغابايت');
+  await expect(row).toContainText('منزَّل · 20 ميغابايت');
   const [files, pieces] = (await stored(page)) as number[];
   expect([files, pieces > 1]).toEqual([1, true]);
   expect(await storedRecords(page, 'downloads')).toMatchObject([{ state: 'done' }]);
+  media.close();
 });
 
 test('a clip pauses the lesson and plays, offline too once downloaded', async ({

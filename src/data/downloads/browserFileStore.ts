@@ -6,9 +6,9 @@ import { fetchInPieces } from './fetchInPieces';
 
 interface Tables extends DBSchema {
   /** By name. `id` finds its pieces, and stays the same when the file is renamed. */
-  files: { key: string; value: { id: string; size: number; storedAt: number } };
+  files: { key: string; value: { id: string; type: string; size: number; storedAt: number } };
   /** By file id and offset. */
-  pieces: { key: [string, number]; value: Blob };
+  pieces: { key: [string, number]; value: Blob | ArrayBuffer };
 }
 const TABLES: ['files', 'pieces'] = ['files', 'pieces'];
 type Writing = IDBPTransaction<Tables, typeof TABLES, 'readwrite'>;
@@ -52,7 +52,7 @@ export function createBrowserFileStore(): FileStore {
     const file = await transaction.objectStore('files').get(name);
     if (!file) throw new MediaError('missing');
     const pieces = await transaction.objectStore('pieces').getAll(piecesOf(file.id));
-    return new Blob(pieces, { type: pieces[0]?.type });
+    return new Blob(pieces, { type: file.type });
   }
 
   return {
@@ -60,11 +60,14 @@ export function createBrowserFileStore(): FileStore {
     stat: async (name) => (await database()).get('files', name),
     async fetch(url, name, options) {
       for await (const piece of fetchInPieces(url, options)) {
+        // Safari's private windows store no blobs, and a book's outline must open there too.
+        const value = url.endsWith('.json') ? await piece.arrayBuffer() : piece;
         await write(async (transaction) => {
           const files = transaction.objectStore('files');
           const offset = (await files.get(name))?.size ?? 0;
-          await transaction.objectStore('pieces').put(piece, [name, offset]);
-          await files.put({ id: name, size: offset + piece.size, storedAt: Date.now() }, name);
+          await transaction.objectStore('pieces').put(value, [name, offset]);
+          const size = offset + piece.size;
+          await files.put({ id: name, type: piece.type, size, storedAt: Date.now() }, name);
         });
       }
     },

@@ -33,10 +33,10 @@ function ClipCard({ video }: { video: Video }) {
   const { caption, ...press } = useClipLink(video);
   return (
     <Touchable
-      className="w-[160px] overflow-hidden rounded-2xl border border-border bg-card"
+      className="w-[148px] overflow-hidden rounded-2xl border border-border bg-card"
       {...press}
     >
-      <ClipThumbnail video={video} className="h-[90px] w-full" />
+      <ClipThumbnail video={video} className="h-[83px] w-full" />
       <View className="px-3 py-2">
         <AppText variant="label" tone={press.disabled ? 'secondary' : 'ink'} numberOfLines={2}>
           {video.title}

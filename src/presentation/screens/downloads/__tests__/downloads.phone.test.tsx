@@ -145,7 +145,7 @@ test('under 200 MB of free space a download is refused with a message', async ()
 test('a lesson whose file is replaced, then deleted, as it plays keeps its place', async () => {
   const { downloads, playback, connection } = await launchApp('/tracks/t1');
   await tap('download-l1');
-  act(() => playback.play('l1', { atSec: 272 }));
+  await act(async () => playback.play('l1', { atSec: 272 }));
   await pass(500);
   phone.server.publish({ lessons: [aLesson('l1', { audioUrl: '/media/new.mp3' })] });
   await act(() => connection.check());
@@ -163,7 +163,7 @@ test('a lesson whose file is replaced, then deleted, as it plays keeps its place
 describe('clips', () => {
   test('a clip pauses the lesson, and leaves its lock-screen controls working', async () => {
     const { playback } = await launchApp();
-    act(() => playback.play('l1'));
+    await act(async () => playback.play('l1'));
     await pass(500);
     for (let visit = 0; visit < 2; visit++) {
       await tap('video-v1');
@@ -176,7 +176,7 @@ describe('clips', () => {
     }
     speaker.mode = { interruptionMode: 'mixWithOthers' };
     await setAppState('background');
-    act(() => speaker.player.pressOnLockScreen('play'));
+    await act(async () => speaker.player.pressOnLockScreen('play'));
     expect(speaker.mode).toMatchObject({ interruptionMode: 'doNotMix' });
     expect(speaker.player).toMatchObject({ sounding: true, activations: 1 });
   });
