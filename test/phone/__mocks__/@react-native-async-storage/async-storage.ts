@@ -3,11 +3,15 @@ import { Platform } from 'react-native';
 import { phone } from '../../phone';
 
 const ANDROID_ROW_LIMIT = 2 * 1024 * 1024;
+const FULL = {
+  android: 'database or disk is full (code 13 SQLITE_FULL)',
+  ios: 'Failed to write value. Error Domain=NSCocoaErrorDomain Code=640',
+};
 
 export const asyncStorageDisk = {
   values: new Map<string, string>(),
-  /** In bytes. This is Android's own cap, which the app's build raises. */
-  capacity: 6 * 1024 * 1024,
+  /** In bytes. Android has a cap of its own, which the app's build raises. */
+  capacity: Platform.OS === 'android' ? 6 * 1024 * 1024 : Infinity,
   failWrites: false,
   failReads: false,
 };
@@ -47,10 +51,14 @@ export default {
     await bridge();
     if (disk.failWrites) throw [new Error('disk I/O error')];
     const next = new Map([...disk.values, ...pairs]);
-    if (Platform.OS === 'android' && bytes(next.values()) > disk.capacity) {
-      throw [new Error('database or disk is full (code 13 SQLITE_FULL)')];
+    if (disk.capacity < Infinity && bytes(next.values()) > disk.capacity) {
+      throw [new Error(FULL[Platform.OS])];
     }
-    disk.values = next;
+    for (const [key, value] of pairs) {
+      disk.values.set(key, value);
+      // Only Android writes them as one transaction.
+      if (Platform.OS === 'ios') await bridge();
+    }
   },
   async multiRemove(keys: string[]) {
     await bridge();
