@@ -16,7 +16,6 @@ export const reader = {
   download: 'نزِّله',
   downloading: (percent: string) => `جارٍ تنزيل الكتاب: ${percent}`,
   queued: 'أُضيف الكتاب إلى التنزيلات.',
-  noSpace: 'لا تكفي المساحة الفارغة على الجهاز لتنزيل الكتاب.',
   fileFailed: 'تعذّر فتح ملف الكتاب، وهذه صور صفحاته.',
   cannotShow: {
     title: 'تعذّر عرض الصفحة',

@@ -34,7 +34,6 @@ export function PageSlider({ book, page, chapters, printed, onChoose }: Props) {
   const travelled = share * Math.max(0, width - THUMB);
 
   const drag = Gesture.Pan()
-    .withTestId('slider-drag')
     .runOnJS(true)
     .minDistance(2)
     .onBegin(({ x }) => setHeld(pageAt(x)))

@@ -80,7 +80,9 @@ function DownloadOffer({ book }: { book: Book }) {
   }
   const download = async () => {
     const outcome = await downloads.add('book', [book.id], { anyNetwork: true });
-    toast({ message: outcome === 'queued' ? words.queued : words.noSpace });
+    toast({
+      message: outcome === 'queued' ? words.queued : strings.downloads.failures['no-space'],
+    });
   };
   return (
     <Notice
