@@ -3,7 +3,7 @@ export const PAGE = { width: 842, height: 595 };
 export const COLORS = { paper: '#FFFFFF', green: '#1B5E20', gold: '#8F6A14', ink: '#212121' };
 export const FONT_FAMILY = 'AmiriCertificate';
 
-export interface Shape {
+interface Shape {
   /** SVG path data. */
   d: string;
   fill: string;

@@ -11,5 +11,3 @@ export function createCertificateServices(
 ) {
   return { certificates: new CertificateService(deps) };
 }
-
-export type CertificateServices = ReturnType<typeof createCertificateServices>;

@@ -10,5 +10,3 @@ export interface ReminderDevices {
 export function createReminderServices(deps: Foundation & ReminderDevices) {
   return { reminders: new ReminderService(deps) };
 }
-
-export type ReminderServices = ReturnType<typeof createReminderServices>;

@@ -7,7 +7,7 @@ const DAYS_AHEAD = 7;
 /** An offset or a far-off place can move a time into a neighbouring date. */
 const SPARE_DAYS = 2;
 
-/** Where Fajr is calculated for. Undefined means manual, as after a restore with no coordinates. */
+/** Where Fajr is calculated for. Undefined means that the entered time is used. */
 export function calculatedPlace({ mode, lat, lng }: FajrSettings): Place | undefined {
   return mode === 'calculated' && lat !== null && lng !== null ? { lat, lng } : undefined;
 }

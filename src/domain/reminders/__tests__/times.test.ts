@@ -123,7 +123,7 @@ test('an offset may carry the alarm into the day before or after', () => {
   expect(shown(week('2027-01-10T00:05', { offsetMin: 30 }, { time: '23:50' }))[0]).toBe('10 00:20');
 });
 
-test('calculated mode with no coordinates, as after a restore, uses the entered time', () => {
+test('calculated mode with no coordinates uses the entered time', () => {
   expect(shown(week('2027-01-10T00:00', { mode: 'calculated' }))[0]).toBe('10 05:00');
 });
 
