@@ -5,6 +5,7 @@ import path from 'node:path';
 
 import { createServer } from '../api/createServer';
 import { catalogPath } from '../db/catalogFile';
+import { keepNextTickFast } from './keepNextTickFast';
 import { SERVE_USAGE, readServeOptions, type ServeOptions } from './serveOptions';
 import { waitForStopRequest } from './stopRequest';
 
@@ -27,6 +28,7 @@ export async function runServeCommand(args: string[]): Promise<number> {
     return 0;
   }
 
+  keepNextTickFast();
   const stopRequested = waitForStopRequest();
   const app = createServer({
     dataDir: options.dataDir,
