@@ -22,6 +22,7 @@ export const bookmarks = {
     note: 'الفائدة',
     placeholder: 'قيّد ما استفدته، إن شئت…',
     full: (limit: number) => `لا تتسع الفائدة لأكثر من ${limit} حرف.`,
+    nudge: 'ضبط الموضع بالثواني',
     earlier: (sec: number) => `قدّم العلامة ${counted(sec, nouns.second, 'oblique')}`,
     later: (sec: number) => `أخّر العلامة ${counted(sec, nouns.second, 'oblique')}`,
     offer: (lesson: string, time: string) => `أتربط هذه الصفحة بدرس «${lesson}» عند ${time}؟`,

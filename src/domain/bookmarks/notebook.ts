@@ -3,9 +3,13 @@ import { strings } from '@/core/strings';
 import { foldArabic } from '@/core/text/fold';
 
 import type { Catalog } from '../catalog/catalog';
+import type { Unsubscribe } from '../observable';
+import type { Clock } from '../ports';
 import { titlesOf } from './anchor';
 import type { BookmarkIndex } from './bookmarkIndex';
 import type { Bookmark } from './record';
+
+const FOLDED_AT_A_TIME = 300;
 
 /** The bookmarks of one lesson or book. */
 export interface NotebookGroup {
@@ -60,9 +64,20 @@ export function searchNotebook(
   return found;
 }
 
-/** Folds the notes ahead of the first search. */
-export function prepareSearch(groups: readonly NotebookGroup[]): void {
-  for (const { bookmarks } of groups) bookmarks.forEach(foldedNote);
+/** Folds the notes ahead of the first search, a few at a time, so that the screen stays lively. */
+export function prepareSearch(groups: readonly NotebookGroup[], clock: Clock): Unsubscribe {
+  let next = 0;
+  let stop = clock.after(0, foldSome);
+  function foldSome() {
+    for (let folded = 0; folded < FOLDED_AT_A_TIME;) {
+      const group = groups[next++];
+      if (!group) return;
+      group.bookmarks.forEach(foldedNote);
+      folded += group.bookmarks.length;
+    }
+    stop = clock.after(0, foldSome);
+  }
+  return () => stop();
 }
 
 const foldedNotes = new WeakMap<Bookmark, string>();

@@ -51,8 +51,10 @@ test.each([
   ['.*', []],
   ['  ', [0, 272, 730, 5, null]],
 ])('«%s» is searched for ignoring harakat and alef forms', async (typed, seconds) => {
-  const groups = (await withNotes()).arrange();
-  prepareSearch(groups);
+  const { world, arrange } = await withNotes();
+  const groups = arrange();
+  prepareSearch(groups, world.clock);
+  world.clock.advance(0);
   const found = (limit?: number) =>
     searchNotebook(groups, typed, limit).flatMap((g) => g.bookmarks.map((b) => b.timeSec));
   expect(found()).toEqual(seconds);

@@ -48,12 +48,6 @@ export function NoteSheet({ id, bookmark, isNew, offeredMoment, onClose }: Props
       <AppText variant="caption" tone="secondary" numberOfLines={1} className="-mt-1 px-1">
         {where.filter(Boolean).join(' · ')}
       </AppText>
-      {moment && (
-        <NudgeBar
-          moment={moment}
-          onNudge={(bySec) => offerUndo(words.merged, bookmarks.nudge(id, bySec))}
-        />
-      )}
       <TextField
         testID="bookmark-note"
         multiline
@@ -62,7 +56,7 @@ export function NoteSheet({ id, bookmark, isNew, offeredMoment, onClose }: Props
         aside={strings.outOf(noteLength(note), NOTE_LIMIT)}
         placeholder={words.placeholder}
         error={overflowed ? words.full(NOTE_LIMIT) : undefined}
-        className="h-[7.5rem] leading-[1.625rem]"
+        className="h-[6.25rem] leading-[1.625rem]"
         value={note}
         onChangeText={write}
       />
@@ -88,6 +82,13 @@ export function NoteSheet({ id, bookmark, isNew, offeredMoment, onClose }: Props
           onPress={() => offerUndo(words.deleted, bookmarks.remove(id))}
         />
       </View>
+      {/* Last, so that the note and its buttons fit above a small phone's keyboard. */}
+      {moment && (
+        <NudgeBar
+          moment={moment}
+          onNudge={(bySec) => offerUndo(words.merged, bookmarks.nudge(id, bySec))}
+        />
+      )}
     </Sheet>
   );
 }

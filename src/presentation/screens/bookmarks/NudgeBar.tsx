@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { formatClock } from '@/core/format/time';
 import { strings } from '@/core/strings';
 import type { Moment } from '@/domain/bookmarks/record';
@@ -36,23 +38,34 @@ export function NudgeBar({ moment, onNudge }: Props) {
     </Touchable>
   );
   return (
-    <LeftToRight className="flex-row items-center gap-1.5 rounded-2xl bg-mark-tint p-1.5">
-      {step(-5)}
-      {step(-1)}
-      <Touchable
-        testID="bookmark-time"
-        aria-label={strings.bookmarks.playFrom(time)}
-        disabled={!canPlay}
-        onPress={() => playback.play(moment.lessonId, { atSec: moment.timeSec })}
-        className="min-h-[44px] flex-1 flex-row items-center justify-center gap-2"
-      >
-        {canPlay && <Icon name="play" size={12} tone="mark" />}
-        <AppText aria-live="polite" variant="heading" tone="mark" align="center" className="shrink">
-          {time}
-        </AppText>
-      </Touchable>
-      {step(1)}
-      {step(5)}
-    </LeftToRight>
+    <View className="gap-1">
+      <AppText variant="label" tone="secondary" className="px-1">
+        {words.nudge}
+      </AppText>
+      <LeftToRight className="flex-row items-center gap-1.5 rounded-2xl bg-mark-tint p-1.5">
+        {step(-5)}
+        {step(-1)}
+        <Touchable
+          testID="bookmark-time"
+          aria-label={strings.bookmarks.playFrom(time)}
+          disabled={!canPlay}
+          onPress={() => playback.play(moment.lessonId, { atSec: moment.timeSec })}
+          className="min-h-[44px] flex-1 flex-row items-center justify-center gap-2"
+        >
+          {canPlay && <Icon name="play" size={12} tone="mark" />}
+          <AppText
+            aria-live="polite"
+            variant="heading"
+            tone="mark"
+            align="center"
+            className="shrink"
+          >
+            {time}
+          </AppText>
+        </Touchable>
+        {step(1)}
+        {step(5)}
+      </LeftToRight>
+    </View>
   );
 }

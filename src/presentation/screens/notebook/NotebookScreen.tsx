@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo } from 'react';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 
 import { strings } from '@/core/strings';
 import { arrangeNotebook, prepareSearch, searchNotebook } from '@/domain/bookmarks/notebook';
@@ -20,9 +20,10 @@ const words = strings.bookmarks.notebook;
 
 /** Needs no catalog and no connection: a bookmark carries its own titles. */
 export function NotebookScreen() {
-  const { bookmarks, serverUrl } = useServices();
+  const { bookmarks, clock, serverUrl } = useServices();
   const catalog = useCatalog();
-  const stored = useAppSelector((state) => state.bookmarks);
+  // A keystroke in the note sheet is drawn before the list behind it is.
+  const stored = useDeferredValue(useAppSelector((state) => state.bookmarks));
   const search = useSearchWindow();
   const { query, limit } = search;
 
@@ -30,7 +31,7 @@ export function NotebookScreen() {
     () => (stored.loaded ? arrangeNotebook(bookmarks.index, catalog) : []),
     [bookmarks, catalog, stored],
   );
-  useEffect(() => prepareSearch(groups), [groups]);
+  useEffect(() => prepareSearch(groups, clock), [groups, clock]);
   const lines = useMemo(
     () => notebookLines(searchNotebook(groups, query, limit)),
     [groups, query, limit],
