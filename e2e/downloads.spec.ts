@@ -87,7 +87,7 @@ test('on plain http, two tabs fetch once, one carries on for the other, and dele
 }) => {
   // What an address other than localhost lacks without https.
   await context.addInitScript(`for (const name of ['storage', 'locks', 'serviceWorker'])
-    delete Navigator.prototype[name]; delete window.caches;`);
+    delete Navigator.prototype[name]; delete window.caches; delete Crypto.prototype.randomUUID;`);
   const { lesson } = sample;
   const asked: string[] = [];
   context.on('request', (request) => void asked.push(request.url()));

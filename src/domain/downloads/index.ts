@@ -11,5 +11,3 @@ export function createDownloadServices(deps: Foundation & DownloadDevices) {
   const downloads = new DownloadService({ ...deps, mediaFiles });
   return { downloads, media: new MediaService({ ...deps, mediaFiles, downloads }) };
 }
-
-export type DownloadServices = ReturnType<typeof createDownloadServices>;

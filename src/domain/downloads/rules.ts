@@ -3,7 +3,7 @@ import { fileNameOf, sameEdition } from './edition';
 import type { Download, Edition, Failure } from './record';
 
 export const MAX_RUNNING = 2;
-export const FREE_SPACE_FLOOR = 200e6;
+const FREE_SPACE_FLOOR = 200e6;
 export const CACHE_LIMIT = 200e6;
 
 export function leavesRoom(freeBytes: number | undefined, neededBytes: number): boolean {

@@ -181,6 +181,15 @@ describe('clips', () => {
     expect(speaker.player).toMatchObject({ sounding: true, activations: 1 });
   });
 
+  test('a lesson started from a headset pauses the clip, and the clip pauses it again', async () => {
+    const { playback } = await launchApp('/video/v1');
+    await act(async () => playback.play('l1'));
+    await pass(500);
+    expect([speaker.player.sounding, videoPlayers[0].playing]).toEqual([true, false]);
+    await act(async () => videoPlayers[0].play());
+    expect([speaker.player.sounding, videoPlayers[0].playing]).toEqual([false, true]);
+  });
+
   test('a clip needs a connection unless it was downloaded', async () => {
     await launchApp();
     await setNetwork('NONE');
