@@ -1,5 +1,6 @@
 import {
   Gesture,
+  type GestureUpdateEvent,
   type PanGestureHandlerEventPayload as DragEvent,
   type PinchGestureHandlerEventPayload as PinchEvent,
 } from 'react-native-gesture-handler';
@@ -66,7 +67,7 @@ function pinching(motion: PageMotion) {
       focus = { x: focalX, y: focalY };
       start = { focus, pose: motion.pose };
     },
-    move({ scale, focalX, focalY, numberOfPointers }: PinchEvent) {
+    move({ scale, focalX, focalY, numberOfPointers }: GestureUpdateEvent<PinchEvent>) {
       // The focus leaps to the finger that is lifted last.
       if (numberOfPointers === 2) focus = { x: focalX, y: focalY };
       motion.moveTo(zoomAbout(start.pose, start.pose.zoom * scale, start.focus, focus));
