@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { dailyStatSchema } from '../activity/record';
+import { dailyStatSchema, type DailyStat } from '../activity/record';
 import { bookmarkSchema } from '../bookmarks/record';
 import { certificateSchema } from '../certificates/record';
 import { listeningSchema } from '../playback/record';
@@ -23,11 +23,15 @@ const ASIDE_KEY = new RegExp(`^${ASIDE_PREFIX}[\\w/-]{1,160}$`);
 const listOf = <T>(schema: z.ZodType<T>, idOf: (record: T) => string) =>
   z.array(schema.refine((record) => ID.test(idOf(record))));
 
+/** Listening is added up across devices, and the sum must stay a number. */
+const isBelievable = ({ listenSec, restoredSec = {} }: DailyStat) =>
+  [listenSec, ...Object.values(restoredSec)].every((sec) => sec <= Number.MAX_SAFE_INTEGER);
+
 const contentSchema = z.object({
   bookmarks: listOf(bookmarkSchema, ({ id }) => id),
   progress: listOf(lessonProgressSchema, ({ lessonId }) => lessonId),
   reading: listOf(readingStateSchema, ({ bookId }) => bookId),
-  days: z.array(dailyStatSchema),
+  days: z.array(dailyStatSchema.refine(isBelievable)),
   certificates: listOf(certificateSchema, ({ id }) => id),
   reminders: listOf(reminderSchema, ({ id }) => id),
   listening: listeningSchema,

@@ -57,6 +57,7 @@ test.each([
   ['wrong in one record', edited({ progress: [...saved.progress, { lessonId: 'l3' }] }), 'damaged'],
   ['naming a path', edited({ bookmarks: [{ ...saved.bookmarks[0], id: '../x' }] }), 'damaged'],
   ['aimed at another key', edited({ setAside: [{ key: 'catalog/x', text: '' }] }), 'damaged'],
+  ['past counting', edited({ days: [{ ...saved.days[0], listenSec: 1e308 }] }), 'damaged'],
   ['of no version', edited({ version: '1' }), 'damaged'],
   ['from a later release', edited({ version: 2, bookmarks: 'other' }), 'newer'],
 ])('a file that is %s changes nothing, and says why', async (_, text, problem) => {
