@@ -13,7 +13,7 @@ import {
 import { portable } from './portable';
 import { fajrLacksPlace, mergeBackup } from './restore';
 
-export type RestoreProblem = BackupProblem | 'too-large' | 'unreadable' | 'unsaved';
+type RestoreProblem = BackupProblem | 'too-large' | 'unreadable' | 'unsaved';
 export type RestoreOutcome =
   { problem: RestoreProblem } | { changed: boolean; newBookmarks: number; fajrOff: boolean };
 
