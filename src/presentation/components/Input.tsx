@@ -24,7 +24,7 @@ export function Input({ invalid, leading, trailing, className = '', ...input }: 
         // Unlike Text, a TextInput's "right" is the right edge in either direction.
         textAlign="right"
         textAlignVertical={input.multiline ? 'top' : 'center'}
-        className={`min-h-[48px] min-w-0 flex-1 px-4 py-2.5 font-regular text-[1rem] text-ink web:outline-none web:placeholder:text-secondary ${className}`}
+        className={`min-h-[48px] min-w-0 flex-1 px-4 py-2.5 font-regular text-[1rem] text-ink web:outline-none web:placeholder:text-secondary web:placeholder-shown:text-secondary ${className}`}
         {...RIGHT_TO_LEFT}
         {...input}
         onFocus={(event) => {

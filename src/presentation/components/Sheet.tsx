@@ -10,6 +10,7 @@ import { toastSlice } from '../store/toast';
 import { ThemeScope, useScheme } from '../theme/ThemeScope';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { SHEET_ANIMATION } from './sheetAnimation';
 import { StorageNotice } from './StorageNotice';
 import { ToastHost } from './ToastHost';
 
@@ -45,7 +46,7 @@ export function Sheet({ title, onClose, tall, children }: Props) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={SHEET_ANIMATION}
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
