@@ -5,6 +5,7 @@ import { strings } from '@/core/strings';
 
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
+import { afterAudioRequest } from './afterAudioRequest';
 
 /** Opens the player and plays: from `atSec` exactly, or else from the learner's place. */
 export function useOpenLesson(): (lessonId: string, atSec?: number) => void {
@@ -17,7 +18,7 @@ export function useOpenLesson(): (lessonId: string, atSec?: number) => void {
         return toast({ message: strings.requiresConnection });
       }
       playback.play(id, { atSec });
-      navigation.navigate('Player', { id }, { pop: true });
+      afterAudioRequest(() => navigation.navigate('Player', { id }, { pop: true }));
     },
     [navigation, playback, media, toast],
   );
