@@ -202,6 +202,21 @@ test("a link's second applies once, and keys work only where nothing else wants 
   await expect(page.getByTestId('speed')).toHaveText('1.5x');
 });
 
+test('the main controls show without scrolling on a small phone, upright or sideways', async ({
+  page,
+}) => {
+  await startFirstLesson(page);
+  for (const size of [
+    { width: 360, height: 640 },
+    { width: 640, height: 360 },
+  ]) {
+    await page.setViewportSize(size);
+    for (const id of ['position', 'waveform', 'play-toggle', 'bookmark-add']) {
+      await expect(page.getByTestId(id)).toBeInViewport({ ratio: 1 });
+    }
+  }
+});
+
 test('a stream cut at 40% keeps the place, and carries on when the server is back', async ({
   page,
   ownServer,

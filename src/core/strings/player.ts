@@ -16,7 +16,7 @@ export const player = {
     `${section} · الدرس ${number} من ${count}`,
   position: 'موضع الاستماع',
   buffering: 'جارٍ تحميل الصوت…',
-  interrupted: 'انقطع الصوت، وموضعك محفوظ. يُستأنف الدرس متى عاد الاتصال.',
+  interrupted: 'انقطع الصوت، وموضعك محفوظ. هذا الدرس يتطلب اتصالًا، ويُستأنف متى عاد.',
   interruptedPaused: 'انقطع الصوت، وموضعك محفوظ.',
   left: (length: string) => `المتبقي: ${length}`,
   timeIn: (time: string, title: string) => `${time} من «${title}»`,

@@ -4,6 +4,9 @@ import type { EngineStatus } from '@/domain/playback/audioEngine';
 
 export type Activity = EngineStatus['activity'];
 
+export const wantsSound = (activity: Activity) =>
+  activity === 'playing' || activity === 'buffering';
+
 const AT_END_SEC = 0.25;
 
 /** What an expo-audio status means, given whether the player was last meant to play. */

@@ -2,11 +2,16 @@ import { createAudioPlayer, setAudioModeAsync, type AudioStatus } from 'expo-aud
 import { Platform } from 'react-native';
 
 import { Signal, type Unsubscribe } from '@/domain/observable';
-import type { AudioEngine, EngineStatus, NowPlaying } from '@/domain/playback/audioEngine';
+import type {
+  AudioEngine,
+  EngineStatus,
+  NowPlaying,
+  RemoteCommand,
+} from '@/domain/playback/audioEngine';
 
 import { clock } from '../system/clock';
 import { lifecycle } from '../system/lifecycle';
-import { activityOf, type Activity } from './activityOf';
+import { activityOf, wantsSound, type Activity } from './activityOf';
 import { LockScreen } from './lockScreen';
 
 /** iOS may send nothing when a stream stalls, so after this much silence it is asked. */
@@ -26,6 +31,7 @@ class PhoneAudioEngine implements AudioEngine {
   private readonly player = createAudioPlayer(null, { keepAudioSessionActive: true });
   private readonly lockScreen = new LockScreen(this.player);
   private readonly status = new Signal<EngineStatus>();
+  private readonly commands = new Signal<RemoteCommand>();
   private stage: 'empty' | 'loading' | 'seeking' | 'starting' | 'settled' = 'empty';
   /** Counts loads and seeks, so that one that was overtaken does not go on. */
   private turn = 0;
@@ -93,6 +99,10 @@ class PhoneAudioEngine implements AudioEngine {
     return this.status.subscribe(listener);
   }
 
+  onCommand(listener: (command: RemoteCommand) => void): Unsubscribe {
+    return this.commands.subscribe(listener);
+  }
+
   private async goToTarget(): Promise<void> {
     const turn = ++this.turn;
     this.stage = 'seeking';
@@ -127,7 +137,7 @@ class PhoneAudioEngine implements AudioEngine {
 
   private take(event: AudioStatus): void {
     if (this.stage === 'empty') {
-      if (event.playing) this.player.pause();
+      this.passOnPlay(event);
     } else if (event.error) {
       this.status.emit({ activity: 'failed', positionSec: event.currentTime });
     } else if (this.stage === 'loading') {
@@ -137,6 +147,14 @@ class PhoneAudioEngine implements AudioEngine {
       const trusted = event.didJustFinish || activityOf(event, this.wantsToPlay) === this.activity;
       this.report(trusted ? event : this.player.currentStatus);
     }
+  }
+
+  /** After a stream has broken, the lock screen's play would work a source that was given up. */
+  private passOnPlay(event: AudioStatus): void {
+    const runs = (status: AudioStatus) => wantsSound(activityOf(status, false));
+    if (!runs(event) || !runs(this.player.currentStatus)) return;
+    this.player.pause();
+    this.commands.emit({ type: 'play' });
   }
 
   private finish(positionSec: number): void {
@@ -157,7 +175,7 @@ class PhoneAudioEngine implements AudioEngine {
       if (Math.abs(status.playbackRate - this.rate) > 0.01) this.setRate(this.rate);
     }
     this.activity = activity;
-    this.wantsToPlay = activity === 'playing' || activity === 'buffering';
+    this.wantsToPlay = wantsSound(activity);
     this.watch();
     this.status.emit({ activity, positionSec: status.currentTime });
   }

@@ -13,7 +13,7 @@ export interface NowPlaying {
   track: string;
 }
 
-/** A lock-screen button in a browser. A phone's act on the engine, and show only in its status. */
+/** A lock-screen button. On a phone most act on the engine itself, and show only in its status. */
 export type RemoteCommand =
   | { type: 'play' | 'pause' | 'back' | 'forward' | 'previous' | 'next' }
   | { type: 'seek'; toSec: number };
@@ -34,5 +34,5 @@ export interface AudioEngine {
   describe(nowPlaying: NowPlaying | undefined): void;
   /** Comes about twice a second while audio plays, also while timers are stopped. */
   onStatus(listener: (status: EngineStatus) => void): Unsubscribe;
-  onCommand?(listener: (command: RemoteCommand) => void): Unsubscribe;
+  onCommand(listener: (command: RemoteCommand) => void): Unsubscribe;
 }

@@ -38,9 +38,16 @@ export class PlaybackService {
     this.sleepTimer.slept.subscribe((moment) => this.returnPoints.keepSleep(moment));
     deck.ended.subscribe((lesson) => this.advanceFrom(lesson));
     deck.moved.subscribe(({ fromSec }) => fromSec === undefined && this.describe());
-    deps.audioEngine.onCommand?.((command) => this.obey(command));
+    deps.audioEngine.onCommand((command) => this.obey(command));
     deps.records.settings.subscribe(() => this.applySpeed());
     deps.catalog.state.subscribe(() => this.followCatalog());
+    let lastLessonId = deps.records.listening.get().lessonId;
+    deps.records.listening.subscribe(({ lessonId }) => {
+      // A restored backup, or another tab, may give an empty player its lesson.
+      const changed = lessonId !== lastLessonId;
+      lastLessonId = lessonId;
+      if (changed && !deck.lesson) this.followCatalog();
+    });
     deps.storage.erasing.subscribe(() => {
       this.sleepTimer.forget();
       deck.drop();

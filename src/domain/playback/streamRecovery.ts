@@ -17,6 +17,8 @@ type Deps = Pick<Foundation, 'connection' | 'clock'> & { media: LessonMedia };
 export class StreamRecovery {
   private brokeAtMs?: number;
   private attempts = 0;
+  /** Stalled with the server out of reach. It is left to wait: iOS suspends an app that pauses. */
+  private starved = false;
   private stallTimers: Unsubscribe[] = [];
   private cancelRetry?: Unsubscribe;
 
@@ -31,6 +33,11 @@ export class StreamRecovery {
       if (!playing) this.reset();
       this.watchStall(buffering);
     });
+    deck.loader.starting.subscribe(() => {
+      this.starved = false;
+      this.watchStall(false);
+      this.watchStall(deck.state.get().buffering);
+    });
     deps.connection.state.subscribe(() => this.followConnection());
   }
 
@@ -44,7 +51,9 @@ export class StreamRecovery {
     else if (this.stallTimers.length === 0) {
       this.stallTimers = [
         clock.after(SUSPECT_MS, () => void connection.check().then(() => this.followConnection())),
-        clock.after(PATIENCE_MS * 2 ** Math.min(this.attempts, 3), () => this.deck.breakOff()),
+        clock.after(PATIENCE_MS * 2 ** Math.min(this.attempts, 3), () => {
+          if (!this.starved) this.deck.breakOff();
+        }),
       ];
     }
   }
@@ -60,13 +69,17 @@ export class StreamRecovery {
   }
 
   private followConnection(): void {
-    if (this.canOpen) this.retry();
-    else if (this.deck.state.get().buffering) this.deck.breakOff();
+    if (!this.canOpen && this.deck.state.get().buffering) {
+      this.starved = true;
+      this.brokeAtMs ??= this.deps.clock.now();
+      this.deck.state.patch({ interrupted: true });
+    }
+    this.retry();
   }
 
   private retry(): void {
     const { deck, brokeAtMs } = this;
-    if (brokeAtMs === undefined || deck.loader.stage !== 'empty') return;
+    if (brokeAtMs === undefined || (deck.loader.stage !== 'empty' && !this.starved)) return;
     if (this.deps.clock.now() - brokeAtMs > GIVE_UP_MS) return deck.pause();
     if (!this.canOpen) return this.retryLater();
     this.attempts++;
@@ -82,5 +95,6 @@ export class StreamRecovery {
     this.cancelRetry?.();
     this.brokeAtMs = undefined;
     this.attempts = 0;
+    this.starved = false;
   }
 }

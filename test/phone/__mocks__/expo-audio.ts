@@ -148,6 +148,8 @@ class Player {
 
   /** The lock screen acts on the player directly, and takes no audio focus. */
   pressOnLockScreen(button: 'play' | 'pause' | { seekTo: number }) {
+    // The system prepares a failed source again.
+    if (button === 'play' && this.state === 'idle') this.state = 'ready';
     if (typeof button === 'object') void this.seekTo(button.seekTo, 0, 0);
     else this.setPlaying(button === 'play');
   }
@@ -164,6 +166,12 @@ class Player {
     else this.fail();
   }
 
+  fail() {
+    this.emit();
+    this.state = 'idle';
+    this.emit({ error: 'Source error' });
+  }
+
   private get duration() {
     const { lessons } = phone.server.catalog;
     const named = ({ audioUrl }) => this.uri.endsWith(audioUrl.split('/').pop());
@@ -174,12 +182,6 @@ class Player {
   stall(stalled: boolean) {
     this.stalled = stalled;
     this.emit();
-  }
-
-  private fail() {
-    this.emit();
-    this.state = 'idle';
-    this.emit({ error: 'Source error' });
   }
 
   private setPlaying(playing: boolean) {

@@ -284,3 +284,9 @@ test("a browser's lock-screen buttons work the lesson", async () => {
   press('previous');
   expect(playback.positionSec()).toBe(297);
 });
+
+test('a restored backup gives an empty player its lesson', async () => {
+  const { records, state } = await aListener();
+  await records.listening.patch({ lessonId: 'l2' });
+  expect(state()).toMatchObject({ lessonId: 'l2', playing: false });
+});

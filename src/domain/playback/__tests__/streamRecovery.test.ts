@@ -33,7 +33,9 @@ test('a stall is shown, and is called a break once the server is found gone', as
   engine.stall(true);
   expect(state()).toMatchObject({ buffering: true, interrupted: false });
   await engine.run(4);
-  expect(state()).toMatchObject({ buffering: false, interrupted: true });
+  expect(state().interrupted).toBe(true);
+  await engine.run(60);
+  expect([engine.playing, engine.loads.length]).toEqual([true, 1]);
 
   world.server.fault = undefined;
   await connection.check();

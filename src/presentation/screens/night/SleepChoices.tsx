@@ -11,6 +11,12 @@ import { useServices } from '../../hooks/useServices';
 const words = strings.player.night;
 const CHOICES: SleepChoice[] = [...SLEEP_MINUTES, 'end'];
 
+// The first is read on phones, the second in browsers.
+const chosenState = (selected: boolean) => ({
+  accessibilityState: { selected },
+  'aria-pressed': selected,
+});
+
 export function SleepChoices() {
   const { sleepTimer } = useServices().playback;
   const chosen = useAppSelector((state) => state.sleepTimer.choice);
@@ -20,6 +26,7 @@ export function SleepChoices() {
         <Touchable
           key={choice}
           testID={`sleep-${choice}`}
+          {...chosenState(choice === chosen)}
           onPress={() => sleepTimer.start(choice)}
           className={`min-h-[52px] grow basis-[30%] items-center justify-center rounded-2xl border px-1 ${choice === chosen ? 'border-primary bg-tint' : 'border-border bg-black'}`}
         >

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { strings } from '@/core/strings';
@@ -31,10 +31,13 @@ import { useLessonLink } from './useLessonLink';
 import { useMarkMoment } from './usePlayback';
 
 const words = strings.player;
+/** Below this height, as on a phone held sideways, the title and bookmark move into the header. */
+const COMPACT_HEIGHT = 500;
 
 export function PlayerScreen(props: ScreenProps<'Player'>) {
   useLessonLink(props);
   const goBack = useGoBack();
+  const compact = useWindowDimensions().height < COMPACT_HEIGHT;
   const catalog = useCatalog();
   const heldId = useAppSelector(({ playback }) => playback.lessonId);
   const linked = catalog?.placeOf(props.route.params.id);
@@ -44,37 +47,44 @@ export function PlayerScreen(props: ScreenProps<'Player'>) {
       <View className="min-h-[56px] flex-row items-center gap-2 px-2">
         <IconButton icon="chevron-down" label={words.minimise} onPress={goBack} />
         <AppText
-          variant="caption"
-          tone="secondary"
+          variant={compact ? 'heading' : 'caption'}
+          tone={compact ? 'ink' : 'secondary'}
           align="center"
           numberOfLines={1}
           className="flex-1"
         >
-          {place?.track.title}
+          {compact ? place?.lesson.title : place?.track.title}
         </AppText>
+        {place && compact && <MarkButton lessonId={place.lesson.id} iconOnly />}
         <View className="min-w-[44px]">
           {place && <DownloadButton type="lesson" id={place.lesson.id} />}
         </View>
       </View>
-      <CatalogGate>{() => (place ? <Player place={place} /> : <MissingLesson />)}</CatalogGate>
+      <CatalogGate>
+        {() => (place ? <Player place={place} compact={compact} /> : <MissingLesson />)}
+      </CatalogGate>
     </Screen>
   );
 }
 
-function Player({ place: { lesson, section, track, number, count } }: { place: LessonPlace }) {
+function Player({ place, compact }: { place: LessonPlace; compact: boolean }) {
+  const { lesson, section, track, number, count } = place;
   const { bottom } = useSafeAreaInsets();
-  const markMoment = useMarkMoment(lesson.id);
   return (
-    <View className="flex-1" {...PLAYER_CONTROLS}>
+    <View className="flex-1" style={{ paddingBottom: bottom }} {...PLAYER_CONTROLS}>
       <ScreenScroll>
-        <HeroCard className="px-4 pb-4 pt-4">
-          <AppText role="heading" variant="title" align="center" numberOfLines={3}>
-            {lesson.title}
-          </AppText>
-          <AppText variant="caption" tone="secondary" align="center" numberOfLines={2}>
-            {words.lessonOf(section.title, number, count)}
-          </AppText>
-          <Timeline lesson={lesson} />
+        <HeroCard className={compact ? 'px-4 pb-2' : 'p-4'}>
+          {!compact && (
+            <>
+              <AppText role="heading" variant="title" align="center" numberOfLines={3}>
+                {lesson.title}
+              </AppText>
+              <AppText variant="caption" tone="secondary" align="center" numberOfLines={2}>
+                {words.lessonOf(section.title, number, count)}
+              </AppText>
+            </>
+          )}
+          <Timeline lesson={lesson} compact={compact} />
           <StatusLine lesson={lesson} />
           <Transport lessonId={lesson.id} />
         </HeroCard>
@@ -83,17 +93,20 @@ function Player({ place: { lesson, section, track, number, count } }: { place: L
         <CertificateOffer track={track} />
         <LessonBookmarks lessonId={lesson.id} />
       </ScreenScroll>
-      <View className="px-4 pt-2" style={{ paddingBottom: Math.max(bottom, 12) }}>
-        <Button
-          testID={useFocusedTestID('bookmark-add')}
-          look="mark"
-          icon="bookmark"
-          label={words.addBookmark}
-          onPress={markMoment}
-        />
-      </View>
+      {!compact && <MarkButton lessonId={lesson.id} />}
     </View>
   );
+}
+
+function MarkButton({ lessonId, iconOnly }: { lessonId: string; iconOnly?: boolean }) {
+  const button = {
+    testID: useFocusedTestID('bookmark-add'),
+    icon: 'bookmark',
+    label: words.addBookmark,
+    onPress: useMarkMoment(lessonId),
+  } as const;
+  if (iconOnly) return <IconButton tone="mark" className="bg-mark-tint" {...button} />;
+  return <Button look="mark" className="mx-4 mb-3 mt-2" {...button} />;
 }
 
 /** A link may be newer than the cached catalog, so the server is asked before it is called dead. */

@@ -17,6 +17,13 @@ import { useIsBuffering, usePositionSec } from './usePlayback';
 
 const words = strings.player;
 
+const TITLE_WORDS = 3;
+
+function opening(title: string): string {
+  const all = title.split(' ');
+  return all.length > TITLE_WORDS ? `${all.slice(0, TITLE_WORDS).join(' ')}…` : title;
+}
+
 /** One line of a steady height, so that the buttons under it do not move under a finger. */
 export function StatusLine({ lesson }: { lesson: Lesson }) {
   const point = useAppSelector(({ listening, catalog }) =>
@@ -33,7 +40,7 @@ function WayBack({ point, heldId }: { point: ReturnPoint; heldId: string }) {
   const { playback } = useServices();
   const title = useCatalog()?.lesson(point.lessonId)?.title ?? '';
   const time = formatClock(point.positionSec);
-  const place = point.lessonId === heldId ? time : words.timeIn(time, title);
+  const place = point.lessonId === heldId ? time : words.timeIn(time, opening(title));
   return (
     <ReturnPill
       testID={useFocusedTestID('undo-seek')}

@@ -17,7 +17,7 @@ const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 const BUBBLE_WIDTH = 68;
 
 /** The large clock and the waveform. During a drag both show the second under the finger. */
-export function Timeline({ lesson }: { lesson: Lesson }) {
+export function Timeline({ lesson, compact }: { lesson: Lesson; compact: boolean }) {
   const { playback } = useServices();
   const { durationSec } = lesson;
   const [width, setWidth] = useState(0);
@@ -35,7 +35,7 @@ export function Timeline({ lesson }: { lesson: Lesson }) {
     <LeftToRight>
       <AppText
         testID={useFocusedTestID('position')}
-        variant="timer"
+        variant={compact ? 'title' : 'timer'}
         tone="primary"
         align="center"
         maxFontSizeMultiplier={1.4}

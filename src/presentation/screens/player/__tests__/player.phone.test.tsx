@@ -191,6 +191,19 @@ test('a cut stream says so, and carries on when the connection returns', async (
   expect(screen.queryByTestId('playback-interrupted')).toBeNull();
 });
 
+test('the lock screen plays again a lesson that was given up, but not one that was closed', async () => {
+  const { playback } = await launchApp('/lesson/l1?t=240');
+  await tap('play-toggle');
+  await outside((player) => player.fail());
+  await outside((player) => player.pressOnLockScreen('play'));
+  await listen(0.5);
+  expect(speaker.heard).toMatchObject([{ fromSec: 240 }]);
+
+  act(() => playback.stop());
+  await outside((player) => player.pressOnLockScreen('play'));
+  expect(speaker.player.sounding).toBe(false);
+});
+
 test('buffering is shown, and a pause made meanwhile holds', async () => {
   await launchApp('/lesson/l1');
   await outside((player) => player.stall(true));
