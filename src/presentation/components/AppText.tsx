@@ -7,6 +7,7 @@ import { usePalette } from '../theme/ThemeScope';
 // The lines are tall to leave room for harakat.
 const VARIANTS = {
   timer: 'font-strong text-[2.75rem] leading-[3.75rem]',
+  figure: 'font-strong text-[1.875rem] leading-[2.75rem]',
   title: 'font-strong text-[1.375rem] leading-[2.25rem]',
   heading: 'font-strong text-[1.0625rem] leading-[1.75rem]',
   strong: 'font-strong text-[0.9375rem] leading-[1.625rem]',

@@ -33,12 +33,7 @@ export function TrackSummary({
             {total > 0 ? formatLength(totalSec) : strings.tracks.emptyHint}
           </AppText>
         </View>
-        <AppText
-          testID="track-percent"
-          variant="title"
-          tone="primary"
-          style={{ fontSize: 30, lineHeight: 44 }}
-        >
+        <AppText testID="track-percent" variant="figure" tone="primary">
           {strings.percent(percent)}
         </AppText>
       </View>
