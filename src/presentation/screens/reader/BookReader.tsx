@@ -88,6 +88,7 @@ export function BookReader({ book, linkedPage }: { book: Book; linkedPage: numbe
       {sheet === 'jump' && (
         <JumpSheet
           {...{ book, page, printed }}
+          onExpect={place.expect}
           onJump={(to) => jump(to, 'browse')}
           onClose={close}
         />

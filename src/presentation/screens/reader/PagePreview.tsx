@@ -20,19 +20,23 @@ interface Props {
   page: number;
   chapter: string | undefined;
   label: string | undefined;
+  onRest(page: number): void;
 }
 
 /** Floats above the slider. Where there are no pictures, it gives the page and chapter alone. */
-export function PagePreview({ book, page, chapter, label }: Props) {
+export function PagePreview({ book, page, chapter, label, onRest }: Props) {
   const { serverUrl } = useServices();
   const { night } = usePageLook();
   const online = useAppSelector((state) => state.connection.online);
   const [restedOn, setRestedOn] = useState<number>();
   const [failed, setFailed] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setRestedOn(page), REST_MS);
+    const timer = setTimeout(() => {
+      setRestedOn(page);
+      onRest(page);
+    }, REST_MS);
     return () => clearTimeout(timer);
-  }, [page]);
+  }, [page, onRest]);
 
   return (
     <View

@@ -21,11 +21,12 @@ interface Props {
   page: number;
   chapters: readonly Chapter[];
   printed: PrintedPages;
+  onExpect(page: number): void;
   onChoose(page: number): void;
 }
 
 /** Runs from the right. The book stays where it is until the finger is lifted. */
-export function PageSlider({ book, page, chapters, printed, onChoose }: Props) {
+export function PageSlider({ book, page, chapters, printed, onExpect, onChoose }: Props) {
   const [width, setWidth] = useState(0);
   const [held, setHeld] = useState<number>();
   const pageAt = (x: number) => pageAlongSlider(x - THUMB / 2, width - THUMB, book.pages);
@@ -53,6 +54,7 @@ export function PageSlider({ book, page, chapters, printed, onChoose }: Props) {
           page={held}
           chapter={chapterAt(chapters, held)?.title}
           label={printed.labelOf(held)}
+          onRest={onExpect}
         />
       )}
       <GestureDetector gesture={Gesture.Race(drag, tap)}>

@@ -42,6 +42,7 @@ export function ReaderFooter({ book, place, chapters, printed, onPageNumber }: P
         />
         <PageSlider
           {...{ book, page, chapters, printed }}
+          onExpect={place.expect}
           onChoose={(to) => place.jump(to, 'browse')}
         />
         <IconButton

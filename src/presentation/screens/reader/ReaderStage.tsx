@@ -46,6 +46,7 @@ export function ReaderStage({ book, place, source, aspects, children, ...on }: P
       <PageView
         key={source.attempt}
         {...{ book, page, stage, fit, night, aspects, inFront }}
+        expected={place.expected}
         pdf={source.pdf.file}
         onTurn={place.turnTo}
         onMiddleTap={on.onMiddleTap}

@@ -15,6 +15,7 @@ export function usePlace(book: Book, linkedPage: number | undefined) {
   const { reading } = useServices();
   const navigation = useNavigation<ScreenProps<'Reader'>['navigation']>();
   const [wanted, setWanted] = useState(() => linkedPage ?? reading.resumePage(book) ?? 1);
+  const [expected, expect] = useState<number>();
   const [link, setLink] = useState(linkedPage);
   if (link !== linkedPage) {
     setLink(linkedPage);
@@ -37,6 +38,7 @@ export function usePlace(book: Book, linkedPage: number | undefined) {
   const turnTo = useCallback(
     (to: number) => {
       setWanted(to);
+      expect(undefined);
       void reading.turnTo(book, to);
     },
     [reading, book],
@@ -45,6 +47,9 @@ export function usePlace(book: Book, linkedPage: number | undefined) {
   return {
     page,
     returnPage: returnPage === page ? undefined : returnPage,
+    expected,
+    /** Says where a jump is likely to go, before the learner has confirmed it. */
+    expect,
     turnTo,
     jump(to: number, reason: JumpReason) {
       setWanted(to);

@@ -36,7 +36,7 @@ interface Props extends PageViewProps {
 export function PicturePager({ renderSharp, onMoved, ...props }: Props) {
   const { book, page, stage, fit, aspects, inFront, onTurn, onMiddleTap, onStatus } = props;
   const { serverUrl } = useServices();
-  const { numbers, arrivedOf, report } = usePagerPages(page, book.pages);
+  const { numbers, arrivedOf, report } = usePagerPages(page, book.pages, props.expected);
   const sizeOf = (n: number) =>
     fitPage(stage, aspects?.[n - 1] ?? arrivedOf(n).aspect ?? USUAL_ASPECT, fit);
 
@@ -54,8 +54,16 @@ export function PicturePager({ renderSharp, onMoved, ...props }: Props) {
   const moved = zoom > 1 || y < 0 || state.slide !== 0;
   useEffect(() => onMoved?.(moved), [onMoved, moved]);
 
-  // The current page has the link to itself, and a PDF on the device draws the neighbours.
-  const fetchesNeighbours = shown && !(renderSharp && props.pdf?.local);
+  const drawsLocally = Boolean(renderSharp && props.pdf?.local);
+  /** The current page has the link to itself until it is shown. */
+  const wantsPicture = (n: number) => {
+    const { picture, sharp, late } = arrivedOf(n);
+    if (sharp || picture === 'shown') return !sharp;
+    if (drawsLocally) return n === page && Boolean(late);
+    return n === page || (shown && !picture);
+  };
+  const mayDraw = (n: number) =>
+    n === page || (Boolean(current.sharp) && (drawsLocally || Math.abs(n - page) === 1));
   const anchor = state.slide === 0 ? page : state.page;
 
   return (
@@ -63,11 +71,8 @@ export function PicturePager({ renderSharp, onMoved, ...props }: Props) {
       <View collapsable={false} style={FRAME}>
         <View ref={element} className="flex-1">
           {numbers.map((n) => {
-            const { picture, sharp } = arrivedOf(n);
             const pose = poseIn(state, n);
             const size = sizeOf(n);
-            const wantsPicture =
-              n === page || picture === 'shown' || (fetchesNeighbours && !picture);
             return (
               <PageSheet
                 key={n}
@@ -78,7 +83,7 @@ export function PicturePager({ renderSharp, onMoved, ...props }: Props) {
                 label={n === page ? strings.library.pageOf(n, book.pages) : undefined}
                 testID={n === page && shown && inFront ? drawnTestID(n) : undefined}
               >
-                {wantsPicture && !sharp && (
+                {wantsPicture(n) && (
                   <PagePicture
                     uri={serverUrl + pagePicturePath(book, n)}
                     onLoad={(aspect) => report(n, { picture: 'shown', aspect })}
@@ -88,7 +93,7 @@ export function PicturePager({ renderSharp, onMoved, ...props }: Props) {
                 {renderSharp?.({
                   page: n,
                   width: size.width * pose.zoom,
-                  mayDraw: n === page || Boolean(current.sharp),
+                  mayDraw: mayDraw(n),
                   onDrawn: (aspect) => report(n, { sharp: true, aspect }),
                 })}
               </PageSheet>

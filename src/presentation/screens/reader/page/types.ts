@@ -17,6 +17,8 @@ export interface PdfFile {
 export interface PageViewProps {
   book: Book;
   page: number;
+  /** A page that the learner is about to jump to, which may be got ready out of sight. */
+  expected: number | undefined;
   /** Undefined until it has arrived, and where it will not. */
   pdf: PdfFile | undefined;
   stage: Size;

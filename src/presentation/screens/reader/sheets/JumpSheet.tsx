@@ -23,6 +23,7 @@ interface Props {
   book: Book;
   page: number;
   printed: PrintedPages;
+  onExpect(page: number | undefined): void;
   onJump(page: number): void;
   onClose(): void;
 }
@@ -44,7 +45,7 @@ export function JumpSheet(props: Props) {
   );
 }
 
-function JumpForm({ book, printed, onJump }: Props) {
+function JumpForm({ book, printed, onExpect, onJump }: Props) {
   const [numbering, setNumbering] = useState<Numbering>('file');
   const [typed, setTyped] = useState('');
   const [refused, setRefused] = useState(false);
@@ -83,6 +84,7 @@ function JumpForm({ book, printed, onJump }: Props) {
         onChangeText={(text) => {
           setTyped(text);
           setRefused(false);
+          onExpect(printed.find(text, numbering));
         }}
         onSubmitEditing={submit}
         error={refused ? error : undefined}

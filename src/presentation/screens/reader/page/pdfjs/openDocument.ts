@@ -10,6 +10,8 @@ import { link } from './link';
 
 const HOME = `/pdfjs/${version}`;
 const LOCAL_RANGE_BYTES = 1_048_576;
+/** A file on the device up to this size is read into memory once it is open, for quick jumps. */
+const HELD_WHOLE_BYTES = 64_000_000;
 
 let failedImports = 0;
 /** Files that went wrong, whose ranges in the browser's cache are not to be trusted. */
@@ -74,11 +76,12 @@ export function openDocument(book: Book, file: PdfFile, { onOpen, onFault }: Lis
       const reading = file.local ? read(begin, end) : link.read(read, begin, end);
       reading.then((bytes) => range.onDataRange(begin, bytes)).catch(fail);
     };
+    const heldWhole = file.local && book.sizeBytes <= HELD_WHOLE_BYTES;
     const task = pdfjs.getDocument({
       range,
       worker: pdfjs.PDFWorker.create({ port }),
       rangeChunkSize: file.local ? LOCAL_RANGE_BYTES : rangeBytesFor(book),
-      disableAutoFetch: true,
+      disableAutoFetch: !heldWhole,
       disableStream: true,
       isEvalSupported: false,
       verbosity: pdfjs.VerbosityLevel.ERRORS,
@@ -91,7 +94,12 @@ export function openDocument(book: Book, file: PdfFile, { onOpen, onFault }: Lis
     signal.onabort = () => void Promise.allSettled([task.destroy()]).then(() => port.terminate());
     const document = await task.promise;
     allowance = Infinity;
-    if (!signal.aborted) onOpen(document);
+    if (signal.aborted) return;
+    onOpen(document);
+    // With every page looked up, a jump needs one exchange with the worker and not two.
+    for (let page = 1; heldWhole && page <= document.numPages && !signal.aborted; page++) {
+      await document.getPage(page).catch(() => undefined);
+    }
   }
 
   open().catch(fail);
