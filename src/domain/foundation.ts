@@ -22,7 +22,7 @@ export async function openFoundation(devices: FoundationDevices) {
   await connection.open();
   devices.lifecycle.onChange(() => void storage.save());
 
-  return { ...devices, cache, storage, records, catalog, connection, activity, progress };
+  return { ...devices, storage, records, catalog, connection, activity, progress };
 }
 
 export type Foundation = Awaited<ReturnType<typeof openFoundation>>;

@@ -40,7 +40,7 @@ export async function launchApp(path?: string): Promise<composition.Services> {
 }
 
 /** Ends the process with no warning: nothing that it does from here on is stored. */
-export function killApp() {
+function killApp() {
   phone.kill();
   mounted?.unmount();
   mounted = undefined;

@@ -88,12 +88,6 @@ export class CatalogCache {
     if (this.head) await this.write([], { ...this.head, syncedAt: null });
   }
 
-  async clear(): Promise<void> {
-    this.unstored.clear();
-    this.head = undefined;
-    await this.store.clear(CATALOG_PREFIX);
-  }
-
   private async persist(stamp: CatalogStamp): Promise<void> {
     const sizes = { ...this.head?.sizes };
     for (const [key, text] of this.unstored) sizes[key] = text.length;
