@@ -125,13 +125,15 @@ test('acceptance 5: the sleep timer fades and pauses, unless a touch cancels it'
   await startFirstLesson(page);
   await page.getByTestId('night-open').click();
   await page.getByTestId('sleep-15').click();
+  await expect(page.getByTestId('waveform')).toBeVisible();
   await expectAccessible(page);
   await letPass(12.5);
   await audio(page, 'volume').toBeLessThan(0.5);
-  await remaining.click();
+  await page.getByTestId('position').click();
   await expect(remaining).toBeHidden();
   await audio(page, 'volume').toBe(1);
 
+  await page.getByTestId('night-open').click();
   await page.getByTestId('sleep-15').click();
   await letPass(9);
   await expect(remaining).toHaveText(/^5:/);
@@ -142,7 +144,6 @@ test('acceptance 5: the sleep timer fades and pauses, unless a touch cancels it'
   await audio(page, 'paused').toBe(true);
   await audio(page, 'volume').toBe(1);
   await expect(remaining).toBeHidden();
-  await page.getByTestId('night-close').click();
   await expect(page.getByTestId('undo-seek')).toContainText('ما قبل النوم');
 });
 

@@ -22,7 +22,7 @@ import { SleepRemaining, useSleepTimerIsOn } from './SleepRemaining';
 
 const words = strings.player.night;
 
-/** Black whatever the theme. It stays up once a timer is set, so that no light screen follows. */
+/** Black whatever the theme. */
 export function NightScreen() {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const goBack = useGoBack();
@@ -48,7 +48,7 @@ export function NightScreen() {
             </AppText>
           </View>
           {lesson ? (
-            <NightControls lesson={lesson} />
+            <NightControls lesson={lesson} onDone={goBack} />
           ) : (
             <StateView icon="moon" tint="muted" title={words.empty} hint={words.emptyHint} />
           )}
@@ -58,7 +58,7 @@ export function NightScreen() {
   );
 }
 
-function NightControls({ lesson }: { lesson: Lesson }) {
+function NightControls({ lesson, onDone }: { lesson: Lesson; onDone(): void }) {
   const { sleepTimer } = useServices().playback;
   const timerIsOn = useSleepTimerIsOn();
   const fading = useAppSelector((state) => state.sleepTimer.fading);
@@ -94,14 +94,17 @@ function NightControls({ lesson }: { lesson: Lesson }) {
         <AppText variant="caption" tone="secondary" align="center" className="mb-2">
           {timerHint}
         </AppText>
-        <SleepChoices />
+        <SleepChoices onChosen={onDone} />
         <View className="min-h-[52px]">
           {timerIsOn && (
             <Button
               testID="sleep-cancel"
               look="plain"
               label={words.cancel}
-              onPress={() => sleepTimer.cancel()}
+              onPress={() => {
+                sleepTimer.cancel();
+                onDone();
+              }}
             />
           )}
         </View>

@@ -17,7 +17,7 @@ const chosenState = (selected: boolean) => ({
   'aria-pressed': selected,
 });
 
-export function SleepChoices() {
+export function SleepChoices({ onChosen }: { onChosen(): void }) {
   const { sleepTimer } = useServices().playback;
   const chosen = useAppSelector((state) => state.sleepTimer.choice);
   return (
@@ -27,7 +27,10 @@ export function SleepChoices() {
           key={choice}
           testID={`sleep-${choice}`}
           {...chosenState(choice === chosen)}
-          onPress={() => sleepTimer.start(choice)}
+          onPress={() => {
+            sleepTimer.start(choice);
+            onChosen();
+          }}
           className={`min-h-[52px] grow basis-[30%] items-center justify-center rounded-2xl border px-1 ${choice === chosen ? 'border-primary bg-tint' : 'border-border bg-black'}`}
         >
           <AppText tone={choice === chosen ? 'primary' : 'secondary'} align="center">

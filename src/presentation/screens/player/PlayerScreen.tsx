@@ -21,6 +21,7 @@ import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../routes';
 import { LessonBookmarks } from '../bookmarks/LessonBookmarks';
 import { DownloadButton } from '../downloads/DownloadButton';
+import { DarkForSleep } from '../night/DarkForSleep';
 import { LessonTools } from './LessonTools';
 import { PLAYER_CONTROLS } from './playerControls';
 import { CertificateOffer, InterruptionNotice } from './PlayerNotices';
@@ -43,27 +44,29 @@ export function PlayerScreen(props: ScreenProps<'Player'>) {
   const linked = catalog?.placeOf(props.route.params.id);
   const place = linked && catalog?.placeOf(heldId ?? linked.lesson.id);
   return (
-    <Screen>
-      <View className="min-h-[56px] flex-row items-center gap-2 px-2">
-        <IconButton icon="chevron-down" label={words.minimise} onPress={goBack} />
-        <AppText
-          variant={compact ? 'heading' : 'caption'}
-          tone={compact ? 'ink' : 'secondary'}
-          align="center"
-          numberOfLines={1}
-          className="flex-1"
-        >
-          {compact ? place?.lesson.title : place?.track.title}
-        </AppText>
-        {place && compact && <MarkButton lessonId={place.lesson.id} iconOnly />}
-        <View className="min-w-[44px]">
-          {place && <DownloadButton type="lesson" id={place.lesson.id} />}
+    <DarkForSleep>
+      <Screen>
+        <View className="min-h-[56px] flex-row items-center gap-2 px-2">
+          <IconButton icon="chevron-down" label={words.minimise} onPress={goBack} />
+          <AppText
+            variant={compact ? 'heading' : 'caption'}
+            tone={compact ? 'ink' : 'secondary'}
+            align="center"
+            numberOfLines={1}
+            className="flex-1"
+          >
+            {compact ? place?.lesson.title : place?.track.title}
+          </AppText>
+          {place && compact && <MarkButton lessonId={place.lesson.id} iconOnly />}
+          <View className="min-w-[44px]">
+            {place && <DownloadButton type="lesson" id={place.lesson.id} />}
+          </View>
         </View>
-      </View>
-      <CatalogGate>
-        {() => (place ? <Player place={place} compact={compact} /> : <MissingLesson />)}
-      </CatalogGate>
-    </Screen>
+        <CatalogGate>
+          {() => (place ? <Player place={place} compact={compact} /> : <MissingLesson />)}
+        </CatalogGate>
+      </Screen>
+    </DarkForSleep>
   );
 }
 

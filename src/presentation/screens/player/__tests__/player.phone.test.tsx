@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { PALETTES } from '@/core/theme/tokens';
 import { setAudioModeAsync, speaker } from '@test/phone/__mocks__/expo-audio';
 import { launchApp, pass, setAppState, setNetwork, tap, type } from '@test/phone/app';
 
@@ -99,6 +100,8 @@ test('acceptance 5: a 15-minute timer fades from 10:00 and pauses at 15:00, whil
   await tap('night-open');
   await tap('sleep-15');
   text('sleep-remaining').toHaveTextContent('15:00');
+  // Back in the player, which has turned dark.
+  text('position').toHaveStyle({ color: PALETTES.dark.primary });
   await setAppState('background');
   await listen(599);
   expect(speaker.player.volume).toBe(1);
@@ -113,7 +116,6 @@ test('acceptance 5: a 15-minute timer fades from 10:00 and pauses at 15:00, whil
   await outside((player) => player.pressOnLockScreen('play'));
   await listen(1);
   expect(speaker.heard.at(-1)).toMatchObject({ toSec: 901, volume: 1 });
-  await tap('night-close');
   text('undo-seek').toHaveTextContent(/ما قبل النوم: 10:00/);
 });
 
