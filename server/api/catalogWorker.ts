@@ -1,6 +1,8 @@
 /** The thread that turns a catalog into JSON. See CatalogRenderer. */
 import { parentPort } from 'node:worker_threads';
 
+import type { CatalogReply } from '@/domain/catalog/schema';
+
 import { openCatalogReader } from '../db/catalogReader';
 
 export interface RenderJob {
@@ -12,7 +14,8 @@ export interface RenderJob {
 parentPort?.on('message', ({ dataDir, since }: RenderJob) => {
   const reader = openCatalogReader(dataDir);
   if (!reader) throw new Error(`${dataDir} no longer holds a catalog.`);
-  const json = new TextEncoder().encode(JSON.stringify(reader.read(since)));
+  const reply: CatalogReply = { ...reader.read(since), changesAfter: since };
+  const json = new TextEncoder().encode(JSON.stringify(reply));
   reader.close();
   parentPort?.postMessage(json, [json.buffer]);
 });

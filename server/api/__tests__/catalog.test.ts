@@ -43,6 +43,13 @@ test('since gives the later changes and removals, however the time is written', 
   }
 });
 
+test('changesAfter tells an app whether the server still knows its publish', async (t) => {
+  const { get, dataDir } = await startServer(t);
+  writeCatalog(dataDir, [lessonRow(1, day(2)), lessonRow(3, day(6))]);
+  const after = async (since: string) => (await get(`/catalog?since=${since}`)).json().changesAfter;
+  assert.deepEqual([await after(day(2)), await after(day(4))], [day(2), day(2)]);
+});
+
 test('a bad since gets 400 and an example', async (t) => {
   const { get } = await startServer(t);
   const twice = `${day(1)}&since=${day(1)}`;

@@ -73,7 +73,8 @@ export class CatalogService {
       const sameCatalog = reply.catalogId === known.catalogId;
       const ahead = Date.parse(reply.syncedAt) - Date.parse(known.syncedAt);
       if (sameCatalog && ahead === 0) return;
-      if (sameCatalog && ahead > 0 && (await this.merge(reply))) return;
+      const followsOurs = (reply.changesAfter ?? known.syncedAt) === known.syncedAt;
+      if (sameCatalog && ahead > 0 && followsOurs && (await this.merge(reply))) return;
     }
     await this.take(await catalogApi.fetch(), { replace: true });
   }

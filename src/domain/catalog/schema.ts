@@ -72,6 +72,8 @@ export const CATALOG_LISTS = {
 export const catalogReplySchema = z.object({
   catalogId: id,
   syncedAt: stamp,
+  /** The publish that these changes follow. If it is not the one asked for, a restore lost that one. */
+  changesAfter: stamp.optional(),
   /** True for the bundled sample, which the app labels as such. */
   sample: z.boolean().default(false),
   tracks: z.array(trackSchema),

@@ -48,6 +48,10 @@ test("a sync asks from the server's own stamp, and applies changes and removals"
 test.each([
   ['another catalog', { catalogId: 'other' }],
   ['a restored, older one', { syncedAt: '2026-01-01T00:00:00.000Z' }],
+  [
+    'one restored and then published to',
+    { syncedAt: '2028-01-01T00:00:00.000Z', changesAfter: '2026-01-01T00:00:00.000Z' },
+  ],
 ])('%s replaces the cache whole', async (_, stamp) => {
   const { world } = await synced();
   world.server.catalog = aCatalog({ ...stamp, lessons: [aLesson('n1')] });
