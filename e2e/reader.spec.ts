@@ -65,9 +65,12 @@ test('taps, swipes and a pinch turn and zoom the page', async ({ page, sample: {
 
   await page.keyboard.press('ArrowLeft');
   await page.setViewportSize({ width: 844, height: 390 });
-  await expect.poll(() => widthOf(page, 13)).toBeLessThan(300);
-  await page.getByTestId('page-fit').click();
   await expect.poll(() => widthOf(page, 13)).toBe(844);
+  const top = async () => (await drawn(page, 13).boundingBox()).y;
+  await page.keyboard.press('PageDown');
+  await expect.poll(top).toBeLessThan(0);
+  await page.getByTestId('page-fit').click();
+  await expect.poll(() => widthOf(page, 13)).toBeLessThan(300);
   await page.mouse.click(422, 200);
   await expect(page.getByTestId('page-number')).toHaveCount(0);
   await page.getByTestId('show-bars').press('Enter');

@@ -26,6 +26,10 @@ export const AT_REST: PagePose = { zoom: 1, x: 0, y: 0 };
 
 const EDGE_SHARE = 0.25;
 
+export function isPhoneOnItsSide({ width, height }: Size): boolean {
+  return width >= 560 && height < 480;
+}
+
 export function fitPage(stage: Size, aspect: number, fit: PageFit): Size {
   const width = fit === 'width' ? stage.width : Math.min(stage.width, stage.height * aspect);
   return { width, height: width / aspect };

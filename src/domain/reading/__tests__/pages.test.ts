@@ -6,6 +6,7 @@ import { readablePage } from '../readablePage';
 import {
   AT_REST,
   fitPage,
+  isPhoneOnItsSide,
   keepOnStage,
   pageAlongSlider,
   stepForSwipe,
@@ -98,6 +99,16 @@ describe('the page on the stage', () => {
     expect(zoomed).toEqual({ zoom: 4, x: -300, y: -900 });
     const dragged = keepOnStage({ zoom: 4, x: 50, y: -9999 }, stage, stage);
     expect(dragged).toEqual({ zoom: 4, x: 0, y: -1800 });
+  });
+
+  it('tells a phone on its side from one with its keyboard open, and from a laptop', () => {
+    const windows = [
+      [844, 390],
+      [390, 330],
+      [1280, 620],
+    ];
+    const onItsSide = windows.map(([width, height]) => isPhoneOnItsSide({ width, height }));
+    expect(onItsSide).toEqual([true, false, false]);
   });
 
   it('goes on to the left', () => {

@@ -22,6 +22,7 @@ import { JumpSheet } from './sheets/JumpSheet';
 import { SearchSheet } from './sheets/SearchSheet';
 import { useOutline } from './useBookFiles';
 import { useMarkPage } from './useMarkPage';
+import { useFit } from './usePageLook';
 import { usePageSource } from './usePageSource';
 import { usePlace } from './usePlace';
 
@@ -33,6 +34,7 @@ export function BookReader({ book, linkedPage }: { book: Book; linkedPage: numbe
   const place = usePlace(book, linkedPage);
   const { page } = place;
   const source = usePageSource(book, page);
+  const fit = useFit();
   const { mark, sharedPage } = useMarkPage(book, page);
   const outline = useOutline(book, source.settled).data;
   const chapters = outline?.chapters ?? NO_CHAPTERS;
@@ -69,6 +71,7 @@ export function BookReader({ book, linkedPage }: { book: Book; linkedPage: numbe
       )}
       <ReaderStage
         {...{ book, place, source }}
+        fit={fit.current}
         aspects={outline?.aspects}
         onMiddleTap={() => setBarsHidden((hidden) => !hidden)}
         onAllMarks={() => setSheet('bookmarks')}
@@ -79,7 +82,7 @@ export function BookReader({ book, linkedPage }: { book: Book; linkedPage: numbe
         <View className="border-t border-border">
           <PicturesNotice book={book} source={source} />
           <ReaderFooter
-            {...{ book, place, chapters, printed }}
+            {...{ book, place, chapters, printed, fit }}
             onPageNumber={() => setSheet('jump')}
           />
           {inFront && <MiniPlayer page={sharedPage} />}

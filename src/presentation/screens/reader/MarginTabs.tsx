@@ -11,11 +11,10 @@ import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { useCatalog } from '../../hooks/useCatalog';
-import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { useEditBookmark } from '../bookmarks/useBookmarkEditor';
 import { useBookBookmarks } from '../bookmarks/useBookmarks';
-import { useCanOpen } from '../downloads/useCanOpen';
+import { usePlayMark } from './usePlayMark';
 
 const words = strings.reader.margin;
 const MOST_TABS = 4;
@@ -58,19 +57,17 @@ export function MarginTabs({ book, page, corner, onMore }: Props) {
 }
 
 function MarkTab({ mark, beside }: { mark: Bookmark; beside: boolean }) {
-  const { playback } = useServices();
+  const play = usePlayMark();
   const edit = useEditBookmark();
   const toast = useToast();
   const { moment } = anchorOf(mark);
   const lesson = useCatalog()?.lesson(moment?.lessonId ?? '');
-  const canPlay = useCanOpen(lesson?.id ?? '');
   const time = moment && lesson && formatClock(moment.timeSec);
   const openNote = () => edit(mark.id);
 
   function open() {
-    if (!moment || !lesson) return openNote();
-    if (canPlay) void playback.play(lesson.id, { atSec: moment.timeSec });
-    const message = canPlay ? mark.note.trim() : strings.requiresConnection;
+    if (!time) return openNote();
+    const message = play(mark) ? mark.note.trim() : strings.requiresConnection;
     if (message) toast({ message, action: { label: words.open, onPress: openNote } });
   }
 

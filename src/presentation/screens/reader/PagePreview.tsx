@@ -10,7 +10,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
 import { NightShade } from './page/NightShade';
 import { PagePicture } from './page/PagePicture';
-import { usePageLook } from './usePageLook';
+import { useNightPage } from './usePageLook';
 
 /** The pages that the finger only passes over are not fetched. */
 const REST_MS = 120;
@@ -26,7 +26,7 @@ interface Props {
 /** Floats above the slider. Where there are no pictures, it gives the page and chapter alone. */
 export function PagePreview({ book, page, chapter, label, onRest }: Props) {
   const { serverUrl } = useServices();
-  const { night } = usePageLook();
+  const { night } = useNightPage();
   const online = useAppSelector((state) => state.connection.online);
   const [restedOn, setRestedOn] = useState<number>();
   const [failed, setFailed] = useState(false);

@@ -10,7 +10,7 @@ import { IconButton } from '../../components/IconButton';
 import { ReturnPill } from '../../components/ReturnPill';
 import { Touchable } from '../../components/Touchable';
 import { PageSlider } from './PageSlider';
-import { usePageLook } from './usePageLook';
+import { useNightPage, type Fit } from './usePageLook';
 import type { Place } from './usePlace';
 
 const words = strings.reader;
@@ -22,13 +22,19 @@ interface Props {
   place: Place;
   chapters: readonly Chapter[];
   printed: PrintedPages;
+  fit: Fit;
   onPageNumber(): void;
 }
 
-export function ReaderFooter({ book, place, chapters, printed, onPageNumber }: Props) {
+export function ReaderFooter({ book, place, chapters, printed, fit, onPageNumber }: Props) {
   const { page, returnPage } = place;
   const oneLine = useWindowDimensions().width >= ONE_LINE_WIDTH;
   const label = printed.labelOf(page);
+  const spoken = [
+    strings.library.pageOf(page, book.pages),
+    label && words.printed(label),
+    words.jump.title,
+  ];
   return (
     <View className={`px-2 ${oneLine ? 'flex-row items-center gap-2' : ''}`}>
       <View className={`z-10 flex-row items-center ${oneLine ? 'flex-1' : ''}`}>
@@ -66,7 +72,7 @@ export function ReaderFooter({ book, place, chapters, printed, onPageNumber }: P
           )}
         </View>
         <Touchable
-          aria-label={`${strings.library.pageOf(page, book.pages)}، ${label ? `${words.printed(label)}، ` : ''}${words.jump.title}`}
+          aria-label={spoken.filter(Boolean).join('، ')}
           onPress={onPageNumber}
           testID="page-number"
           className="min-h-[44px] min-w-[72px] justify-center rounded-xl px-2"
@@ -80,14 +86,14 @@ export function ReaderFooter({ book, place, chapters, printed, onPageNumber }: P
             </AppText>
           )}
         </Touchable>
-        <LookButtons grows={!oneLine && !returnPage} />
+        <LookButtons fit={fit} grows={!oneLine && !returnPage} />
       </View>
     </View>
   );
 }
 
-function LookButtons({ grows }: { grows: boolean }) {
-  const { night, otherFit, switchNight, switchFit } = usePageLook();
+function LookButtons({ fit, grows }: { fit: Fit; grows: boolean }) {
+  const { night, toggle: toggleNight } = useNightPage();
   return (
     <View className={`flex-row justify-end ${grows ? 'flex-1' : ''}`}>
       <IconButton
@@ -96,13 +102,13 @@ function LookButtons({ grows }: { grows: boolean }) {
         icon="adjust"
         tone={night ? 'primary' : 'ink'}
         label={words.nightPage}
-        onPress={switchNight}
+        onPress={toggleNight}
         testID="night-page"
       />
       <IconButton
-        icon={otherFit === 'width' ? 'arrows-alt-h' : 'expand'}
-        label={words.fitTo[otherFit]}
-        onPress={switchFit}
+        icon={fit.other === 'width' ? 'arrows-alt-h' : 'expand'}
+        label={words.fitTo[fit.other]}
+        onPress={fit.toggle}
         testID="page-fit"
       />
     </View>

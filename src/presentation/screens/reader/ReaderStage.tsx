@@ -3,13 +3,20 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { AppState, useWindowDimensions, View } from 'react-native';
 
 import type { Book } from '@/domain/catalog/schema';
-import { AT_REST, fitPage, keepOnStage, USUAL_ASPECT, type Size } from '@/domain/reading/viewport';
+import {
+  AT_REST,
+  fitPage,
+  keepOnStage,
+  USUAL_ASPECT,
+  type PageFit,
+  type Size,
+} from '@/domain/reading/viewport';
 
 import { useServices } from '../../hooks/useServices';
 import { MarginTabs } from './MarginTabs';
 import { PageView } from './page/PageView';
 import { PageLoading, PageUnavailable } from './PageStates';
-import { usePageLook } from './usePageLook';
+import { useNightPage } from './usePageLook';
 import type { PageSource } from './usePageSource';
 import type { Place } from './usePlace';
 
@@ -17,6 +24,7 @@ interface Props {
   book: Book;
   place: Place;
   source: PageSource;
+  fit: PageFit;
   aspects: number[] | undefined;
   onMiddleTap(): void;
   onAllMarks(): void;
@@ -24,9 +32,9 @@ interface Props {
 }
 
 /** The room between the bars: the page, its margin, and what stands in for it. */
-export function ReaderStage({ book, place, source, aspects, children, ...on }: Props) {
+export function ReaderStage({ book, place, source, fit, aspects, children, ...on }: Props) {
   const { page } = place;
-  const { fit, night } = usePageLook();
+  const { night } = useNightPage();
   const inFront = useIsFocused();
   const { width, height } = useWindowDimensions();
   const [measured, setMeasured] = useState<Size>();

@@ -57,13 +57,14 @@ export function PicturePager({ renderSharp, onMoved, ...props }: Props) {
   const drawsLocally = Boolean(renderSharp && props.pdf?.local);
   /** The current page has the link to itself until it is shown. */
   const wantsPicture = (n: number) => {
-    const { picture, sharp, late } = arrivedOf(n);
+    const { picture, sharp, late, skipped } = arrivedOf(n);
     if (sharp || picture === 'shown') return !sharp;
     if (drawsLocally) return n === page && Boolean(late);
-    return n === page || (shown && !picture);
+    return n === page || (shown && !picture && !skipped);
   };
-  const mayDraw = (n: number) =>
-    n === page || (Boolean(current.sharp) && (drawsLocally || Math.abs(n - page) === 1));
+  // Drawing would make a swipe stutter.
+  const idle = Boolean(current.sharp) && state.slide === 0;
+  const mayDraw = (n: number) => n === page || (idle && (drawsLocally || Math.abs(n - page) === 1));
   const anchor = state.slide === 0 ? page : state.page;
 
   return (
@@ -87,7 +88,9 @@ export function PicturePager({ renderSharp, onMoved, ...props }: Props) {
                   <PagePicture
                     uri={serverUrl + pagePicturePath(book, n)}
                     onLoad={(aspect) => report(n, { picture: 'shown', aspect })}
-                    onError={() => report(n, { picture: 'failed' })}
+                    onError={() =>
+                      report(n, n === page ? { picture: 'failed' } : { skipped: true })
+                    }
                   />
                 )}
                 {renderSharp?.({

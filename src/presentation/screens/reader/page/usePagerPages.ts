@@ -10,6 +10,8 @@ export interface Arrived {
   picture?: 'shown' | 'failed';
   sharp?: boolean;
   late?: boolean;
+  /** Its picture failed while it was a neighbour, and is tried again when it is turned to. */
+  skipped?: boolean;
   aspect?: number;
 }
 

@@ -17,6 +17,7 @@ import { BookmarkEditorProvider } from '../../bookmarks/BookmarkEditorProvider';
 import { BookmarkRow } from '../../bookmarks/BookmarkRow';
 import { useBookBookmarks } from '../../bookmarks/useBookmarks';
 import { useBookText } from '../useBookFiles';
+import { usePlayMark } from '../usePlayMark';
 import { FileGate } from './FileGate';
 import { OutlineList } from './OutlineList';
 
@@ -56,6 +57,7 @@ export function ContentsSheet({ book, page, first, onJump, onClose }: Props) {
 }
 
 function Bookmarks(props: { book: Book; onOpen(page: number): void; onLeave(): void }) {
+  const play = usePlayMark();
   return (
     <FlashList
       data={useBookBookmarks(props.book.id)}
@@ -72,7 +74,10 @@ function Bookmarks(props: { book: Book; onOpen(page: number): void; onLeave(): v
       renderItem={({ item }) => (
         <BookmarkRow
           bookmark={item}
-          onOpen={({ page }) => page && props.onOpen(page)}
+          onOpen={(mark) => {
+            play(mark);
+            if (mark.page) props.onOpen(mark.page);
+          }}
           onLeave={props.onLeave}
         />
       )}

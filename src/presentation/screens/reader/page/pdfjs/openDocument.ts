@@ -9,6 +9,8 @@ import type { PdfFault, PdfFile } from '../types';
 import { link } from './link';
 
 const HOME = `/pdfjs/${version}`;
+/** No range from the server is larger than 32 KB. */
+const STALLED_MS = 30_000;
 const LOCAL_RANGE_BYTES = 1_048_576;
 /** A file on the device up to this size is read into memory once it is open, for quick jumps. */
 const HELD_WHOLE_BYTES = 64_000_000;
@@ -68,12 +70,16 @@ export function openDocument(book: Book, file: PdfFile, { onOpen, onFault }: Lis
     signal.throwIfAborted();
 
     const read = rangeReader(file.uri, signal);
+    const readInTime: ReadRange = (begin, end) => {
+      const stalled = setTimeout(fail, STALLED_MS);
+      return read(begin, end).finally(() => clearTimeout(stalled));
+    };
     let allowance = file.local ? Infinity : OPENING_BYTES;
     const range = new pdfjs.PDFDataRangeTransport(book.sizeBytes, null);
     range.requestDataRange = (begin, end) => {
       allowance -= end - begin;
       if (allowance < 0) return stop('too-large');
-      const reading = file.local ? read(begin, end) : link.read(read, begin, end);
+      const reading = file.local ? read(begin, end) : link.read(readInTime, begin, end);
       reading.then((bytes) => range.onDataRange(begin, bytes)).catch(fail);
     };
     const heldWhole = file.local && book.sizeBytes <= HELD_WHOLE_BYTES;
@@ -84,6 +90,9 @@ export function openDocument(book: Book, file: PdfFile, { onOpen, onFault }: Lis
       disableAutoFetch: !heldWhole,
       disableStream: true,
       isEvalSupported: false,
+      // Making a bitmap in the worker doubles a scanned page's time. Other browsers need it, for
+      // their own JPEG decoder and their smaller limit on a canvas.
+      isOffscreenCanvasSupported: !('chrome' in globalThis),
       verbosity: pdfjs.VerbosityLevel.ERRORS,
       wasmUrl: `${HOME}/wasm/`,
       iccUrl: `${HOME}/iccs/`,
