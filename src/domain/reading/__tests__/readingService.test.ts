@@ -4,6 +4,7 @@ import { aBook } from '@test/support/catalogFixture';
 import { settle, World } from '@test/rules/world';
 
 import { pagesReadOn } from '../../activity/record';
+import { decodeRecord } from '../../storage/recordFormat';
 import { createReadingServices } from '..';
 import { explains } from '../margin';
 import { afterJump, afterTurn } from '../place';
@@ -145,6 +146,13 @@ it('keeps and forgets the printed page that the learner gave', async () => {
   expect(stored().printedOffset).toBe(-4);
   await reading.setPrintedPage(book, 37, undefined);
   expect(stored().printedOffset).toBeUndefined();
+});
+
+it('opens a record of format 1 whole', async () => {
+  const text =
+    '{"v":1,"data":{"bookId":"b1","lastPage":37,"pagesRead":[36,37],"returnTo":{"page":12,"held":true},"printedOffset":-4,"updatedAt":"2027-01-06T12:00:00.000Z"}}';
+  const { records } = await launch();
+  expect(decodeRecord(records.reading.kind, text)).toEqual(JSON.parse(text).data);
 });
 
 describe("a lesson's texts", () => {
