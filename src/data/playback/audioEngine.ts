@@ -166,7 +166,9 @@ class PhoneAudioEngine implements AudioEngine {
   }
 
   private report(status: AudioStatus): void {
-    const activity = activityOf(status, this.wantsToPlay);
+    // An iOS player that has lost its source says that it is buffering, at second 0.
+    const lost = Platform.OS === 'ios' && !status.isLoaded && !this.player.isLoaded;
+    const activity = lost ? 'failed' : activityOf(status, this.wantsToPlay);
     if (activity === 'ended') return this.finish(status.currentTime);
     if (activity === 'playing') {
       // Android takes no audio focus for a play from the lock screen, or after buffering.

@@ -55,7 +55,8 @@ class Player {
   }
 
   get currentStatus() {
-    const isBuffering = this.state === 'loading' || (this.stalled && this.state === 'ready');
+    const unready = this.state === 'loading' || (IOS && this.state === 'idle');
+    const isBuffering = unready || (this.stalled && this.state === 'ready');
     const waiting = isBuffering && this.playWhenReady;
     const playing = this.sounding || (isBuffering && this.lastPlayed && !IOS);
     return {
@@ -164,6 +165,13 @@ class Player {
   cutStream() {
     if (IOS) this.stalled = true;
     else this.fail();
+  }
+
+  /** iOS tells of no error for a source that has left its queue, and reads its position as 0. */
+  loseSource() {
+    if (!IOS) return this.fail();
+    Object.assign(this, { state: 'idle', currentTime: 0 });
+    this.emit();
   }
 
   fail() {
