@@ -1,3 +1,5 @@
+import { isUtf8 } from 'node:buffer';
+
 import { Platform } from 'react-native';
 
 import { FakeMedia } from '../../support/fakeMedia';
@@ -67,6 +69,7 @@ export class File extends Entry {
   }
 
   async text() {
+    if (Platform.OS === 'ios' && !isUtf8(this.content())) throw new Error('Unknown text encoding');
     return this.content().toString();
   }
 
@@ -163,7 +166,8 @@ phone.onKill(() => processId++);
 
 /**
  * Saves any 200 reply, and names another status only in its message. Android writes straight into
- * the destination and never settles once cancelled; iOS moves the file in when it is complete.
+ * the destination and never settles once cancelled; iOS moves the file in when it is complete,
+ * and waits without a word for a server that it cannot reach.
  */
 export class DownloadTask {
   constructor(
@@ -188,7 +192,9 @@ export class DownloadTask {
 
   private async receive(dead: () => boolean): Promise<File> {
     let content: Buffer;
-    if (phone.network === 'NONE') throw new Error('The connection was lost');
+    const unreachable = phone.network === 'NONE' || ['drop', 'slow'].includes(phone.server.fault);
+    if (unreachable && Platform.OS === 'ios') return never;
+    if (unreachable) throw new Error('The connection was lost');
     for await (content of phoneMedia.get(this.url)) {
       if (dead()) return never;
       if (phone.network === 'NONE') throw new Error('The connection was lost');
