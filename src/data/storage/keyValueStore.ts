@@ -5,6 +5,8 @@ import { StoreFullError, type Entry, type KeyValueStore } from '@/domain/storage
 
 /** iOS keeps every value up to this length in one file, which it rewrites whole on each change. */
 const IOS_SHARED_FILE_LIMIT = 1024;
+/** `multiGet` compares every key with every other, on the thread that draws the app. */
+const KEYS_PER_READ = 250;
 const OUT_OF_SPACE = /disk is full|SQLITE_FULL|no space left|Code=640/i;
 
 export function createKeyValueStore(): KeyValueStore {
@@ -18,7 +20,11 @@ export function createKeyValueStore(): KeyValueStore {
 
   async function read(keys: string[]): Promise<(string | undefined)[]> {
     // Android answers in its own order.
-    const values = new Map(keys.length > 0 ? await AsyncStorage.multiGet(keys) : []);
+    const values = new Map<string, string | null>();
+    for (let from = 0; from < keys.length; from += KEYS_PER_READ) {
+      const pairs = await AsyncStorage.multiGet(keys.slice(from, from + KEYS_PER_READ));
+      for (const [key, value] of pairs) values.set(key, value);
+    }
     return keys.map((key) => values.get(key)?.trimEnd());
   }
 

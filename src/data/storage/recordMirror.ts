@@ -20,12 +20,13 @@ export function createRecordMirror(): RecordMirror | undefined {
     async readAll() {
       const files = folder.exists ? folder.list().filter((entry) => entry instanceof File) : [];
       const names = new Set(files.map(({ name }) => name));
-      // A part beside its record may be half written. A part alone was caught being moved.
+      // A part beside its record may be half written. A part alone is the only copy there is.
       const sound = files.filter(
         ({ name }) => !name.endsWith(PART) || !names.has(name.slice(0, -PART.length)),
       );
       const copies: [string, string][] = [];
-      for (const file of sound) copies.push([keyOf(file.name), await file.text()]);
+      // iOS refuses text that is cut inside a letter. It is one damaged record, not a failed launch.
+      for (const file of sound) copies.push([keyOf(file.name), await file.text().catch(() => '')]);
       return copies;
     },
     async write(entries) {
