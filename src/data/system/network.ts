@@ -17,7 +17,14 @@ function kindOf({ type }: NetworkState): NetworkKind {
 export const network: Network = {
   current: () => getNetworkStateAsync().then(kindOf, () => 'cellular'),
   onChange(listener) {
-    const subscription = addNetworkStateListener((state) => listener(kindOf(state)));
+    let last: string | undefined;
+    const subscription = addNetworkStateListener((state) => {
+      // Android also reports each change of link speed, and each report would fetch the catalog.
+      const current = `${state.type} ${state.isInternetReachable}`;
+      if (current === last) return;
+      last = current;
+      listener(kindOf(state));
+    });
     return () => subscription.remove();
   },
 };

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { phone } from '../phone';
 
 export const NetworkStateType = Object.fromEntries(
@@ -7,7 +9,12 @@ export const NetworkStateType = Object.fromEntries(
 const listeners = new Set<(state: object) => void>();
 phone.onKill(() => listeners.clear());
 
-const state = () => ({ type: phone.network, isConnected: phone.network !== 'NONE' });
+function state() {
+  const isConnected = phone.network !== 'NONE';
+  // Only Android notices a sign-in page.
+  const captive = Platform.OS === 'android' && phone.server.fault === 'captive-portal';
+  return { type: phone.network, isConnected, isInternetReachable: isConnected && !captive };
+}
 
 export const getNetworkStateAsync = async () => state();
 
