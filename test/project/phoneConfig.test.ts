@@ -64,6 +64,13 @@ test("Android asks for nothing that the app does not use, the libraries' own man
   ]);
 });
 
+test("Android drops what Gradle's own dependencies ask for: push, install tracking and badges", () => {
+  const blocked = manifest['uses-permission'].filter(({ $ }) => $['tools:node'] === 'remove');
+  for (const name of [/c2dm/, /INSTALL_REFERRER/, /READ_APP_BADGE/]) {
+    assert.match(blocked.map(nameOf).join(), name);
+  }
+});
+
 test('Android plays in the background, keeps data out of the cloud, and has room for records', () => {
   const types = application.service.map(({ $ }) => $['android:foregroundServiceType']);
   assert.deepEqual(types, ['mediaPlayback']);
@@ -76,6 +83,7 @@ test('iOS asks only for location while in use, in Arabic, and has no push entitl
   const asked = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
   assert.deepEqual(asked, ['NSLocationWhenInUseUsageDescription']);
   assert.match(ios.infoPlist[asked[0]], /الفجر/);
+  assert.equal(ios.infoPlist.NSLocationDefaultAccuracyReduced, true);
   assert.deepEqual(ios.entitlements, {});
   assert.deepEqual(ios.infoPlist.UIBackgroundModes, ['audio']);
   assert.ok(!ios.infoPlist.UIFileSharingEnabled);
