@@ -35,6 +35,16 @@
         display: flex;
         flex: 1;
       }
+      /* The stack takes a covered screen out of the layout. Its list would then measure every row
+         as empty, draw them all, and lose its place. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+      /* The other tabs only lie behind the open one, where the keyboard would reach them. */
+      #root [style*='z-index: -1'] > [aria-hidden='true'] {
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
