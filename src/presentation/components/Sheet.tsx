@@ -13,6 +13,7 @@ import { IconButton } from './IconButton';
 import { SHEET_ANIMATION } from './sheetAnimation';
 import { StorageNotice } from './StorageNotice';
 import { ToastHost } from './ToastHost';
+import { useSheetClosing } from './useSheetClosing';
 
 const LayerContext = createContext(0);
 const FILL = { flex: 1 };
@@ -35,6 +36,7 @@ export function Sheet({ title, onClose, tall, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   const layer = use(LayerContext) + 1;
   const dispatch = useDispatch();
+  useSheetClosing(onClose);
 
   useEffect(() => {
     dispatch(toastSlice.actions.sheetOpened());
