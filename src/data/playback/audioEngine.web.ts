@@ -32,6 +32,11 @@ export function createAudioEngine(): AudioEngine {
   for (const event of STATUS_EVENTS) audio.addEventListener(event, report);
   audio.addEventListener('loadedmetadata', () => seek(pendingSec ?? 0));
 
+  // As a phone's audio focus does. Two tabs that both played would save over each other's place.
+  const otherTabs = new BroadcastChannel('durus-audio');
+  audio.addEventListener('play', () => otherTabs.postMessage('playing'));
+  otherTabs.addEventListener('message', () => audio.pause());
+
   return {
     load(uri, atSec) {
       pendingSec = atSec;
