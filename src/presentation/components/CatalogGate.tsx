@@ -7,6 +7,7 @@ import type { Catalog } from '@/domain/catalog/catalog';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useCatalog } from '../hooks/useCatalog';
 import { useCatalogSync } from '../hooks/useCatalogSync';
+import { useFocusedTestID } from '../hooks/useFocusedTestID';
 import { LoadingView, StateView } from './StateView';
 
 /** Stands in for its content until there is a catalog to show. */
@@ -17,9 +18,13 @@ export function CatalogGate({ children }: { children(catalog: Catalog): ReactNod
 
 function FirstSync() {
   const online = useAppSelector((state) => state.connection.online);
+  return online ? <LoadingView label={strings.catalog.loading} /> : <ConnectView />;
+}
+
+export function ConnectView() {
   const sync = useCatalogSync();
+  const testID = useFocusedTestID('retry');
   const [busy, setBusy] = useState(false);
-  if (online) return <LoadingView label={strings.catalog.loading} />;
   const retry = () => {
     setBusy(true);
     void sync().finally(() => setBusy(false));
@@ -29,7 +34,7 @@ function FirstSync() {
       icon="wifi"
       title={strings.catalog.connect}
       hint={strings.catalog.connectHint}
-      action={{ label: strings.retry, onPress: retry, busy, testID: 'retry' }}
+      action={{ label: strings.retry, onPress: retry, busy, testID }}
     />
   );
 }

@@ -7,6 +7,7 @@ import type { Term } from '@/domain/catalog/schema';
 import { CatalogGate } from '../../components/CatalogGate';
 import { LoadingView, StateView } from '../../components/StateView';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useFocusedTestID } from '../../hooks/useFocusedTestID';
 import { useServices } from '../../hooks/useServices';
 
 export type Terms = ReadonlyMap<string, Term>;
@@ -25,13 +26,14 @@ function ReadingTerms() {
     networkMode: 'always',
     retry: false,
   });
+  const testID = useFocusedTestID('retry');
   if (!isError || isFetching) return <LoadingView />;
   return (
     <StateView
       icon="wifi"
       title={strings.glossary.failed}
       hint={strings.glossary.failedHint}
-      action={{ label: strings.retry, onPress: () => void refetch(), testID: 'retry' }}
+      action={{ label: strings.retry, onPress: () => void refetch(), testID }}
     />
   );
 }

@@ -5,6 +5,7 @@ import type { Track } from '@/domain/catalog/schema';
 
 import { Notice } from '../../components/Notice';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useFocusedTestID } from '../../hooks/useFocusedTestID';
 import { useServices } from '../../hooks/useServices';
 import { useTrackProgress } from '../../hooks/useTrackProgress';
 
@@ -12,6 +13,7 @@ export function InterruptionNotice() {
   const { playback } = useServices();
   const interrupted = useAppSelector((state) => state.playback.interrupted);
   const playing = useAppSelector((state) => state.playback.playing);
+  const testID = useFocusedTestID('retry');
   if (!interrupted) return null;
   return (
     <Notice
@@ -19,7 +21,7 @@ export function InterruptionNotice() {
       tint="error"
       icon="wifi"
       message={playing ? strings.player.interrupted : strings.player.interruptedPaused}
-      action={{ label: strings.retry, onPress: () => playback.retry(), testID: 'retry' }}
+      action={{ label: strings.retry, onPress: () => playback.retry(), testID }}
     />
   );
 }
@@ -27,6 +29,7 @@ export function InterruptionNotice() {
 /** It only stands there: the lesson plays on, and a sleeper is not woken. */
 export function CertificateOffer({ track }: { track: Track }) {
   const navigation = useNavigation();
+  const testID = useFocusedTestID('offer-certificate');
   if (useTrackProgress(track.id).percent < 100) return null;
   return (
     <Notice
@@ -36,7 +39,7 @@ export function CertificateOffer({ track }: { track: Track }) {
       action={{
         label: strings.tracks.issueCertificate,
         onPress: () => navigation.navigate('Certificate', { id: track.id }),
-        testID: 'offer-certificate',
+        testID,
       }}
     />
   );

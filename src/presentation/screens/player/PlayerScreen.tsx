@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,12 +11,10 @@ import { HeroCard } from '../../components/HeroCard';
 import { IconButton } from '../../components/IconButton';
 import { NotFoundView } from '../../components/NotFoundView';
 import { Screen, ScreenScroll } from '../../components/Screen';
-import { LoadingView } from '../../components/StateView';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useFocusedTestID } from '../../hooks/useFocusedTestID';
 import { useGoBack } from '../../hooks/useGoBack';
-import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../routes';
 import { LessonBookmarks } from '../bookmarks/LessonBookmarks';
 import { DownloadButton } from '../downloads/DownloadButton';
@@ -63,7 +60,7 @@ export function PlayerScreen(props: ScreenProps<'Player'>) {
           </View>
         </View>
         <CatalogGate>
-          {() => (place ? <Player place={place} compact={compact} /> : <MissingLesson />)}
+          {() => (place ? <Player place={place} compact={compact} /> : <NotFoundView />)}
         </CatalogGate>
       </Screen>
     </DarkForSleep>
@@ -110,12 +107,4 @@ function MarkButton({ lessonId, iconOnly }: { lessonId: string; iconOnly?: boole
   } as const;
   if (iconOnly) return <IconButton tone="mark" className="bg-mark-tint" {...button} />;
   return <Button look="mark" className="mx-4 mb-3 mt-2" {...button} />;
-}
-
-/** A link may be newer than the cached catalog, so the server is asked before it is called dead. */
-function MissingLesson() {
-  const { connection } = useServices();
-  const [asked, setAsked] = useState(false);
-  useEffect(() => void connection.check().then(() => setAsked(true)), [connection]);
-  return asked ? <NotFoundView /> : <LoadingView />;
 }

@@ -1,10 +1,10 @@
-import { NotFoundView } from '../../components/NotFoundView';
+import { DeadLinkView } from '../../components/NotFoundView';
 import { Screen } from '../../components/Screen';
 
 export function NotFoundScreen() {
   return (
     <Screen>
-      <NotFoundView />
+      <DeadLinkView />
     </Screen>
   );
 }
