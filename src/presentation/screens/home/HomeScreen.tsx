@@ -10,6 +10,7 @@ import { ClipsRow } from '../video/ClipsRow';
 import { ContinueCard } from './ContinueCard';
 import { GoalTile } from './GoalTile';
 import { HomeHeader } from './HomeHeader';
+import { UnclaimedCertificates } from './UnclaimedCertificates';
 
 export function HomeScreen() {
   const refresh = useRefresh();
@@ -20,6 +21,7 @@ export function HomeScreen() {
         {(catalog) => (
           <ScreenScroll refreshControl={<RefreshControl {...refresh} />}>
             <ContinueCard catalog={catalog} />
+            <UnclaimedCertificates tracks={catalog.tracks} />
             <ContinueReadingRow />
             <View className="flex-row gap-3">
               <GoalTile />

@@ -12,17 +12,15 @@ import { IconChip } from '../../components/IconChip';
 import { Pill } from '../../components/Pill';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Touchable } from '../../components/Touchable';
-import { useAppSelector } from '../../hooks/useAppSelector';
 import { useTrackProgress } from '../../hooks/useTrackProgress';
+import { useIsCertified } from '../certificate/useIsCertified';
 
 const ICONS = ['star-and-crescent', 'seedling', 'mosque'] as const;
 
 export function TrackCard({ track, index }: { track: Track; index: number }) {
   const navigation = useNavigation();
   const { total, percent } = useTrackProgress(track.id);
-  const certified = useAppSelector((state) =>
-    state.certificates.values().some(({ trackId }) => trackId === track.id),
-  );
+  const certified = useIsCertified(track.id);
   const open = () =>
     navigation.navigate('Tabs', {
       screen: 'Tracks',

@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { strings } from '@/core/strings';
@@ -16,6 +16,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useServices } from '../../hooks/useServices';
+import { useTrackProgress } from '../../hooks/useTrackProgress';
 import type { TracksRoutes } from '../../routes';
 import { SectionDownloadButton } from '../downloads/SectionDownloadButton';
 import { LessonRow } from './LessonRow';
@@ -61,8 +62,15 @@ function Lessons({ catalog, trackId }: { catalog: Catalog; trackId: string }) {
     const index = items.findIndex((item) => 'lesson' in item && item.lesson === current);
     return index > ROWS_IN_VIEW ? index - ROWS_ABOVE_CURRENT : undefined;
   });
+  const list = useRef<FlashListRef<Item>>(null);
+  const finished = useTrackProgress(trackId).percent === 100;
+  useEffect(() => {
+    // The way to the certificate is at the top, and a long track ends far below it.
+    if (finished) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [finished]);
   return (
     <FlashList
+      ref={list}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => ('lesson' in item ? item.lesson.id : `section-${item.section.id}`)}

@@ -1,0 +1,13 @@
+import type { Track } from '@/domain/catalog/schema';
+
+import { useIsCertified } from '../certificate/useIsCertified';
+import { CertificateOffer } from '../player/PlayerNotices';
+
+/** A track may have ended behind a locked screen, or under another one. */
+export function UnclaimedCertificates({ tracks }: { tracks: readonly Track[] }) {
+  return tracks.map((track) => <Unclaimed key={track.id} track={track} />);
+}
+
+function Unclaimed({ track }: { track: Track }) {
+  return useIsCertified(track.id) ? null : <CertificateOffer track={track} />;
+}
