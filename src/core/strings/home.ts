@@ -9,7 +9,7 @@ export const home = {
   next: { status: 'درسك التالي', action: 'ابدأ الدرس' },
   first: { status: 'ابدأ من هنا', action: 'ابدأ الدرس الأول' },
   again: { status: 'أتممت المسار', action: 'استمع من جديد' },
-  trackShare: (track: string, percent: string) => `${track} · أتممت ${percent}`,
+  trackShare: (percent: string) => `· أتممت ${percent}`,
   goal: 'وِرد اليوم',
   goalProgress: (done: number, goal: number) =>
     `${done} من ${counted(goal, nouns.minute, 'oblique')}`,

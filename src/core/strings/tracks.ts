@@ -4,6 +4,8 @@ import { nouns } from './nouns';
 export const tracks = {
   empty: 'لا دروس بعد',
   emptyHint: 'تظهر الدروس هنا متى نُشرت.',
+  /** Sixty lessons may share a title. */
+  numbered: (number: number, title: string) => `${number}. ${title}`,
   certified: 'نلت الشهادة',
   completedOf: (done: number, total: number) =>
     done === total && total > 0

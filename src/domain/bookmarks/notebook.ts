@@ -16,6 +16,7 @@ export interface NotebookGroup {
   id: string;
   /** The track, or «الكتب». */
   shelf: string;
+  /** With the lesson's number in it, since sixty lessons may share a title. */
   section?: string;
   title: string;
   bookmarks: readonly Bookmark[];
@@ -32,7 +33,14 @@ export function arrangeNotebook(index: BookmarkIndex, catalog?: Catalog): Notebo
     const bookmarks = index.lessons.of(id);
     return bookmarks.slice(0, 1).map((first) => {
       const { track, section, lesson } = titlesOf(first, catalog, first.titles);
-      return { id, shelf: track ?? untitled, section, title: lesson ?? untitled, bookmarks };
+      const place = catalog?.placeOf(id);
+      return {
+        id,
+        shelf: track ?? untitled,
+        section: place ? strings.library.lessonOf(place.section.title, place.number) : section,
+        title: lesson ?? untitled,
+        bookmarks,
+      };
     });
   });
   const books = inOrderOf(catalog?.books ?? [], index.books.ids()).flatMap((id) => {

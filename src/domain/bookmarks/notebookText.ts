@@ -17,7 +17,7 @@ export function notebookDocument(
 ): OutgoingDocument {
   const blocks = groups.flatMap(({ shelf, section, title, bookmarks }, i) => [
     ...(groups[i - 1]?.shelf === shelf ? [] : [`══ ${shelf} ══`]),
-    `■ ${[section, title].filter(Boolean).join(' · ')}`,
+    `■ ${[title, section].filter(Boolean).join(' · ')}`,
     ...bookmarks.map((bookmark) => describe(bookmark, serverUrl)),
   ]);
   const heading = `${words.title} · ${strings.appName}`;

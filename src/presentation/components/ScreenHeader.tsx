@@ -20,7 +20,7 @@ export function ScreenHeader({ title, back, children }: Props) {
   return (
     <View className={`min-h-[64px] flex-row items-center gap-2 pe-4 ${back ? 'ps-2' : 'ps-4'}`}>
       {back && <IconButton icon="arrow-right" label={strings.back} onPress={goBack} />}
-      <AppText role="heading" variant="title" numberOfLines={2} className="flex-1">
+      <AppText role="heading" variant="title" numberOfLines={2} className="flex-1 py-2">
         {title}
       </AppText>
       {children}

@@ -64,7 +64,7 @@ test.each([
 test('it is shared as readable text with links', async () => {
   const { content, name } = notebookDocument((await withNotes()).arrange(), 'https://durus.test');
   expect(name).toBe('علاماتي.txt');
-  expect(content).toContain(`■ كتاب التوكل · حقيقة التوكل
+  expect(content).toContain(`■ حقيقة التوكل · كتاب التوكل · الدرس 2
 
 • 4:32
 تعريف التَّوَكُّلِ لغةً

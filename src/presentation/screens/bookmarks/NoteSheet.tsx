@@ -33,7 +33,7 @@ export function NoteSheet({ id, bookmark, isNew, offeredMoment, onClose }: Props
   const { moment, page } = anchorOf(bookmark);
   const { note } = bookmark;
   const titles = titlesOf(bookmark, useCatalog(), bookmark.titles);
-  const where = page ? [titles.book, strings.bookmarks.page(page.page)] : [titles.lesson];
+  const where = page ? [strings.bookmarks.page(page.page), titles.book] : [titles.lesson];
 
   const offerUndo = (message: string, undo: Undo | undefined) =>
     undo && toast({ message, action: { label: strings.undo, onPress: undo } });

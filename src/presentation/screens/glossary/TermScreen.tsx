@@ -75,7 +75,8 @@ function TermLesson({ lesson }: { lesson: Lesson }) {
   const openLesson = useOpenLesson();
   const canOpen = useCanOpen(lesson.id);
   const playing = useIsPlaying(lesson.id);
-  const section = useCatalog()?.section(lesson.sectionId)?.title;
+  const place = useCatalog()?.placeOf(lesson.id);
+  const section = place && strings.library.lessonOf(place.section.title, place.number);
   const state = canOpen ? formatClock(lesson.durationSec) : strings.requiresConnection;
   return (
     <Row

@@ -33,7 +33,7 @@ export function ContinueCard({ catalog }: { catalog: Catalog }) {
   );
 }
 
-function LessonHero({ place: { lesson, track }, reason }: NextToHear) {
+function LessonHero({ place: { lesson, track, number }, reason }: NextToHear) {
   const openLesson = useOpenLesson();
   const canOpen = useCanOpen(lesson.id);
   const { percent } = useTrackProgress(track.id);
@@ -53,11 +53,16 @@ function LessonHero({ place: { lesson, track }, reason }: NextToHear) {
           <IconChip icon="headphones" large />
           <View className="flex-1">
             <AppText variant="title" numberOfLines={2}>
-              {lesson.title}
+              {strings.tracks.numbered(number, lesson.title)}
             </AppText>
-            <AppText variant="caption" tone="secondary" numberOfLines={2}>
-              {strings.home.trackShare(track.title, strings.percent(percent))}
-            </AppText>
+            <View className="flex-row gap-1">
+              <AppText variant="caption" tone="secondary" numberOfLines={1} className="shrink">
+                {track.title}
+              </AppText>
+              <AppText variant="caption" tone="secondary" className="shrink-0">
+                {strings.home.trackShare(strings.percent(percent))}
+              </AppText>
+            </View>
             <AppText variant="label" tone="primary">
               {strings.outOf(formatClock(positionSec), formatClock(lesson.durationSec))}
             </AppText>

@@ -38,9 +38,10 @@ export function StatusLine({ lesson }: { lesson: Lesson }) {
 
 function WayBack({ point, heldId }: { point: ReturnPoint; heldId: string }) {
   const { playback } = useServices();
-  const title = useCatalog()?.lesson(point.lessonId)?.title ?? '';
+  const left = useCatalog()?.placeOf(point.lessonId);
+  const title = left ? strings.tracks.numbered(left.number, opening(left.lesson.title)) : '';
   const time = formatClock(point.positionSec);
-  const place = point.lessonId === heldId ? time : words.timeIn(time, opening(title));
+  const place = point.lessonId === heldId ? time : words.timeIn(time, title);
   return (
     <ReturnPill
       testID={useFocusedTestID('undo-seek')}

@@ -30,7 +30,7 @@ export const LessonRow = memo(function LessonRow(props: { lesson: Lesson; number
   const progress = useAppSelector((state) => state.progress.get(lesson.id));
   const status = lessonStatus(progress);
   const completed = status === 'completed';
-  const title = `${number}. ${lesson.title}`;
+  const title = strings.tracks.numbered(number, lesson.title);
   const markLabel = completed ? strings.tracks.unmark : strings.tracks.mark;
 
   const toggleCompleted = () => {
