@@ -2,16 +2,20 @@ import type { ReactNode } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AboveKeyboard } from './AboveKeyboard';
+
 /** A centred column, clear of the status bar and notches. The navigator keeps the bottom clear. */
 export function Screen({ children }: { children: ReactNode }) {
   const { top, left, right } = useSafeAreaInsets();
   return (
-    <View
-      className="flex-1 items-center bg-background"
-      style={{ paddingTop: top, paddingHorizontal: Math.max(left, right) }}
-    >
-      <View className="w-full max-w-column flex-1">{children}</View>
-    </View>
+    <AboveKeyboard>
+      <View
+        className="flex-1 items-center bg-background"
+        style={{ paddingTop: top, paddingHorizontal: Math.max(left, right) }}
+      >
+        <View className="w-full max-w-column flex-1">{children}</View>
+      </View>
+    </AboveKeyboard>
   );
 }
 

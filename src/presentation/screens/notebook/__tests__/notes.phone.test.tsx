@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
-import { Modal } from 'react-native';
+import { DeviceEventEmitter, Modal, Platform } from 'react-native';
 
 import { asyncStorageDisk } from '@test/phone/__mocks__/@react-native-async-storage/async-storage';
 import { speaker } from '@test/phone/__mocks__/expo-audio';
@@ -63,6 +63,19 @@ test('acceptance 11: a term typed without harakat is found, and its lesson opens
   expect(screen.getByTestId('waveform')).toBeOnTheScreen();
   expect(speaker.heard.at(-1).uri).toContain('l1.mp3');
 });
+
+if (Platform.OS === 'android') {
+  test("a search's results end above the keyboard", async () => {
+    await launchApp('/glossary');
+    const frame = screen.getByTestId('above-keyboard');
+    const layout = { x: 0, y: 0, width: 360, height: 640 };
+    fireEvent(frame, 'layout', { nativeEvent: { layout }, persist() {} });
+    const endCoordinates = { screenX: 0, screenY: 400, width: 360, height: 240 };
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }));
+    await pass(50);
+    expect(frame).toHaveStyle({ paddingBottom: 240 });
+  });
+}
 
 test('a backup is saved beside an earlier one, and brings the notebook to a new phone', async () => {
   await launchApp('/settings/backup');
