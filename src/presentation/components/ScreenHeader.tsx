@@ -18,9 +18,11 @@ interface Props {
 export function ScreenHeader({ title, back, children }: Props) {
   const goBack = useGoBack();
   return (
-    <View className={`min-h-[64px] flex-row items-center gap-2 pe-4 ${back ? 'ps-2' : 'ps-4'}`}>
+    <View
+      className={`min-h-[64px] flex-row items-center gap-2 py-2 pe-4 ${back ? 'ps-2' : 'ps-4'}`}
+    >
       {back && <IconButton icon="arrow-right" label={strings.back} onPress={goBack} />}
-      <AppText role="heading" variant="title" numberOfLines={2} className="flex-1 py-2">
+      <AppText role="heading" variant="title" numberOfLines={2} className="flex-1">
         {title}
       </AppText>
       {children}
