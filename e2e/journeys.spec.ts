@@ -28,6 +28,7 @@ test('a long track keeps its place under the player, and its last lesson leads t
   sample,
 }) => {
   await withLongTrack(page, sample);
+  await expect(page.getByTestId('lesson-l59')).toBeInViewport();
   await page.getByTestId('lesson-l59').click();
   await expect(page.getByTestId('position')).toHaveText('0:01');
   await expect(page.getByTestId('lesson-l59')).toBeHidden();
