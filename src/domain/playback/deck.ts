@@ -79,7 +79,9 @@ export class Deck {
     if (rerecorded) this.halt();
     this.lesson = lesson;
     if (!rerecorded) return;
-    this.move(seekable(lesson, this.playhead.sec), 'resume');
+    // Held at the end of a shorter recording, it would complete unheard.
+    const { sec } = this.playhead;
+    this.move(sec < lesson.durationSec ? seekable(lesson, sec) : 0, 'resume');
     this.load();
   }
 

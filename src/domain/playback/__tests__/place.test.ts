@@ -244,6 +244,17 @@ describe('a changing catalog', () => {
     expect(engine.heard.at(-1)).toMatchObject({ uri: expect.stringMatching('new.mp3'), sec: 101 });
   });
 
+  test('a new recording that ends before the place starts again, and does not complete', async () => {
+    const { listenAt, engine, connection, world, saved } = await aListener();
+    await listenAt('l1', 400);
+    const shorter = aLesson('l1', { audioUrl: '/media/new.mp3', durationSec: 300 });
+    world.server.publish({ lessons: [shorter] });
+    await connection.check();
+    await engine.run(10);
+    expect(engine.heard.at(-1)).toMatchObject({ uri: expect.stringMatching('new.mp3'), sec: 10 });
+    expect(saved('l1').completed).toBe(false);
+  });
+
   test('a removed lesson stops, and its place is kept', async () => {
     const { listenAt, engine, connection, world, state, saved } = await aListener();
     await listenAt('l1', 100);
