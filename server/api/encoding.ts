@@ -1,5 +1,5 @@
 import { negotiate } from '@fastify/accept-negotiator';
-import { LRUCache } from 'lru-cache-11';
+import { LRUCache } from 'lru-cache';
 import type { IncomingHttpHeaders } from 'node:http';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';

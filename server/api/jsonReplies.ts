@@ -1,4 +1,4 @@
-import { LRUCache } from 'lru-cache-11';
+import { LRUCache } from 'lru-cache';
 import { createHash } from 'node:crypto';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 
