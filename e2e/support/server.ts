@@ -24,7 +24,7 @@ export async function startServer({ dataDir = scratchFolder(), port = 0 } = {}) 
   const child = spawn(process.execPath, [DURUS, 'serve', '--data', dataDir, '--port', `${port}`], {
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exited = once(child, 'exit');
+  const exited = once(child, 'close');
   const [printed] = await Promise.race([once(child.stdout, 'data'), exited]);
   const [url] = String(printed).match(/http:\S+/);
   return {

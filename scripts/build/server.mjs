@@ -5,7 +5,11 @@ import { ROOT } from '../lib/project.mjs';
 export default async function buildServer(outdir) {
   await build({
     absWorkingDir: ROOT,
-    entryPoints: { durus: 'server/cli/main.ts', catalogWorker: 'server/api/catalogWorker.ts' },
+    entryPoints: {
+      durus: 'server/cli/main.ts',
+      serveWorker: 'server/cli/serveWorker.ts',
+      catalogWorker: 'server/api/catalogWorker.ts',
+    },
     outdir,
     tsconfig: 'server/tsconfig.json',
     bundle: true,

@@ -11,17 +11,22 @@ export interface CatalogVersion {
   changeStamps: string[];
 }
 
+const NOTICE_EVERY_MS = 1000;
+
 /** Follows what is published now: the data folder's catalog, or the sample until there is one. */
 export class LiveCatalog {
   private published?: CatalogReader;
   private sample?: CatalogReader;
   private version?: CatalogVersion;
   private checkedThisTurn = false;
+  private readonly noticing = setInterval(() => this.notice(), NOTICE_EVERY_MS).unref();
 
   constructor(
     private readonly dataDir: string,
     private readonly sampleDir: string,
-  ) {}
+  ) {
+    this.notice();
+  }
 
   /** Throws if there is no catalog that can be read. */
   current(): CatalogVersion {
@@ -34,8 +39,18 @@ export class LiveCatalog {
   }
 
   close(): void {
+    clearInterval(this.noticing);
     this.published?.close();
     this.sample?.close();
+  }
+
+  /** A worker that no request reaches must also learn that the sample's time is over. */
+  private notice(): void {
+    try {
+      this.published ??= openCatalogReader(this.dataDir);
+    } catch {
+      // The next request meets the same error, and reports it.
+    }
   }
 
   private look(): CatalogVersion {

@@ -1,18 +1,13 @@
-import type { FastifyInstance } from 'fastify';
+import cluster from 'node:cluster';
+import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 
-import { createServer } from '../api/createServer';
 import { catalogPath } from '../db/catalogFile';
-import { keepNextTickFast } from './keepNextTickFast';
 import { SERVE_USAGE, readServeOptions, type ServeOptions } from './serveOptions';
+import type { ListenFailure, WorkerReport } from './serveWorker';
 import { waitForStopRequest } from './stopRequest';
-
-// The same from server/cli and from dist/server, where this is bundled.
-const PACKAGE_DIR = path.resolve(__dirname, '../..');
-/** How long replies under way get to finish. A player can hold its stream open for an hour. */
-const STOP_GRACE_MS = 2000;
 
 /** `durus serve`. Resolves with the exit code once the server has stopped. */
 export async function runServeCommand(args: string[]): Promise<number> {
@@ -28,38 +23,50 @@ export async function runServeCommand(args: string[]): Promise<number> {
     return 0;
   }
 
-  keepNextTickFast();
-  const stopRequested = waitForStopRequest();
-  const app = createServer({
-    dataDir: options.dataDir,
-    webDir: path.join(PACKAGE_DIR, 'dist/web'),
-    sampleDir: path.join(PACKAGE_DIR, 'sample/catalog'),
-  });
-  try {
-    await app.listen({ port: options.port, host: options.host, backlog: 4096 });
-  } catch (error) {
-    console.error(whyNotListening(error as NodeJS.ErrnoException, options));
-    await app.close();
-    return 1;
+  return supervise(options);
+}
+
+/** The workers share the port, and stand or fall together: restarting is the service manager's job. */
+async function supervise(options: ServeOptions): Promise<number> {
+  const stopRequested = waitForStopRequest().then(() => 0);
+  const exec = path.join(__dirname, `serveWorker${path.extname(__filename)}`);
+  cluster.setupPrimary({ exec, args: [JSON.stringify(options)] });
+  const workers = Array.from({ length: options.workers }, () => cluster.fork());
+  const exits = workers.map(async (worker) => ((await once(worker, 'exit'))[0] === 0 ? 0 : 1));
+  const reports = workers.map(async (worker) => (await once(worker, 'message'))[0] as WorkerReport);
+
+  // A worker hears messages only once it has reported, so each is told to stop in its own time.
+  async function stop(exitCode: number): Promise<number> {
+    workers.forEach((worker, i) => void reports[i]?.then(() => worker.send('stop', () => {})));
+    await Promise.all(exits);
+    return exitCode;
   }
-  console.log(`Serving at ${addressOf(app)}`);
+
+  const started = await Promise.race([Promise.all(reports), stopRequested, ...exits]);
+  if (typeof started === 'number') return stop(started);
+  let url = '';
+  for (const report of started) {
+    if ('failure' in report) {
+      console.error(whyNotListening(report.failure, options));
+      return stop(1);
+    }
+    url = urlOf(report.address);
+  }
+  console.log(`Serving at ${url}`);
   const published = existsSync(catalogPath(options.dataDir));
   const note = published ? '' : ' (nothing is published there yet, so the sample is served)';
   console.log(`Data folder: ${options.dataDir}${note}`);
 
-  await stopRequested;
-  setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS).unref();
-  await app.close();
-  console.log('Stopped.');
-  return 0;
+  const exitCode = await stop(await Promise.race([stopRequested, ...exits]));
+  console.log(exitCode === 0 ? 'Stopped.' : 'Stopped, because a worker process failed.');
+  return exitCode;
 }
 
-function addressOf(app: FastifyInstance): string {
-  const { address, port } = app.server.address() as AddressInfo;
+function urlOf({ address, port }: AddressInfo): string {
   return `http://${address.includes(':') ? `[${address}]` : address}:${port}`;
 }
 
-function whyNotListening(error: NodeJS.ErrnoException, { host, port }: ServeOptions): string {
+function whyNotListening(error: ListenFailure, { host, port }: ServeOptions): string {
   switch (error.code) {
     case 'EADDRINUSE':
       return `Port ${port} is already in use. Stop the program that has it, or choose another with --port.`;

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { rmSync } from 'node:fs';
+import { readFileSync, rmSync } from 'node:fs';
 import { get } from 'node:http';
 import path from 'node:path';
 import { after, test } from 'node:test';
@@ -10,7 +10,13 @@ import { version } from '../../package.json';
 import { day, lessonRows, writeCatalog, writeFiles } from '../../server/api/__tests__/dataFolder';
 import { send } from '../../server/api/__tests__/testServer';
 import { npmCommand } from './support/npm';
-import { BUILT_DURUS, makeScratchFolder, startDurus, startServing } from './support/processes';
+import {
+  BUILT_DURUS,
+  makeScratchFolder,
+  startDurus,
+  startServing,
+  waitUntil,
+} from './support/processes';
 
 const dataDir = makeScratchFolder();
 writeCatalog(dataDir, lessonRows(1, day(1)));
@@ -35,6 +41,7 @@ test('a wrong command or option is named', () => {
     [['launch'], /Unknown command "launch"/],
     [['serve', '--prot', '80'], /--prot/],
     [['serve', '--port', '70000'], /from 0 to 65535, not "70000"/],
+    [['serve', '--workers', '0'], /from 1 to 64, not "0"/],
     [['serve', '--data', path.join(dataDir, 'catalog.db')], /is a file/],
   ];
   for (const [args, message] of cases) {
@@ -62,6 +69,39 @@ test('SIGTERM stops the server cleanly, though a player holds its stream open', 
 
   assert.equal(await server.stop('SIGTERM'), 0);
   assert.equal(server.output(), `Serving at ${server.origin}\nData folder: ${dataDir}\nStopped.\n`);
+});
+
+test('no worker outlives a killed server', async () => {
+  const server = await startDurus(['--data', dataDir, '--workers', '3']);
+  await server.stop('SIGKILL');
+  await assert.rejects(send(server.origin, '/health'), /ECONNREFUSED/);
+});
+
+test(
+  'a worker that dies takes the server with it, for the service manager to restart',
+  { skip: process.platform !== 'linux' },
+  async () => {
+    const server = await startDurus(['--data', dataDir]);
+    const [worker] = readFileSync(`/proc/${server.pid}/task/${server.pid}/children`, 'utf8').split(
+      ' ',
+    );
+    process.kill(Number(worker), 'SIGKILL');
+    await waitUntil('it stops', async () => server.output().includes('a worker process failed'));
+    assert.equal(await server.stop(0), 1);
+  },
+);
+
+test('a catalog that goes missing is an error in every worker, never the sample', async (t) => {
+  const folder = makeScratchFolder();
+  writeCatalog(folder, lessonRows(1, day(1)));
+  const server = await startDurus(['--data', folder, '--workers', '2']);
+  t.after(() => server.stop());
+  rmSync(folder, { recursive: true });
+  const replies = await Promise.all([1, 2, 3, 4].map(() => send(server.origin, '/catalog')));
+  assert.deepEqual(
+    replies.map(({ status }) => status),
+    [503, 503, 503, 503],
+  );
 });
 
 test(

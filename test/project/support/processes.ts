@@ -35,7 +35,7 @@ export async function waitUntil(what: string, holds: () => Promise<boolean>): Pr
 /** Returns a function that sends a signal and resolves with the exit code. */
 function stopperOf(child: ChildProcess) {
   const closed = once(child, 'close');
-  return async (signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> => {
+  return async (signal: NodeJS.Signals | 0 = 'SIGTERM'): Promise<number | null> => {
     child.kill(signal);
     return (await closed)[0];
   };
@@ -57,7 +57,7 @@ export async function startServing(program: string, args: string[], cwd = PROJEC
     if (child.exitCode !== null) throw new Error(`durus ended: ${output}`);
     return Boolean(address());
   });
-  return { origin: address()!, stop, output: () => output };
+  return { origin: address()!, pid: child.pid, stop, output: () => output };
 }
 
 /** Runs nginx with all of its files in `folder`, and waits until it listens on `port`. */
