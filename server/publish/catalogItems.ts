@@ -1,9 +1,9 @@
+import { addTo } from '@/core/groupBy';
 import { foldArabic } from '@/core/text/fold';
 import type { Book, PublishedLesson, Section, Term, Track, Video } from '@/domain/catalog/schema';
 
 import type { WantedItem } from '../db/reviseCatalog';
 import type { Source, SourceFile } from './folder/source';
-import { addTo } from './groupBy';
 import type { Identities, SourceItem } from './ids/identities';
 import type { ConvertedMedia } from './pipeline/mediaPipeline';
 

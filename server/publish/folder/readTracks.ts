@@ -1,7 +1,7 @@
+import { groupBy } from '@/core/groupBy';
 import { foldArabic } from '@/core/text/fold';
 
 import type { Findings } from '../findings';
-import { groupBy } from '../groupBy';
 import { LIMITS } from '../limits';
 import { parseName, titleOf } from '../names/parseName';
 import { isMeantAs } from './fileKinds';

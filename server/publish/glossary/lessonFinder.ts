@@ -1,7 +1,7 @@
+import { addTo } from '@/core/groupBy';
 import { foldArabic } from '@/core/text/fold';
 
 import type { SourceFile, SourceTrack } from '../folder/source';
-import { addTo } from '../groupBy';
 import { parseName, splitExtension } from '../names/parseName';
 
 const keyOf = (parts: string[]) => parts.map(foldArabic).join('/');

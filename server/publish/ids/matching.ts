@@ -1,4 +1,4 @@
-import { addTo, groupBy } from '../groupBy';
+import { addTo, groupBy } from '@/core/groupBy';
 
 /** How an item is known again at the next publish. It is stored in the catalog, as JSON. */
 export interface Origin {

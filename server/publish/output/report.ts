@@ -1,8 +1,9 @@
+import { groupBy } from '@/core/groupBy';
+
 import type { ItemRow } from '../../db/catalogFile';
 import type { Revision } from '../../db/reviseCatalog';
 import { sortByFile, type Finding } from '../findings';
 import { lessonsOf, sectionsOf, type Placed, type Source } from '../folder/source';
-import { groupBy } from '../groupBy';
 import { originOf } from '../ids/identities';
 import { formatCount } from '../limits';
 

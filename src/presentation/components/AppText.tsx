@@ -2,6 +2,7 @@ import { Text, type TextProps } from 'react-native';
 
 import type { ColorToken } from '@/core/theme/tokens';
 
+import { RIGHT_TO_LEFT } from '../theme/direction';
 import { usePalette } from '../theme/ThemeScope';
 
 // The lines are tall to leave room for harakat.
@@ -27,9 +28,6 @@ export interface AppTextProps extends TextProps {
   tone?: ColorToken;
   align?: keyof typeof ALIGNMENTS;
 }
-
-// Otherwise a title that begins with a Latin letter would turn its line around.
-const RIGHT_TO_LEFT = { dir: 'rtl' };
 
 export function AppText({
   variant = 'body',

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { RIGHT_TO_LEFT } from '../theme/direction';
 import { usePalette } from '../theme/ThemeScope';
 
 export interface InputProps extends TextInputProps {
@@ -8,8 +9,6 @@ export interface InputProps extends TextInputProps {
   leading?: ReactNode;
   trailing?: ReactNode;
 }
-
-const RIGHT_TO_LEFT = { dir: 'rtl' };
 
 /** The box that TextField and SearchField share. */
 export function Input({ invalid, leading, trailing, className = '', ...input }: InputProps) {

@@ -3,12 +3,12 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { useFocusedTestID } from '../hooks/useFocusedTestID';
+import { NO_ANCHOR } from './listAnchor';
 import { LIST_PADDING } from './Screen';
 import { SearchField } from './SearchField';
 import { NoResultsView } from './StateView';
 
 const FIRST_RESULTS = 60;
-const STAY_AT_TOP = { disabled: true };
 
 /**
  * What was typed, and how many results to show. The list lays out every item that it is given,
@@ -57,7 +57,7 @@ export function SearchList<Item>({ search, searchTestID, placeholder, ...items }
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets
         // Otherwise it follows the row that was first, and better results appear out of view.
-        maintainVisibleContentPosition={STAY_AT_TOP}
+        maintainVisibleContentPosition={NO_ANCHOR}
         onEndReached={items.data.length >= search.limit ? search.widen : undefined}
         onEndReachedThreshold={2}
         ListEmptyComponent={NoResultsView}

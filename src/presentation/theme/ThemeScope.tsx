@@ -4,13 +4,13 @@ import { View } from 'react-native';
 
 import { PALETTES, type Palette, type Scheme } from '@/core/theme/tokens';
 
+import { RIGHT_TO_LEFT } from './direction';
+
 const SchemeContext = createContext<Scheme>('light');
 
 const variablesOf = (palette: Palette) =>
   vars(Object.fromEntries(Object.entries(palette).map(([name, color]) => [`--${name}`, color])));
 const VARIABLES = { light: variablesOf(PALETTES.light), dark: variablesOf(PALETTES.dark) };
-// Phones are forced right to left natively; the browser reads this.
-const RIGHT_TO_LEFT = { dir: 'rtl' };
 
 /** Gives everything inside it a scheme's colours. It fills its parent. */
 export function ThemeScope({ scheme, children }: { scheme: Scheme; children: ReactNode }) {

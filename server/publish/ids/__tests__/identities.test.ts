@@ -2,10 +2,11 @@ import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { groupBy } from '@/core/groupBy';
+
 import type { StoredCatalog } from '../../../db/catalogStore';
 import { reviseCatalog } from '../../../db/reviseCatalog';
 import type { Source } from '../../folder/source';
-import { groupBy } from '../../groupBy';
 import { titleOf } from '../../names/parseName';
 import { Identities } from '../identities';
 

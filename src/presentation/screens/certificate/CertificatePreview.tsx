@@ -9,10 +9,10 @@ import type { Certificate } from '@/domain/certificates/record';
 import { LeftToRight } from '../../components/LeftToRight';
 import { LoadingView } from '../../components/StateView';
 import { useServices } from '../../hooks/useServices';
+import { RIGHT_TO_LEFT } from '../../theme/direction';
 
 /** Tall enough for Amiri's harakat. */
 const LINE_HEIGHT = 2.4;
-const RIGHT_TO_LEFT = { dir: 'rtl' };
 
 /** The words are native text over the drawing, since SVG text on Android does not join Arabic. */
 export function CertificatePreview({ certificate }: { certificate: Certificate }) {

@@ -5,6 +5,7 @@ import { strings } from '@/core/strings';
 import type { Download } from '@/domain/downloads/record';
 import { inQueueOrder } from '@/domain/downloads/rules';
 
+import { NO_ANCHOR } from '../../components/listAnchor';
 import { LIST_PADDING, Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -17,8 +18,6 @@ import { DownloadsSummary } from './DownloadsSummary';
 import { useDownloadState } from './useDownloadState';
 
 const text = strings.downloads;
-// Holding on to a row would follow it to the other end of the list when it finishes.
-const NO_ANCHOR = { disabled: true };
 
 /** A heading, or a download. */
 type Line = string | Download;

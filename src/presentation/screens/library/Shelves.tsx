@@ -7,6 +7,7 @@ import type { Catalog } from '@/domain/catalog/catalog';
 import type { Book, Video } from '@/domain/catalog/schema';
 import { titleSearch } from '@/domain/library/shelf';
 
+import { NO_ANCHOR } from '../../components/listAnchor';
 import { LIST_PADDING } from '../../components/Screen';
 import { Segmented } from '../../components/Segmented';
 import { NoResultsView, StateView } from '../../components/StateView';
@@ -17,8 +18,6 @@ import { ContinueReadingHero } from './ContinueReading';
 
 const SHELVES = ['book', 'transcript', 'video'] as const;
 const ICONS = { book: 'book', transcript: 'file-alt', video: 'film' } as const;
-// A search replaces the list, so there is no place in it to hold on to.
-const NO_ANCHOR = { disabled: true };
 
 export function Shelves({ catalog, query }: { catalog: Catalog; query: string }) {
   const refresh = useRefresh();

@@ -9,6 +9,7 @@ import type { BookSearch, SearchCoverage, SearchHit } from '@/domain/reading/sea
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { NO_ANCHOR } from '../../../components/listAnchor';
 import { Notice } from '../../../components/Notice';
 import { LIST_PADDING } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
@@ -19,7 +20,6 @@ import { useBookText } from '../useBookFiles';
 import { FileGate } from './FileGate';
 
 const words = strings.reader.search;
-const FIXED_TOP = { disabled: true };
 
 interface Props {
   book: Book;
@@ -75,7 +75,7 @@ function Hits({ search, query, chapters, onOpen }: HitsProps) {
     <FlashList
       data={hits}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={FIXED_TOP}
+      maintainVisibleContentPosition={NO_ANCHOR}
       contentContainerStyle={LIST_PADDING}
       ListHeaderComponent={
         <View className="gap-2 pb-2">
