@@ -184,6 +184,10 @@ test("a link's second applies once, and keys work only where nothing else wants 
   await page.keyboard.press('ArrowRight');
   await page.getByTestId('skip-back').click();
   await expect(position).toHaveText('4:47');
+  // The browser may tell of the lesson's length only after a seek has already used it.
+  await audio(page, 'currentTime').toBe(287);
+  await page.evaluate("lessonAudio.dispatchEvent(new Event('loadedmetadata'))");
+  expect((await audioState(page)).currentTime).toBe(287);
   await page.getByTestId('bookmark-add').click();
   await page.getByTestId('bookmark-note').pressSequentially('a b');
   await page.keyboard.press('ArrowLeft');

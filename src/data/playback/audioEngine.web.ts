@@ -30,7 +30,10 @@ export function createAudioEngine(): AudioEngine {
   }
 
   for (const event of STATUS_EVENTS) audio.addEventListener(event, report);
-  audio.addEventListener('loadedmetadata', () => seek(pendingSec ?? 0));
+  audio.addEventListener('loadedmetadata', () => {
+    // The length is known before this event comes, so a seek in between has been made already.
+    if (pendingSec !== undefined) seek(pendingSec);
+  });
 
   // As a phone's audio focus does. Two tabs that both played would save over each other's place.
   const otherTabs = new BroadcastChannel('durus-audio');
