@@ -4,6 +4,7 @@ export const WAVEFORM_PEAKS = 200;
 
 const id = z.string().regex(/^[\w-]{1,64}$/);
 const count = z.int().nonnegative();
+const page = z.int().positive();
 const stamp = z.iso.datetime();
 // Root-relative, so that a catalog can never send the app to another host.
 const mediaPath = z.string().regex(/^\/media(\/[\w-][\w.-]*)+$/);
@@ -13,7 +14,15 @@ const orderedItem = { ...item, title: z.string().min(1), order: count };
 
 export const trackSchema = z.object({ ...orderedItem, description: z.string() });
 
-export const sectionSchema = z.object({ ...orderedItem, trackId: id });
+export const sectionSchema = z.object({
+  ...orderedItem,
+  trackId: id,
+  teacher: z.string().optional(),
+  description: z.string().optional(),
+  coverUrl: mediaPath.optional(),
+  /** More lessons are coming. */
+  ongoing: z.boolean().optional(),
+});
 
 export const lessonSchema = z.object({
   ...orderedItem,
@@ -23,6 +32,14 @@ export const lessonSchema = z.object({
   sizeBytes: count,
   waveform: z.array(z.number().min(0).max(1)).length(WAVEFORM_PEAKS),
   termIds: z.array(id),
+  /** JSON: its chapters, and the page that it is on at each moment. */
+  mapUrl: mediaPath.optional(),
+  /** JSON: its timed words. */
+  wordsUrl: mediaPath.optional(),
+  /** JSON: its fine peaks and its pauses. */
+  soundUrl: mediaPath.optional(),
+  /** The pages that it explains, in each volume. */
+  pageRanges: z.array(z.object({ bookId: id, first: page, last: page })).optional(),
 });
 
 export const bookSchema = z.object({
@@ -35,6 +52,9 @@ export const bookSchema = z.object({
   lessonId: id.optional(),
   /** The section that explains this text. */
   sectionId: id.optional(),
+  author: z.string().optional(),
+  /** The printed edition, in the publisher's words. */
+  edition: z.string().optional(),
   coverUrl: mediaPath,
   /** A folder: the picture of page N is `<pagesUrl>/<N>.webp`. */
   pagesUrl: mediaPath,
