@@ -7,6 +7,7 @@ import { parseName, titleOf } from '../names/parseName';
 import { isMeantAs } from './fileKinds';
 import type { Entry, FolderEntry, FolderLister } from './listFolder';
 import { readTextFile } from './readTextFile';
+import { asSideFile, attachSideFiles, type SideFile } from './sideFiles';
 import type { SourceBook, SourceFile, SourceSection, SourceTrack } from './source';
 import { joinTitles, NOUNS, toSourceFile } from './titles';
 
@@ -57,13 +58,19 @@ export class TracksReader {
     const title = joinTitles(trail.map((name) => titleOf(name, NOUNS.section))) || track.title;
     const lessons: SourceFile[] = [];
     const pdfs: Entry[] = [];
+    const sideFiles: SideFile[] = [];
     for (const file of files) {
+      const sideFile = asSideFile(file);
       if (file.extension === 'pdf') pdfs.push(file);
+      else if (sideFile) sideFiles.push(sideFile);
       else if (trail.length === 0 && isDescription(file)) await this.describe(track, file);
       else if (isDescription(file)) this.skip(file, 'only a track has a description');
       else if (await isMeantAs('audio', file)) lessons.push(toSourceFile(file, NOUNS.lesson));
       else this.skip(file, 'not a recording or a PDF');
     }
+    const named = groupBy(lessons, nameKey);
+    const lessonNamed = (name: string) => named.get(nameKey({ name }))?.[0];
+    this.findings.skipped.push(...attachSideFiles(sideFiles, lessonNamed));
 
     let section = above;
     if (lessons.length > 0) {

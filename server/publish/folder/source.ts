@@ -24,8 +24,15 @@ export interface SourceTrack extends Placed {
   sections: SourceSection[];
 }
 
+export interface SourceLesson extends SourceFile {
+  /** Its timed words: an .srt or .vtt file. */
+  words?: SourceFile;
+  /** Its .chapters.txt. */
+  chapters?: SourceFile;
+}
+
 export interface SourceSection extends Placed {
-  lessons: SourceFile[];
+  lessons: SourceLesson[];
 }
 
 export interface SourceBook extends SourceFile {
@@ -45,6 +52,6 @@ export function sectionsOf({ tracks }: Pick<Source, 'tracks'>): SourceSection[] 
   return tracks.flatMap((track) => track.sections);
 }
 
-export function lessonsOf(source: Pick<Source, 'tracks'>): SourceFile[] {
+export function lessonsOf(source: Pick<Source, 'tracks'>): SourceLesson[] {
   return sectionsOf(source).flatMap((section) => section.lessons);
 }
