@@ -12,6 +12,23 @@ const mediaPath = z.string().regex(/^\/media(\/[\w-][\w.-]*)+$/);
 const item = { id, updatedAt: stamp };
 const orderedItem = { ...item, title: z.string().min(1), order: count };
 
+/** The seconds or pages `first` to `last` of one version lie `by` later in the next. */
+const stretchSchema = z.object({ first: z.number(), last: z.number(), by: z.number() });
+
+const earlierVersionSchema = z.object({
+  /** The media path of its audio or PDF, which may no longer be served. */
+  version: z.string(),
+  /** Its seconds or pages. */
+  length: count,
+  /** When the next version took its place. */
+  until: stamp,
+  /** What the next version still has of it. Empty if no shift fits. */
+  kept: z.array(stretchSchema),
+});
+
+/** Oldest first. Missing from an item whose audio or PDF has never changed. */
+const earlier = z.array(earlierVersionSchema).optional();
+
 export const trackSchema = z.object({ ...orderedItem, description: z.string() });
 
 export const sectionSchema = z.object({
@@ -40,6 +57,7 @@ export const lessonSchema = z.object({
   soundUrl: mediaPath.optional(),
   /** The pages that it explains, in each volume. */
   pageRanges: z.array(z.object({ bookId: id, first: page, last: page })).optional(),
+  earlier,
 });
 
 export const bookSchema = z.object({
@@ -62,6 +80,7 @@ export const bookSchema = z.object({
   outlineUrl: mediaPath,
   /** JSON: the searchable text of each page. */
   textUrl: mediaPath,
+  earlier,
 });
 
 export const videoSchema = z.object({
@@ -117,3 +136,5 @@ export type Lesson = Omit<PublishedLesson, 'waveform'>;
 export type Book = z.infer<typeof bookSchema>;
 export type Video = z.infer<typeof videoSchema>;
 export type Term = z.infer<typeof termSchema>;
+export type Stretch = z.infer<typeof stretchSchema>;
+export type EarlierVersion = z.infer<typeof earlierVersionSchema>;
