@@ -80,6 +80,14 @@ export const bookSchema = z.object({
   outlineUrl: mediaPath,
   /** JSON: the searchable text of each page. */
   textUrl: mediaPath,
+  /** JSON: a second OCR reading of each page. */
+  secondTextUrl: mediaPath.optional(),
+  /** JSON: each page's crop, the printed numbering, and whether the text may be quoted. */
+  layoutUrl: mediaPath.optional(),
+  /** A folder: the boxes of lines and words, a few pages to a file. */
+  boxesUrl: mediaPath.optional(),
+  /** All that a download holds; `sizeBytes` is the PDF alone. */
+  downloadBytes: count.optional(),
   earlier,
 });
 
