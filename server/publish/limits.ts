@@ -6,6 +6,8 @@ export const LIMITS = {
   entries: 100_000,
   folderDepth: 10,
   descriptionBytes: 20_000,
+  timedWordsBytes: 20_000_000,
+  chaptersBytes: 500_000,
   glossaryBytes: 64_000_000,
   glossaryRows: 50_000,
   termLength: 200,

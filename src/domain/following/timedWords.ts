@@ -7,6 +7,8 @@ export const timedWordsSchema = z.object({
   v: z.literal(1),
   /** In order of time, without overlaps; each is about a line long. */
   cues: z.array(z.object({ second, endSec: second, text: z.string() })),
+  /** The version of the recording that its seconds are in. */
+  recording: z.string().optional(),
 });
 
 export type TimedWords = z.infer<typeof timedWordsSchema>;
