@@ -1,6 +1,7 @@
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
+const { readdirSync } = require('node:fs');
 
 const TESTS = ['**/__tests__/**', 'test/**', 'e2e/**', 'bench/**'];
 
@@ -13,6 +14,24 @@ const FORBIDDEN = {
   'src/core': ['src/navigation', 'src/presentation', 'src/data', 'src/domain', 'server'],
   server: ['src/navigation', 'src/presentation', 'src/data'],
 };
+
+const SCREENS = 'src/presentation/screens';
+const SHARE_IT = 'Move what features share to components/<feature> or hooks/<feature>.';
+
+const ZONES = [
+  ...Object.entries(FORBIDDEN).map(([target, from]) => ({ target, from })),
+  ...['components', 'hooks', 'store'].map((shared) => ({
+    target: `src/presentation/${shared}`,
+    from: SCREENS,
+    message: SHARE_IT,
+  })),
+  ...readdirSync(SCREENS).map((feature) => ({
+    target: `${SCREENS}/${feature}`,
+    from: SCREENS,
+    except: [feature],
+    message: SHARE_IT,
+  })),
+];
 
 module.exports = defineConfig([
   { ignores: ['dist', 'data', 'android', 'ios', 'coverage', '.expo', '.cache', 'test-results'] },
@@ -31,10 +50,7 @@ module.exports = defineConfig([
     ignores: TESTS,
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
-      'import/no-restricted-paths': [
-        'error',
-        { zones: Object.entries(FORBIDDEN).map(([target, from]) => ({ target, from })) },
-      ],
+      'import/no-restricted-paths': ['error', { zones: ZONES }],
     },
   },
   {

@@ -6,7 +6,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { strings } from '@/core/strings';
 import type { RootRoutes } from '@/presentation/routes';
 import { BackupScreen } from '@/presentation/screens/backup/BackupScreen';
-import { BookmarkEditorProvider } from '@/presentation/screens/bookmarks/BookmarkEditorProvider';
+import { BookmarkEditorProvider } from '@/presentation/components/bookmarks/BookmarkEditorProvider';
 import { CertificateScreen } from '@/presentation/screens/certificate/CertificateScreen';
 import { DownloadsScreen } from '@/presentation/screens/downloads/DownloadsScreen';
 import { GlossaryScreen } from '@/presentation/screens/glossary/GlossaryScreen';

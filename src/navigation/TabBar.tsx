@@ -3,11 +3,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { strings } from '@/core/strings';
-import { AppText } from '@/presentation/components/AppText';
-import { Icon, type IconName } from '@/presentation/components/Icon';
-import { Touchable } from '@/presentation/components/Touchable';
+import { AppText } from '@/presentation/components/common/display/AppText';
+import { Icon, type IconName } from '@/presentation/components/common/display/Icon';
+import { Touchable } from '@/presentation/components/common/controls/Touchable';
 import type { TabRoutes } from '@/presentation/routes';
-import { MiniPlayer } from '@/presentation/screens/player/MiniPlayer';
+import { MiniPlayer } from '@/presentation/components/player/MiniPlayer';
 
 const TABS: Record<keyof TabRoutes, { id: keyof typeof strings.tabs; icon: IconName }> = {
   Home: { id: 'home', icon: 'home' },

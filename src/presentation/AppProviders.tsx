@@ -5,8 +5,8 @@ import { Provider } from 'react-redux';
 
 import type { Services } from '@/domain/services';
 
-import { UnderStorageNotice } from './components/StorageNotice';
-import { ToastHost } from './components/ToastHost';
+import { UnderStorageNotice } from './components/common/feedback/StorageNotice';
+import { ToastHost } from './components/common/feedback/ToastHost';
 import { useAppSelector } from './hooks/useAppSelector';
 import { useCatalogSync } from './hooks/useCatalogSync';
 import { ServicesContext } from './hooks/useServices';

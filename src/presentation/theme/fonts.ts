@@ -3,7 +3,7 @@ import { IBMPlexSansArabic_600SemiBold } from '@expo-google-fonts/ibm-plex-sans-
 
 import { FONTS } from '@/core/theme/tokens';
 
-import { ICON_FONT } from '../components/Icon';
+import { ICON_FONT } from '../components/common/display/Icon';
 
 export const APP_FONTS = {
   [FONTS.regular]: IBMPlexSansArabic_400Regular,

@@ -8,16 +8,16 @@ import type { RestoreOutcome } from '@/domain/backup/backupService';
 import { BACKUP_LIMIT_BYTES } from '@/domain/backup/format';
 import { isWanted } from '@/domain/reminders/record';
 
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { HeroCard } from '../../components/HeroCard';
-import { IconChip } from '../../components/IconChip';
-import { Notice } from '../../components/Notice';
-import { Row } from '../../components/Row';
-import { Screen, ScreenScroll } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { Button } from '../../components/common/controls/Button';
+import { AppText } from '../../components/common/display/AppText';
+import { IconChip } from '../../components/common/display/IconChip';
+import { Notice } from '../../components/common/feedback/Notice';
+import { HeroCard } from '../../components/common/layout/HeroCard';
+import { Row } from '../../components/common/layout/Row';
+import { Screen, ScreenScroll } from '../../components/common/layout/Screen';
+import { ScreenHeader } from '../../components/common/layout/ScreenHeader';
+import { useSendDocument } from '../../hooks/backup/useSendDocument';
 import { useServices } from '../../hooks/useServices';
-import { useSendDocument } from './useSendDocument';
 
 const words = strings.backup;
 

@@ -6,8 +6,8 @@ import { ARTWORK, FONT_FAMILY, PAGE } from '@/domain/certificates/artwork';
 import { certificateText, type TextLine } from '@/domain/certificates/page';
 import type { Certificate } from '@/domain/certificates/record';
 
-import { LeftToRight } from '../../components/LeftToRight';
-import { LoadingView } from '../../components/StateView';
+import { LoadingView } from '../../components/common/feedback/StateView';
+import { LeftToRight } from '../../components/common/layout/LeftToRight';
 import { useServices } from '../../hooks/useServices';
 import { RIGHT_TO_LEFT } from '../../theme/direction';
 

@@ -2,17 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 
 import { strings } from '@/core/strings';
 
-import { Button } from '../../components/Button';
-import { CatalogGate } from '../../components/CatalogGate';
-import { NotFoundView } from '../../components/NotFoundView';
-import { Screen, ScreenScroll } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { SectionTitle } from '../../components/SectionTitle';
-import { StateView } from '../../components/StateView';
+import { CertificateRows } from '../../components/certificate/CertificateRows';
+import { Button } from '../../components/common/controls/Button';
+import { SectionTitle } from '../../components/common/display/SectionTitle';
+import { CatalogGate } from '../../components/common/feedback/CatalogGate';
+import { NotFoundView } from '../../components/common/feedback/NotFoundView';
+import { StateView } from '../../components/common/feedback/StateView';
+import { Screen, ScreenScroll } from '../../components/common/layout/Screen';
+import { ScreenHeader } from '../../components/common/layout/ScreenHeader';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useTrackProgress } from '../../hooks/useTrackProgress';
 import type { ScreenProps } from '../../routes';
-import { CertificateRows } from './CertificateRows';
 import { IssuedCertificate } from './IssuedCertificate';
 import { NameForm } from './NameForm';
 

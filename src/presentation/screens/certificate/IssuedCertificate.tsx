@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { strings } from '@/core/strings';
 import type { Certificate } from '@/domain/certificates/record';
 
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { Button } from '../../components/common/controls/Button';
+import { Notice } from '../../components/common/feedback/Notice';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { CertificatePreview } from './CertificatePreview';

@@ -4,10 +4,10 @@ import { strings } from '@/core/strings';
 import type { Track } from '@/domain/catalog/schema';
 import type { NameProblem } from '@/domain/certificates/name';
 
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { HeroCard } from '../../components/HeroCard';
-import { TextField } from '../../components/TextField';
+import { Button } from '../../components/common/controls/Button';
+import { TextField } from '../../components/common/controls/TextField';
+import { AppText } from '../../components/common/display/AppText';
+import { HeroCard } from '../../components/common/layout/HeroCard';
 import { useServices } from '../../hooks/useServices';
 
 const words = strings.certificate;

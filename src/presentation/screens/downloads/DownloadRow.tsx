@@ -2,14 +2,14 @@ import { memo } from 'react';
 
 import { strings } from '@/core/strings';
 
-import type { IconName } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { IconChip } from '../../components/IconChip';
-import { Row } from '../../components/Row';
+import { IconButton } from '../../components/common/controls/IconButton';
+import type { IconName } from '../../components/common/display/Icon';
+import { IconChip } from '../../components/common/display/IconChip';
+import { Row } from '../../components/common/layout/Row';
+import { DownloadDetails } from '../../components/downloads/DownloadDetails';
+import { useDownloadState } from '../../hooks/downloads/useDownloadState';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useServices } from '../../hooks/useServices';
-import { DownloadDetails } from './DownloadDetails';
-import { useDownloadState } from './useDownloadState';
 
 const ICONS = { lesson: 'headphones', book: 'book', video: 'film' } as const;
 const text = strings.downloads;

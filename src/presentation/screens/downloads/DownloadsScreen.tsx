@@ -5,17 +5,17 @@ import { strings } from '@/core/strings';
 import type { Download } from '@/domain/downloads/record';
 import { inQueueOrder } from '@/domain/downloads/rules';
 
-import { NO_ANCHOR } from '../../components/listAnchor';
-import { LIST_PADDING, Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { SectionTitle } from '../../components/SectionTitle';
-import { StateView } from '../../components/StateView';
+import { SectionTitle } from '../../components/common/display/SectionTitle';
+import { StateView } from '../../components/common/feedback/StateView';
+import { NO_ANCHOR } from '../../components/common/layout/listAnchor';
+import { LIST_PADDING, Screen } from '../../components/common/layout/Screen';
+import { ScreenHeader } from '../../components/common/layout/ScreenHeader';
+import { DownloadSheet } from '../../components/downloads/DownloadSheet';
+import { useDownloadState } from '../../hooks/downloads/useDownloadState';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import type { ScreenProps } from '../../routes';
 import { DownloadRow } from './DownloadRow';
-import { DownloadSheet } from './DownloadSheet';
 import { DownloadsSummary } from './DownloadsSummary';
-import { useDownloadState } from './useDownloadState';
 
 const text = strings.downloads;
 

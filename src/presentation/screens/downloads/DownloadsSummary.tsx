@@ -8,11 +8,11 @@ import { nouns } from '@/core/strings/nouns';
 import type { Download } from '@/domain/downloads/record';
 import { bytesOnDevice, copyOf, statusOf, type DownloadStatus } from '@/domain/downloads/rules';
 
-import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { IconChip } from '../../components/IconChip';
-import { Notice } from '../../components/Notice';
-import { Row } from '../../components/Row';
+import { Button } from '../../components/common/controls/Button';
+import { IconChip } from '../../components/common/display/IconChip';
+import { Notice } from '../../components/common/feedback/Notice';
+import { Row } from '../../components/common/layout/Row';
+import { ConfirmSheet } from '../../components/common/sheets/ConfirmSheet';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useFocusedTestID } from '../../hooks/useFocusedTestID';
 import { useServices } from '../../hooks/useServices';

@@ -4,12 +4,12 @@ import { strings } from '@/core/strings';
 import type { Term } from '@/domain/catalog/schema';
 import { Glossary } from '@/domain/glossary/glossary';
 
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { SearchList, useSearchWindow } from '../../components/SearchList';
-import { StateView } from '../../components/StateView';
-import { TermRow } from './TermRow';
-import { TermsGate, type Terms } from './TermsGate';
+import { StateView } from '../../components/common/feedback/StateView';
+import { Screen } from '../../components/common/layout/Screen';
+import { ScreenHeader } from '../../components/common/layout/ScreenHeader';
+import { SearchList, useSearchWindow } from '../../components/common/layout/SearchList';
+import { TermRow } from '../../components/glossary/TermRow';
+import { TermsGate, type Terms } from '../../components/glossary/TermsGate';
 
 const words = strings.glossary;
 

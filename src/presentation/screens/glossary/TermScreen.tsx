@@ -6,21 +6,21 @@ import { formatClock } from '@/core/format/time';
 import { strings } from '@/core/strings';
 import type { Lesson, Term } from '@/domain/catalog/schema';
 
-import { AppText } from '../../components/AppText';
-import { HeroCard } from '../../components/HeroCard';
-import { IconChip } from '../../components/IconChip';
-import { NotFoundView } from '../../components/NotFoundView';
-import { Row } from '../../components/Row';
-import { LIST_PADDING, Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { SectionTitle } from '../../components/SectionTitle';
+import { AppText } from '../../components/common/display/AppText';
+import { IconChip } from '../../components/common/display/IconChip';
+import { SectionTitle } from '../../components/common/display/SectionTitle';
+import { NotFoundView } from '../../components/common/feedback/NotFoundView';
+import { HeroCard } from '../../components/common/layout/HeroCard';
+import { Row } from '../../components/common/layout/Row';
+import { LIST_PADDING, Screen } from '../../components/common/layout/Screen';
+import { ScreenHeader } from '../../components/common/layout/ScreenHeader';
+import { TermsGate } from '../../components/glossary/TermsGate';
+import { useCanOpen } from '../../hooks/downloads/useCanOpen';
+import { useIsPlaying } from '../../hooks/player/useIsPlaying';
+import { useOpenLesson } from '../../hooks/player/useOpenLesson';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useFocusedTestID } from '../../hooks/useFocusedTestID';
 import type { ScreenProps } from '../../routes';
-import { useCanOpen } from '../downloads/useCanOpen';
-import { useIsPlaying } from '../player/useIsPlaying';
-import { useOpenLesson } from '../player/useOpenLesson';
-import { TermsGate } from './TermsGate';
 
 const words = strings.glossary;
 

@@ -7,18 +7,18 @@ import { strings } from '@/core/strings';
 import type { Catalog } from '@/domain/catalog/catalog';
 import { nextToHear, type NextToHear } from '@/domain/progress/nextToHear';
 
-import { AppText } from '../../components/AppText';
-import { ButtonFace } from '../../components/Button';
-import { HeroCard } from '../../components/HeroCard';
-import { IconChip } from '../../components/IconChip';
-import { Pill } from '../../components/Pill';
-import { ProgressBar } from '../../components/ProgressBar';
-import { StateView } from '../../components/StateView';
-import { Touchable } from '../../components/Touchable';
+import { ButtonFace } from '../../components/common/controls/Button';
+import { Touchable } from '../../components/common/controls/Touchable';
+import { AppText } from '../../components/common/display/AppText';
+import { IconChip } from '../../components/common/display/IconChip';
+import { Pill } from '../../components/common/display/Pill';
+import { ProgressBar } from '../../components/common/display/ProgressBar';
+import { StateView } from '../../components/common/feedback/StateView';
+import { HeroCard } from '../../components/common/layout/HeroCard';
+import { useCanOpen } from '../../hooks/downloads/useCanOpen';
+import { useOpenLesson } from '../../hooks/player/useOpenLesson';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useTrackProgress } from '../../hooks/useTrackProgress';
-import { useCanOpen } from '../downloads/useCanOpen';
-import { useOpenLesson } from '../player/useOpenLesson';
 
 export function ContinueCard({ catalog }: { catalog: Catalog }) {
   const progress = useAppSelector((state) => state.progress);

@@ -1,8 +1,8 @@
 import { percentOf } from '@/core/numbers';
 import { strings } from '@/core/strings';
 
-import { ProgressBar } from '../../components/ProgressBar';
-import { Tile } from '../../components/Tile';
+import { ProgressBar } from '../../components/common/display/ProgressBar';
+import { Tile } from '../../components/common/layout/Tile';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useMinutesToday } from '../../hooks/useMinutesToday';
 

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { strings } from '@/core/strings';
 
-import { AppText } from '../../components/AppText';
-import { Pill } from '../../components/Pill';
-import { Touchable } from '../../components/Touchable';
+import { Touchable } from '../../components/common/controls/Touchable';
+import { AppText } from '../../components/common/display/AppText';
+import { Pill } from '../../components/common/display/Pill';
 import { useNow } from '../../hooks/useNow';
 import { useStreaks } from '../../hooks/useStreaks';
 

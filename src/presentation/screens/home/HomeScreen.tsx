@@ -1,12 +1,12 @@
 import { RefreshControl, View } from 'react-native';
 
-import { CatalogGate } from '../../components/CatalogGate';
-import { CatalogNotice } from '../../components/CatalogNotice';
-import { Screen, ScreenScroll } from '../../components/Screen';
+import { CatalogGate } from '../../components/common/feedback/CatalogGate';
+import { CatalogNotice } from '../../components/common/feedback/CatalogNotice';
+import { Screen, ScreenScroll } from '../../components/common/layout/Screen';
+import { ContinueReadingRow } from '../../components/library/ContinueReading';
+import { NextReminderTile } from '../../components/reminders/NextReminderTile';
+import { ClipsRow } from '../../components/video/ClipsRow';
 import { useRefresh } from '../../hooks/useRefresh';
-import { ContinueReadingRow } from '../library/ContinueReading';
-import { NextReminderTile } from '../reminders/NextReminderTile';
-import { ClipsRow } from '../video/ClipsRow';
 import { ContinueCard } from './ContinueCard';
 import { GoalTile } from './GoalTile';
 import { HomeHeader } from './HomeHeader';

@@ -1,7 +1,7 @@
 import type { Track } from '@/domain/catalog/schema';
 
-import { useIsCertified } from '../certificate/useIsCertified';
-import { CertificateOffer } from '../player/PlayerNotices';
+import { CertificateOffer } from '../../components/player/PlayerNotices';
+import { useIsCertified } from '../../hooks/certificate/useIsCertified';
 
 /** A track may have ended behind a locked screen, or under another one. */
 export function UnclaimedCertificates({ tracks }: { tracks: readonly Track[] }) {

@@ -8,13 +8,13 @@ import { nouns } from '@/core/strings/nouns';
 import type { Book } from '@/domain/catalog/schema';
 import { shareRead } from '@/domain/library/shelf';
 
-import { ProgressBar } from '../../components/ProgressBar';
-import { Row } from '../../components/Row';
+import { ProgressBar } from '../../components/common/display/ProgressBar';
+import { Row } from '../../components/common/layout/Row';
+import { DownloadButton } from '../../components/downloads/DownloadButton';
+import { BookCover } from '../../components/library/BookCover';
+import { useCanOpen } from '../../hooks/downloads/useCanOpen';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useCatalog } from '../../hooks/useCatalog';
-import { DownloadButton } from '../downloads/DownloadButton';
-import { useCanOpen } from '../downloads/useCanOpen';
-import { BookCover } from './BookCover';
 
 export const BookRow = memo(function BookRow({ book }: { book: Book }) {
   const navigation = useNavigation();

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import { strings } from '@/core/strings';
 
-import { CatalogGate } from '../../components/CatalogGate';
-import { IconButton } from '../../components/IconButton';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { SearchField } from '../../components/SearchField';
+import { IconButton } from '../../components/common/controls/IconButton';
+import { SearchField } from '../../components/common/controls/SearchField';
+import { CatalogGate } from '../../components/common/feedback/CatalogGate';
+import { Screen } from '../../components/common/layout/Screen';
+import { ScreenHeader } from '../../components/common/layout/ScreenHeader';
 import { Shelves } from './Shelves';
 
 export function LibraryScreen() {

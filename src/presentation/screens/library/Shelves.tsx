@@ -7,14 +7,14 @@ import type { Catalog } from '@/domain/catalog/catalog';
 import type { Book, Video } from '@/domain/catalog/schema';
 import { titleSearch } from '@/domain/library/shelf';
 
-import { NO_ANCHOR } from '../../components/listAnchor';
-import { LIST_PADDING } from '../../components/Screen';
-import { Segmented } from '../../components/Segmented';
-import { NoResultsView, StateView } from '../../components/StateView';
+import { Segmented } from '../../components/common/controls/Segmented';
+import { NoResultsView, StateView } from '../../components/common/feedback/StateView';
+import { NO_ANCHOR } from '../../components/common/layout/listAnchor';
+import { LIST_PADDING } from '../../components/common/layout/Screen';
+import { ContinueReadingHero } from '../../components/library/ContinueReading';
+import { ClipRow } from '../../components/video/ClipRow';
 import { useRefresh } from '../../hooks/useRefresh';
-import { ClipRow } from '../video/ClipRow';
 import { BookRow } from './BookRow';
-import { ContinueReadingHero } from './ContinueReading';
 
 const SHELVES = ['book', 'transcript', 'video'] as const;
 const ICONS = { book: 'book', transcript: 'file-alt', video: 'film' } as const;

@@ -6,19 +6,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { strings } from '@/core/strings';
 import type { Lesson } from '@/domain/catalog/schema';
 
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
-import { StateView } from '../../components/StateView';
+import { Button } from '../../components/common/controls/Button';
+import { IconButton } from '../../components/common/controls/IconButton';
+import { AppText } from '../../components/common/display/AppText';
+import { StateView } from '../../components/common/feedback/StateView';
+import { SleepRemaining, useSleepTimerIsOn } from '../../components/night/SleepRemaining';
+import { PlayButton } from '../../components/player/PlayButton';
+import { PLAYER_CONTROLS } from '../../components/player/playerControls';
+import { useHeldLesson } from '../../hooks/player/usePlayback';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useServices } from '../../hooks/useServices';
 import { ThemeScope } from '../../theme/ThemeScope';
-import { PlayButton } from '../player/PlayButton';
-import { PLAYER_CONTROLS } from '../player/playerControls';
-import { useHeldLesson } from '../player/usePlayback';
 import { SleepChoices } from './SleepChoices';
-import { SleepRemaining, useSleepTimerIsOn } from './SleepRemaining';
 
 const words = strings.player.night;
 

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { strings } from '@/core/strings';
 import { SLEEP_MINUTES, type SleepChoice } from '@/domain/playback/sleepTimer';
 
-import { AppText } from '../../components/AppText';
-import { Touchable } from '../../components/Touchable';
+import { Touchable } from '../../components/common/controls/Touchable';
+import { AppText } from '../../components/common/display/AppText';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
 

@@ -5,15 +5,15 @@ import { strings } from '@/core/strings';
 import { arrangeNotebook, prepareSearch, searchNotebook } from '@/domain/bookmarks/notebook';
 import { notebookDocument } from '@/domain/bookmarks/notebookText';
 
-import { IconButton } from '../../components/IconButton';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { SearchList, useSearchWindow } from '../../components/SearchList';
-import { LoadingView, StateView } from '../../components/StateView';
+import { IconButton } from '../../components/common/controls/IconButton';
+import { LoadingView, StateView } from '../../components/common/feedback/StateView';
+import { Screen } from '../../components/common/layout/Screen';
+import { ScreenHeader } from '../../components/common/layout/ScreenHeader';
+import { SearchList, useSearchWindow } from '../../components/common/layout/SearchList';
+import { useSendDocument } from '../../hooks/backup/useSendDocument';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useServices } from '../../hooks/useServices';
-import { useSendDocument } from '../backup/useSendDocument';
 import { notebookLines, renderNotebookLine } from './notebookLines';
 
 const words = strings.bookmarks.notebook;

@@ -1,9 +1,9 @@
 import type { NotebookGroup } from '@/domain/bookmarks/notebook';
 import type { Bookmark } from '@/domain/bookmarks/record';
 
-import { AppText } from '../../components/AppText';
-import { SectionTitle } from '../../components/SectionTitle';
-import { BookmarkRow } from '../bookmarks/BookmarkRow';
+import { BookmarkRow } from '../../components/bookmarks/BookmarkRow';
+import { AppText } from '../../components/common/display/AppText';
+import { SectionTitle } from '../../components/common/display/SectionTitle';
 
 type Line = { key: string } & (
   | { type: 'shelf'; title: string }

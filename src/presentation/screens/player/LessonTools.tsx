@@ -5,14 +5,14 @@ import { View } from 'react-native';
 import { strings } from '@/core/strings';
 import type { Lesson } from '@/domain/catalog/schema';
 
-import { AppText } from '../../components/AppText';
-import { IconChip } from '../../components/IconChip';
-import { Touchable } from '../../components/Touchable';
+import { Touchable } from '../../components/common/controls/Touchable';
+import { AppText } from '../../components/common/display/AppText';
+import { IconChip } from '../../components/common/display/IconChip';
+import { LessonTermsSheet } from '../../components/glossary/LessonTermsSheet';
+import { SleepRemaining, useSleepTimerIsOn } from '../../components/night/SleepRemaining';
+import { OpenTextControl } from '../../components/reader/OpenTextControl';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
-import { LessonTermsSheet } from '../glossary/LessonTermsSheet';
-import { SleepRemaining, useSleepTimerIsOn } from '../night/SleepRemaining';
-import { OpenTextControl } from '../reader/OpenTextControl';
 
 const words = strings.player;
 

@@ -6,14 +6,14 @@ import type { Lesson } from '@/domain/catalog/schema';
 import type { ReturnPoint } from '@/domain/playback/record';
 import { offeredPoint } from '@/domain/playback/returnPoints';
 
-import { AppText } from '../../components/AppText';
-import { Pill } from '../../components/Pill';
-import { ReturnPill } from '../../components/ReturnPill';
+import { AppText } from '../../components/common/display/AppText';
+import { Pill } from '../../components/common/display/Pill';
+import { ReturnPill } from '../../components/common/feedback/ReturnPill';
+import { useIsBuffering, usePositionSec } from '../../hooks/player/usePlayback';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useFocusedTestID } from '../../hooks/useFocusedTestID';
 import { useServices } from '../../hooks/useServices';
-import { useIsBuffering, usePositionSec } from './usePlayback';
 
 const words = strings.player;
 

@@ -6,11 +6,11 @@ import { clamp } from '@/core/numbers';
 import { strings } from '@/core/strings';
 import type { Lesson } from '@/domain/catalog/schema';
 
-import { AppText } from '../../components/AppText';
-import { LeftToRight } from '../../components/LeftToRight';
+import { AppText } from '../../components/common/display/AppText';
+import { LeftToRight } from '../../components/common/layout/LeftToRight';
+import { usePositionSec } from '../../hooks/player/usePlayback';
 import { useFocusedTestID } from '../../hooks/useFocusedTestID';
 import { useServices } from '../../hooks/useServices';
-import { usePositionSec } from './usePlayback';
 import { Waveform } from './Waveform';
 
 const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];

@@ -3,16 +3,16 @@ import { View } from 'react-native';
 import { strings } from '@/core/strings';
 import { SKIP_SEC } from '@/domain/playback/rules';
 
-import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { LeftToRight } from '../../components/LeftToRight';
-import { Touchable } from '../../components/Touchable';
+import { IconButton } from '../../components/common/controls/IconButton';
+import { Touchable } from '../../components/common/controls/Touchable';
+import { AppText } from '../../components/common/display/AppText';
+import { Icon } from '../../components/common/display/Icon';
+import { LeftToRight } from '../../components/common/layout/LeftToRight';
+import { PlayButton } from '../../components/player/PlayButton';
+import { useCanOpen } from '../../hooks/downloads/useCanOpen';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useFocusedTestID } from '../../hooks/useFocusedTestID';
 import { useServices } from '../../hooks/useServices';
-import { useCanOpen } from '../downloads/useCanOpen';
-import { PlayButton } from './PlayButton';
 
 const words = strings.player;
 

@@ -7,9 +7,9 @@ import Svg, { Path } from 'react-native-svg';
 import { clamp } from '@/core/numbers';
 import type { Lesson } from '@/domain/catalog/schema';
 
+import { useLessonBookmarks } from '../../hooks/bookmarks/useBookmarks';
 import { useServices } from '../../hooks/useServices';
 import { usePalette } from '../../theme/ThemeScope';
-import { useLessonBookmarks } from '../bookmarks/useBookmarks';
 import { barsPath, markersPath, WAVE } from './waveformPaths';
 
 const DRAG_AFTER_PX = 6;

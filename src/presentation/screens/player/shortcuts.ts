@@ -1,4 +1,4 @@
-import { PLAYER_CONTROLS_SELECTOR } from './playerControls';
+import { PLAYER_CONTROLS_SELECTOR } from '../../components/player/playerControls';
 
 type Shortcut = 'toggle' | 'back' | 'forward';
 

@@ -7,13 +7,13 @@ import type { Bookmark } from '@/domain/bookmarks/record';
 import type { Book } from '@/domain/catalog/schema';
 import type { Point } from '@/domain/reading/viewport';
 
-import { AppText } from '../../components/AppText';
-import { Icon, type IconName } from '../../components/Icon';
-import { Touchable } from '../../components/Touchable';
+import { Touchable } from '../../components/common/controls/Touchable';
+import { AppText } from '../../components/common/display/AppText';
+import { Icon, type IconName } from '../../components/common/display/Icon';
+import { useEditBookmark } from '../../hooks/bookmarks/useBookmarkEditor';
+import { useBookBookmarks } from '../../hooks/bookmarks/useBookmarks';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useToast } from '../../hooks/useToast';
-import { useEditBookmark } from '../bookmarks/useBookmarkEditor';
-import { useBookBookmarks } from '../bookmarks/useBookmarks';
 import { usePlayMark } from './usePlayMark';
 
 const words = strings.reader.margin;

@@ -5,7 +5,7 @@ import { strings } from '@/core/strings';
 import type { Book } from '@/domain/catalog/schema';
 import { pagePicturePath } from '@/domain/reading/bookFiles';
 
-import { AppText } from '../../components/AppText';
+import { AppText } from '../../components/common/display/AppText';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
 import { NightShade } from './page/NightShade';

@@ -5,8 +5,8 @@ import { formatSize } from '@/core/format/size';
 import { strings } from '@/core/strings';
 import type { Book } from '@/domain/catalog/schema';
 
-import { Notice } from '../../components/Notice';
-import { StateView } from '../../components/StateView';
+import { Notice } from '../../components/common/feedback/Notice';
+import { StateView } from '../../components/common/feedback/StateView';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';

@@ -5,10 +5,10 @@ import type { Book } from '@/domain/catalog/schema';
 import type { Chapter } from '@/domain/reading/chapters';
 import type { PrintedPages } from '@/domain/reading/printedPages';
 
-import { AppText } from '../../components/AppText';
-import { IconButton } from '../../components/IconButton';
-import { ReturnPill } from '../../components/ReturnPill';
-import { Touchable } from '../../components/Touchable';
+import { IconButton } from '../../components/common/controls/IconButton';
+import { Touchable } from '../../components/common/controls/Touchable';
+import { AppText } from '../../components/common/display/AppText';
+import { ReturnPill } from '../../components/common/feedback/ReturnPill';
 import { PageSlider } from './PageSlider';
 import { useNightPage, type Fit } from './usePageLook';
 import type { Place } from './usePlace';

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { strings } from '@/core/strings';
 
-import { AppText } from '../../components/AppText';
-import { IconButton } from '../../components/IconButton';
+import { IconButton } from '../../components/common/controls/IconButton';
+import { AppText } from '../../components/common/display/AppText';
 import { useFocusedTestID } from '../../hooks/useFocusedTestID';
 import { useGoBack } from '../../hooks/useGoBack';
 

@@ -1,12 +1,12 @@
 import type { Book } from '@/domain/catalog/schema';
 
-import { CatalogGate } from '../../components/CatalogGate';
-import { NotFoundView } from '../../components/NotFoundView';
-import { Screen } from '../../components/Screen';
+import { CatalogGate } from '../../components/common/feedback/CatalogGate';
+import { NotFoundView } from '../../components/common/feedback/NotFoundView';
+import { Screen } from '../../components/common/layout/Screen';
+import { useEdition } from '../../hooks/reader/useEdition';
 import { useCatalog } from '../../hooks/useCatalog';
 import type { ScreenProps } from '../../routes';
 import { BookReader } from './BookReader';
-import { useEdition } from './useEdition';
 
 export function ReaderScreen({ route: { params } }: ScreenProps<'Reader'>) {
   const book = useCatalog()?.book(params.id);

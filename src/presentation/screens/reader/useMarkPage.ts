@@ -1,10 +1,10 @@
 import type { Book } from '@/domain/catalog/schema';
 import { explains } from '@/domain/reading/margin';
 
+import { useAddBookmark } from '../../hooks/bookmarks/useBookmarkEditor';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useServices } from '../../hooks/useServices';
-import { useAddBookmark } from '../bookmarks/useBookmarkEditor';
 
 /** Marks a page, with the moment of the lesson at hand if that lesson is about this book. */
 export function useMarkPage(book: Book, page: number) {

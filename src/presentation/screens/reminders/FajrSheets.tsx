@@ -5,14 +5,14 @@ import { strings } from '@/core/strings';
 import { FAJR_METHODS, MAX_OFFSET_MIN, type FajrMethod } from '@/domain/reminders/record';
 import { parseTimeOfDay } from '@/domain/reminders/timeOfDay';
 
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { Segmented } from '../../components/Segmented';
-import { Sheet } from '../../components/Sheet';
-import { Touchable } from '../../components/Touchable';
+import { Button } from '../../components/common/controls/Button';
+import { Segmented } from '../../components/common/controls/Segmented';
+import { Touchable } from '../../components/common/controls/Touchable';
+import { AppText } from '../../components/common/display/AppText';
+import { Icon } from '../../components/common/display/Icon';
+import { MinutesSheet } from '../../components/common/sheets/MinutesSheet';
+import { Sheet } from '../../components/common/sheets/Sheet';
 import { useServices } from '../../hooks/useServices';
-import { MinutesSheet } from '../settings/MinutesSheet';
 import { TimeField } from './TimeField';
 
 const words = strings.reminders.fajr;

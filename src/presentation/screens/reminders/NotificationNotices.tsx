@@ -1,6 +1,6 @@
 import { strings } from '@/core/strings';
 
-import { Notice } from '../../components/Notice';
+import { Notice } from '../../components/common/feedback/Notice';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
 

@@ -5,10 +5,10 @@ import { EVERY_DAY, MAX_LABEL_LENGTH, type Reminder } from '@/domain/reminders/r
 import type { StudyDraft } from '@/domain/reminders/reminderService';
 import { parseTimeOfDay } from '@/domain/reminders/timeOfDay';
 
-import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Sheet } from '../../components/Sheet';
-import { TextField } from '../../components/TextField';
+import { Button } from '../../components/common/controls/Button';
+import { TextField } from '../../components/common/controls/TextField';
+import { ConfirmSheet } from '../../components/common/sheets/ConfirmSheet';
+import { Sheet } from '../../components/common/sheets/Sheet';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { TimeField } from './TimeField';

@@ -3,8 +3,8 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { strings } from '@/core/strings';
 import { atTime, timeOfDay } from '@/domain/reminders/timeOfDay';
 
-import { IconChip } from '../../components/IconChip';
-import { Row } from '../../components/Row';
+import { IconChip } from '../../components/common/display/IconChip';
+import { Row } from '../../components/common/layout/Row';
 import { PICKER_DAY, type TimeFieldProps } from './timeFieldProps';
 
 export function TimeField({ value, onChange }: TimeFieldProps) {

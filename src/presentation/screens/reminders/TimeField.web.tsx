@@ -1,6 +1,6 @@
 import { strings } from '@/core/strings';
 
-import { TextField } from '../../components/TextField';
+import { TextField } from '../../components/common/controls/TextField';
 import type { TimeFieldProps } from './timeFieldProps';
 
 /** Typed, since the browser's own time field takes no Arabic digits. */

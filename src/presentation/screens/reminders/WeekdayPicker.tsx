@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { strings } from '@/core/strings';
 
-import { AppText } from '../../components/AppText';
-import { Touchable } from '../../components/Touchable';
+import { Touchable } from '../../components/common/controls/Touchable';
+import { AppText } from '../../components/common/display/AppText';
 
 const words = strings.reminders.study;
 

@@ -2,10 +2,10 @@ import { View } from 'react-native';
 
 import { strings } from '@/core/strings';
 
-import { AppText } from '../../components/AppText';
-import { Screen, ScreenScroll } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { SectionTitle } from '../../components/SectionTitle';
+import { AppText } from '../../components/common/display/AppText';
+import { SectionTitle } from '../../components/common/display/SectionTitle';
+import { Screen, ScreenScroll } from '../../components/common/layout/Screen';
+import { ScreenHeader } from '../../components/common/layout/ScreenHeader';
 
 export function PrivacyScreen() {
   return (

@@ -2,17 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 
 import { strings } from '@/core/strings';
 
-import { IconChip } from '../../components/IconChip';
-import { Row } from '../../components/Row';
-import { Screen, ScreenScroll } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { SectionTitle } from '../../components/SectionTitle';
-import { Segmented } from '../../components/Segmented';
-import { SwitchRow } from '../../components/SwitchRow';
+import { EraseRow } from '../../components/backup/EraseRow';
+import { Segmented } from '../../components/common/controls/Segmented';
+import { SwitchRow } from '../../components/common/controls/SwitchRow';
+import { IconChip } from '../../components/common/display/IconChip';
+import { SectionTitle } from '../../components/common/display/SectionTitle';
+import { Row } from '../../components/common/layout/Row';
+import { Screen, ScreenScroll } from '../../components/common/layout/Screen';
+import { ScreenHeader } from '../../components/common/layout/ScreenHeader';
+import { WifiOnlyRow } from '../../components/downloads/WifiOnlyRow';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
-import { EraseRow } from '../backup/EraseRow';
-import { WifiOnlyRow } from '../downloads/WifiOnlyRow';
 import { FajrRow, GoalRow, RemindersRow } from './StudyRows';
 
 const words = strings.settings;

@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { strings } from '@/core/strings';
 import { DAILY_GOAL_MIN } from '@/domain/settings/record';
 
-import { IconChip } from '../../components/IconChip';
-import { Row } from '../../components/Row';
+import { IconChip } from '../../components/common/display/IconChip';
+import { Row } from '../../components/common/layout/Row';
+import { MinutesSheet } from '../../components/common/sheets/MinutesSheet';
+import { useFajrAlarm } from '../../hooks/reminders/useFajrAlarm';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
-import { useFajrAlarm } from '../reminders/useFajrAlarm';
-import { MinutesSheet } from './MinutesSheet';
 
 const { fajr, study, off } = strings.reminders;
 

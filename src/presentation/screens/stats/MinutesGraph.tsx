@@ -7,8 +7,8 @@ import { formatDate } from '@/core/format/time';
 import { strings } from '@/core/strings';
 import { recentMinutes, type DayMinutes } from '@/domain/activity/history';
 
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
+import { AppText } from '../../components/common/display/AppText';
+import { Card } from '../../components/common/layout/Card';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useNow } from '../../hooks/useNow';
 import { usePalette } from '../../theme/ThemeScope';

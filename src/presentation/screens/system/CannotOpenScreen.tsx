@@ -2,8 +2,8 @@ import { useColorScheme } from 'react-native';
 
 import { strings } from '@/core/strings';
 
-import { Screen } from '../../components/Screen';
-import { StateView } from '../../components/StateView';
+import { StateView } from '../../components/common/feedback/StateView';
+import { Screen } from '../../components/common/layout/Screen';
 import { ThemeScope } from '../../theme/ThemeScope';
 
 /** Shown in place of the app, which must not start as if nothing had been saved. */

@@ -2,8 +2,8 @@ import type { FallbackProps } from 'react-error-boundary';
 
 import { strings } from '@/core/strings';
 
-import { Screen } from '../../components/Screen';
-import { StateView } from '../../components/StateView';
+import { StateView } from '../../components/common/feedback/StateView';
+import { Screen } from '../../components/common/layout/Screen';
 
 export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   return (

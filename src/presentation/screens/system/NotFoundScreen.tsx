@@ -1,5 +1,5 @@
-import { DeadLinkView } from '../../components/NotFoundView';
-import { Screen } from '../../components/Screen';
+import { DeadLinkView } from '../../components/common/feedback/NotFoundView';
+import { Screen } from '../../components/common/layout/Screen';
 
 export function NotFoundScreen() {
   return (

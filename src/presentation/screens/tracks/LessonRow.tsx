@@ -6,17 +6,17 @@ import { strings } from '@/core/strings';
 import type { Lesson } from '@/domain/catalog/schema';
 import { lessonStatus } from '@/domain/progress/rules';
 
-import { IconButton } from '../../components/IconButton';
-import { IconChip } from '../../components/IconChip';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Row } from '../../components/Row';
+import { IconButton } from '../../components/common/controls/IconButton';
+import { IconChip } from '../../components/common/display/IconChip';
+import { ProgressBar } from '../../components/common/display/ProgressBar';
+import { Row } from '../../components/common/layout/Row';
+import { DownloadButton } from '../../components/downloads/DownloadButton';
+import { useCanOpen } from '../../hooks/downloads/useCanOpen';
+import { useIsPlaying } from '../../hooks/player/useIsPlaying';
+import { useOpenLesson } from '../../hooks/player/useOpenLesson';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
-import { DownloadButton } from '../downloads/DownloadButton';
-import { useCanOpen } from '../downloads/useCanOpen';
-import { useIsPlaying } from '../player/useIsPlaying';
-import { useOpenLesson } from '../player/useOpenLesson';
 
 const ICONS = { 'not-started': 'play', 'in-progress': 'headphones', completed: 'check' } as const;
 

@@ -6,14 +6,14 @@ import { strings } from '@/core/strings';
 import { nouns } from '@/core/strings/nouns';
 import type { Track } from '@/domain/catalog/schema';
 
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { IconChip } from '../../components/IconChip';
-import { Pill } from '../../components/Pill';
-import { ProgressBar } from '../../components/ProgressBar';
-import { Touchable } from '../../components/Touchable';
+import { Touchable } from '../../components/common/controls/Touchable';
+import { AppText } from '../../components/common/display/AppText';
+import { IconChip } from '../../components/common/display/IconChip';
+import { Pill } from '../../components/common/display/Pill';
+import { ProgressBar } from '../../components/common/display/ProgressBar';
+import { Card } from '../../components/common/layout/Card';
+import { useIsCertified } from '../../hooks/certificate/useIsCertified';
 import { useTrackProgress } from '../../hooks/useTrackProgress';
-import { useIsCertified } from '../certificate/useIsCertified';
 
 const ICONS = ['star-and-crescent', 'seedling', 'mosque'] as const;
 

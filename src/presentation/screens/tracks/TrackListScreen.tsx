@@ -2,12 +2,12 @@ import { RefreshControl } from 'react-native';
 
 import { strings } from '@/core/strings';
 
-import { CatalogGate } from '../../components/CatalogGate';
-import { CatalogNotice } from '../../components/CatalogNotice';
-import { IconButton } from '../../components/IconButton';
-import { Screen, ScreenScroll } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { StateView } from '../../components/StateView';
+import { IconButton } from '../../components/common/controls/IconButton';
+import { CatalogGate } from '../../components/common/feedback/CatalogGate';
+import { CatalogNotice } from '../../components/common/feedback/CatalogNotice';
+import { StateView } from '../../components/common/feedback/StateView';
+import { Screen, ScreenScroll } from '../../components/common/layout/Screen';
+import { ScreenHeader } from '../../components/common/layout/ScreenHeader';
 import { useRefresh } from '../../hooks/useRefresh';
 import { TrackCard } from './TrackCard';
 

@@ -8,17 +8,17 @@ import type { Catalog } from '@/domain/catalog/catalog';
 import type { Lesson, Section } from '@/domain/catalog/schema';
 import { currentLesson } from '@/domain/progress/rules';
 
-import { CatalogGate } from '../../components/CatalogGate';
-import { NotFoundView } from '../../components/NotFoundView';
-import { LIST_PADDING, Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { SectionTitle } from '../../components/SectionTitle';
+import { SectionTitle } from '../../components/common/display/SectionTitle';
+import { CatalogGate } from '../../components/common/feedback/CatalogGate';
+import { NotFoundView } from '../../components/common/feedback/NotFoundView';
+import { LIST_PADDING, Screen } from '../../components/common/layout/Screen';
+import { ScreenHeader } from '../../components/common/layout/ScreenHeader';
+import { SectionDownloadButton } from '../../components/downloads/SectionDownloadButton';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useServices } from '../../hooks/useServices';
 import { useTrackProgress } from '../../hooks/useTrackProgress';
 import type { TracksRoutes } from '../../routes';
-import { SectionDownloadButton } from '../downloads/SectionDownloadButton';
 import { LessonRow } from './LessonRow';
 import { TrackSummary } from './TrackSummary';
 

@@ -6,10 +6,10 @@ import { formatLength } from '@/core/format/time';
 import { strings } from '@/core/strings';
 import type { Lesson } from '@/domain/catalog/schema';
 
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { HeroCard } from '../../components/HeroCard';
-import { ProgressBar } from '../../components/ProgressBar';
+import { Button } from '../../components/common/controls/Button';
+import { AppText } from '../../components/common/display/AppText';
+import { ProgressBar } from '../../components/common/display/ProgressBar';
+import { HeroCard } from '../../components/common/layout/HeroCard';
 import { useTrackProgress } from '../../hooks/useTrackProgress';
 
 export function TrackSummary({

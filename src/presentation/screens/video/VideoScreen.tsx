@@ -7,18 +7,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { strings } from '@/core/strings';
 import type { Video } from '@/domain/catalog/schema';
 
-import { CatalogGate } from '../../components/CatalogGate';
-import { NotFoundView } from '../../components/NotFoundView';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { StateView } from '../../components/StateView';
+import { CatalogGate } from '../../components/common/feedback/CatalogGate';
+import { NotFoundView } from '../../components/common/feedback/NotFoundView';
+import { StateView } from '../../components/common/feedback/StateView';
+import { ScreenHeader } from '../../components/common/layout/ScreenHeader';
+import { DownloadButton } from '../../components/downloads/DownloadButton';
+import { useCanOpen } from '../../hooks/downloads/useCanOpen';
+import { useMediaSource } from '../../hooks/downloads/useMediaSource';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../routes';
 import { ThemeScope } from '../../theme/ThemeScope';
-import { DownloadButton } from '../downloads/DownloadButton';
-import { useCanOpen } from '../downloads/useCanOpen';
-import { useMediaSource } from '../downloads/useMediaSource';
 import { ClipView } from './ClipView';
 
 export function VideoScreen({ route }: ScreenProps<'Video'>) {

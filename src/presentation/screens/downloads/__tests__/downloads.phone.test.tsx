@@ -7,7 +7,7 @@ import { launchApp, pass, setAppState, setNetwork, tap, tapLabel, type } from '@
 import { phone } from '@test/phone/phone';
 import { aCatalog, aLesson } from '@test/support/catalogFixture';
 
-import * as rows from '../../../components/Row';
+import * as rows from '../../../components/common/layout/Row';
 
 const FOLDER = 'file:///app/documents/media/';
 const files = () =>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { strings } from '@/core/strings';
 
-import { LoadingView, StateView } from '../../../components/StateView';
+import { LoadingView, StateView } from '../../../components/common/feedback/StateView';
 
 /** Stands in for its content until one of a book's files has arrived. */
 export function FileGate<T>(props: { file: UseQueryResult<T>; children(data: T): ReactNode }) {

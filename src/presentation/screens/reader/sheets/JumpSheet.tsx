@@ -5,11 +5,11 @@ import { strings } from '@/core/strings';
 import type { Book } from '@/domain/catalog/schema';
 import type { Numbering, PrintedPages } from '@/domain/reading/printedPages';
 
-import { AppText } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
-import { Segmented } from '../../../components/Segmented';
-import { Sheet } from '../../../components/Sheet';
-import { TextField } from '../../../components/TextField';
+import { Button } from '../../../components/common/controls/Button';
+import { Segmented } from '../../../components/common/controls/Segmented';
+import { TextField } from '../../../components/common/controls/TextField';
+import { AppText } from '../../../components/common/display/AppText';
+import { Sheet } from '../../../components/common/sheets/Sheet';
 import { useServices } from '../../../hooks/useServices';
 
 const { jump, offset } = strings.reader;

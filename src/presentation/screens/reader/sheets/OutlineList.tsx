@@ -5,11 +5,11 @@ import { strings } from '@/core/strings';
 import type { Book } from '@/domain/catalog/schema';
 import { chapterAt, type Chapter } from '@/domain/reading/chapters';
 
-import { AppText } from '../../../components/AppText';
-import { LIST_PADDING } from '../../../components/Screen';
-import { StateView } from '../../../components/StateView';
-import { Touchable } from '../../../components/Touchable';
-import { useOutline } from '../useBookFiles';
+import { Touchable } from '../../../components/common/controls/Touchable';
+import { AppText } from '../../../components/common/display/AppText';
+import { StateView } from '../../../components/common/feedback/StateView';
+import { LIST_PADDING } from '../../../components/common/layout/Screen';
+import { useOutline } from '../../../hooks/reader/useBookFiles';
 import { FileGate } from './FileGate';
 
 const words = strings.reader.contents;

@@ -7,16 +7,16 @@ import type { Book } from '@/domain/catalog/schema';
 import { chapterAt, type Chapter } from '@/domain/reading/chapters';
 import type { BookSearch, SearchCoverage, SearchHit } from '@/domain/reading/search/bookSearch';
 
-import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { NO_ANCHOR } from '../../../components/listAnchor';
-import { Notice } from '../../../components/Notice';
-import { LIST_PADDING } from '../../../components/Screen';
-import { SearchField } from '../../../components/SearchField';
-import { Sheet } from '../../../components/Sheet';
-import { NoResultsView, StateView } from '../../../components/StateView';
-import { Touchable } from '../../../components/Touchable';
-import { useBookText } from '../useBookFiles';
+import { SearchField } from '../../../components/common/controls/SearchField';
+import { Touchable } from '../../../components/common/controls/Touchable';
+import { AppText } from '../../../components/common/display/AppText';
+import { Notice } from '../../../components/common/feedback/Notice';
+import { NoResultsView, StateView } from '../../../components/common/feedback/StateView';
+import { Card } from '../../../components/common/layout/Card';
+import { NO_ANCHOR } from '../../../components/common/layout/listAnchor';
+import { LIST_PADDING } from '../../../components/common/layout/Screen';
+import { Sheet } from '../../../components/common/sheets/Sheet';
+import { useBookText } from '../../../hooks/reader/useBookFiles';
 import { FileGate } from './FileGate';
 
 const words = strings.reader.search;

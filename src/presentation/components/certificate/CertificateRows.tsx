@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { completionDate } from '@/domain/certificates/page';
+import type { Certificate } from '@/domain/certificates/record';
+
+import { useFocusedTestID } from '../../hooks/useFocusedTestID';
+import { IconChip } from '../common/display/IconChip';
+import { Row } from '../common/layout/Row';
+
+/** Newest first. */
+export function CertificateRows({ certificates }: { certificates: Certificate[] }) {
+  const navigation = useNavigation();
+  const testID = useFocusedTestID('certificate-row');
+  return [...certificates]
+    .sort((a, b) => (a.issuedAt < b.issuedAt ? 1 : -1))
+    .map((certificate) => (
+      <Row
+        key={certificate.id}
+        testID={testID}
+        leading={<IconChip icon="award" tint="mark" />}
+        title={certificate.trackTitle}
+        // Isolated, or a Latin name would draw the day's number to its side.
+        caption={`\u2068${certificate.name}\u2069 · ${completionDate(certificate)}`}
+        onPress={() =>
+          navigation.navigate('Certificate', {
+            id: certificate.trackId,
+            certificateId: certificate.id,
+          })
+        }
+      />
+    ));
+}

@@ -1,0 +1,26 @@
+import { formatClock } from '@/core/format/time';
+
+import { usePositionSec } from '../../hooks/player/usePlayback';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useFocusedTestID } from '../../hooks/useFocusedTestID';
+import { useNow } from '../../hooks/useNow';
+import { useServices } from '../../hooks/useServices';
+import { AppText, type AppTextProps } from '../common/display/AppText';
+
+export function useSleepTimerIsOn(): boolean {
+  return useAppSelector(({ sleepTimer }) => sleepTimer.endOfLesson || sleepTimer.endsAtMs !== null);
+}
+
+/** The time until the sleep timer stops the lesson. */
+export function SleepRemaining(props: Pick<AppTextProps, 'variant' | 'tone'>) {
+  const { sleepTimer } = useServices().playback;
+  // It follows the clock or the lesson, whichever the timer does.
+  useNow(1000);
+  usePositionSec();
+  const remaining = useAppSelector(() => formatClock(Math.ceil(sleepTimer.remainingSec() ?? 0)));
+  return (
+    <AppText testID={useFocusedTestID('sleep-remaining')} align="center" {...props}>
+      {remaining}
+    </AppText>
+  );
+}

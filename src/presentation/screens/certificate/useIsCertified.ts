@@ -1,7 +1,0 @@
-import { useAppSelector } from '../../hooks/useAppSelector';
-
-export function useIsCertified(trackId: string): boolean {
-  return useAppSelector(({ certificates }) =>
-    certificates.values().some((certificate) => certificate.trackId === trackId),
-  );
-}

@@ -1,5 +1,0 @@
-import { useAppSelector } from '../../hooks/useAppSelector';
-
-export function useIsPlaying(lessonId: string): boolean {
-  return useAppSelector(({ playback }) => playback.playing && playback.lessonId === lessonId);
-}
