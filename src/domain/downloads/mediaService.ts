@@ -5,7 +5,7 @@ import { editionOfItem, fileNameOf, pathsOf, sameEdition, type MediaFile } from 
 import type { MediaFiles } from './mediaFiles';
 import { MediaError, type DownloadDevices, type OpenFile } from './ports';
 import type { Edition } from './record';
-import { copyOf } from './rules';
+import { canOpen, copyOf } from './rules';
 import { parseJson, stoppedError, type Watcher } from './transfers';
 
 /** Call `release` when done with it: until then a local file outlives its deletion. */
@@ -21,7 +21,7 @@ export class MediaService {
   constructor(private readonly deps: Deps) {}
 
   canOpen(itemId: string): boolean {
-    return this.deps.connection.state.get().online || this.copyOf(itemId) !== undefined;
+    return canOpen(this.deps.records.downloads.find(itemId), this.deps.connection.state.get());
   }
 
   /** Never rejects. */
@@ -33,12 +33,6 @@ export class MediaService {
   /** A cover or thumbnail. Never rejects. */
   async pictureOf(path: string): Promise<MediaSource> {
     return (await this.openLocal({ path }, [path]).catch(() => undefined)) ?? this.remote({ path });
-  }
-
-  /** The downloaded edition, for as long as the catalog's is not whole on the device. */
-  editionOf(book: Book): Book {
-    const copy = this.copyOf(book.id);
-    return copy?.book && !sameEdition(copy, editionOfItem(book)) ? copy.book : book;
   }
 
   hasPdf(book: Book): Promise<boolean> {

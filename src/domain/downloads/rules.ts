@@ -1,5 +1,6 @@
+import type { Book } from '../catalog/schema';
 import type { ConnectionState } from '../connection/connectionService';
-import { fileNameOf, sameEdition } from './edition';
+import { editionOfItem, fileNameOf, sameEdition } from './edition';
 import type { Download, Edition, Failure } from './record';
 
 export const MAX_RUNNING = 2;
@@ -13,6 +14,17 @@ export function leavesRoom(freeBytes: number | undefined, neededBytes: number): 
 /** The edition that is whole on the device, if any. */
 export function copyOf(download: Download | undefined): Edition | undefined {
   return download?.state === 'done' ? download.edition : download?.previous;
+}
+
+/** Whether an item is on the device, or can be had from the server. */
+export function canOpen(download: Download | undefined, { online }: ConnectionState): boolean {
+  return online || copyOf(download) !== undefined;
+}
+
+/** The downloaded edition, for as long as the catalog's is not whole on the device. */
+export function bookToRead(book: Book, download: Download | undefined): Book {
+  const copy = copyOf(download);
+  return copy?.book && !sameEdition(copy, editionOfItem(book)) ? copy.book : book;
 }
 
 export function isPending({ state }: Download): boolean {

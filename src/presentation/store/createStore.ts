@@ -2,33 +2,37 @@ import { configureStore } from '@reduxjs/toolkit';
 
 import type { Services } from '@/domain/services';
 
-import { bookmarkSources } from './bookmarks';
-import { certificateSources } from './certificates';
-import { downloadSources } from './downloads';
-import { foundationSources } from './foundation';
-import { mirrorSlices } from './mirror';
-import { playbackSources } from './playback';
-import { readingSources } from './reading';
-import { reminderSources } from './reminders';
+import { serviceSlices } from './serviceSlices';
 import { toastSlice } from './toast';
 
 export function createStore(services: Services) {
-  const mirrors = mirrorSlices({
-    ...foundationSources(services),
-    ...playbackSources(services),
-    ...bookmarkSources(services),
-    ...readingSources(services),
-    ...downloadSources(services),
-    ...reminderSources(services),
-    ...certificateSources(services),
+  const { catalog, connection, downloads, playback, records, reminders, storage } = services;
+  const slices = serviceSlices({
+    catalog: catalog.state,
+    connection: connection.state,
+    storage: storage.health,
+    settings: records.settings,
+    progress: records.progress,
+    days: records.days,
+    listening: records.listening,
+    playback: playback.state,
+    sleepTimer: playback.sleepTimer.state,
+    bookmarks: records.bookmarks,
+    reading: records.reading,
+    downloads: records.downloads,
+    downloadProgress: downloads.progress,
+    reminders: records.reminders,
+    fajr: records.fajr,
+    notifications: reminders.state,
+    certificates: records.certificates,
   });
   const store = configureStore({
-    reducer: { ...mirrors.reducers, toast: toastSlice.reducer },
+    reducer: { ...slices.reducers, toast: toastSlice.reducer },
     // The state holds the services' own objects, which are not plain data.
     middleware: (defaults) => defaults({ serializableCheck: false, immutableCheck: false }),
     devTools: false,
   });
-  mirrors.follow(store.dispatch);
+  slices.follow(store.dispatch);
   return store;
 }
 

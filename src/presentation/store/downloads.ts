@@ -1,14 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { copyOf, statusOf } from '@/domain/downloads/rules';
-import type { Services } from '@/domain/services';
 
 import type { RootState } from './createStore';
-
-export const downloadSources = ({ records, downloads }: Services) => ({
-  downloads: records.downloads,
-  downloadProgress: downloads.progress,
-});
 
 /** Undefined for an item that was never asked for. */
 export function selectDownloadStatus(state: RootState, itemId: string) {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { bookToRead } from '../rules';
 import { settle } from '@test/rules/world';
 import { aBook, aLesson } from '@test/support/catalogFixture';
 
@@ -56,13 +57,13 @@ test('a new edition waits for Wi-Fi, and cancelling it keeps the old one', async
   device.server.publish({ books: [aBook('b1', { pdfUrl: '/media/new.pdf', pages: 90 })] });
   await after(app.connection.check());
   expect(app.states('b1')).toEqual(['queued']);
-  expect(app.media.editionOf(app.book('b1'))).toEqual(old);
+  expect(bookToRead(app.book('b1'), app.records.downloads.find('b1'))).toEqual(old);
 
   await after(app.downloads.cancel(['b1']));
   expect(app.find('b1')).toMatchObject({ state: 'done', localPath: 'b1.pdf' });
   await device.setNetwork('wifi');
   const again = await device.start();
-  expect(again.media.editionOf(again.book('b1')).pages).toBe(90);
+  expect(bookToRead(again.book('b1'), again.records.downloads.find('b1')).pages).toBe(90);
 });
 
 test('only the files that changed are fetched, and a new title needs none', async () => {

@@ -2,13 +2,15 @@ import { createSlice, type Dispatch, type PayloadAction, type Reducer } from '@r
 
 import type { Observable } from '@/domain/observable';
 
-export type Mirrored<Sources> = {
+export type StatesOf<Sources> = {
   [Name in keyof Sources]: Sources[Name] extends Observable<infer T> ? T : never;
 };
 
 /** A slice for each of the services' states. It holds the latest value, and decides nothing. */
-export function mirrorSlices<Sources extends Record<string, Observable<object>>>(sources: Sources) {
-  const mirrors = Object.entries(sources).map(([name, source]) => ({
+export function serviceSlices<Sources extends Record<string, Observable<object>>>(
+  sources: Sources,
+) {
+  const slices = Object.entries(sources).map(([name, source]) => ({
     source,
     slice: createSlice({
       name,
@@ -18,12 +20,12 @@ export function mirrorSlices<Sources extends Record<string, Observable<object>>>
   }));
   return {
     reducers: Object.fromEntries(
-      mirrors.map(({ slice }) => [slice.name, slice.reducer]),
+      slices.map(({ slice }) => [slice.name, slice.reducer]),
     ) as unknown as {
-      [Name in keyof Sources]: Reducer<Mirrored<Sources>[Name]>;
+      [Name in keyof Sources]: Reducer<StatesOf<Sources>[Name]>;
     },
     follow(dispatch: Dispatch) {
-      for (const { source, slice } of mirrors) {
+      for (const { source, slice } of slices) {
         source.subscribe((value) => dispatch(slice.actions.changed(value)));
       }
     },

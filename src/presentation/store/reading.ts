@@ -1,3 +1,0 @@
-import type { Services } from '@/domain/services';
-
-export const readingSources = ({ records }: Services) => ({ reading: records.reading });
