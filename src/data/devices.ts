@@ -1,12 +1,13 @@
 import type { Devices } from '@/domain/services';
 
-import { createBackupDevices } from './backup';
+import { createDocuments } from './backup/documents';
 import { createCatalogApi } from './catalog/catalogApi';
 import { serverUrl } from './catalog/serverUrl';
-import { createCertificateDevices } from './certificates';
+import { certificatePress } from './certificates/press';
 import { createDownloadDevices } from './downloads';
-import { createPlaybackDevices } from './playback';
-import { createReminderDevices } from './reminders';
+import { createAudioEngine } from './playback/audioEngine';
+import { locator } from './reminders/locator';
+import { createScheduler } from './reminders/scheduler';
 import { createKeyValueStore } from './storage/keyValueStore';
 import { createRecordMirror } from './storage/recordMirror';
 import { clock } from './system/clock';
@@ -27,9 +28,10 @@ export function createDevices(): Devices {
     serverUrl,
     catalogApi: createCatalogApi(serverUrl),
     ...createDownloadDevices(),
-    ...createPlaybackDevices(),
-    ...createReminderDevices(),
-    ...createCertificateDevices(),
-    ...createBackupDevices(),
+    audioEngine: createAudioEngine(),
+    scheduler: createScheduler(),
+    locator,
+    certificatePress,
+    documents: createDocuments(),
   };
 }

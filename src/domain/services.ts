@@ -1,32 +1,41 @@
-import { createBackupServices, type BackupDevices } from './backup';
-import { createBookmarkServices } from './bookmarks';
-import { createCertificateServices, type CertificateDevices } from './certificates';
+import { BackupService } from './backup/backupService';
+import type { Documents } from './backup/documents';
+import { eraseEverything } from './backup/erase';
+import { BookmarkService } from './bookmarks/bookmarkService';
+import { CertificateService, type CertificatePress } from './certificates/certificateService';
 import { createDownloadServices, type DownloadDevices } from './downloads';
 import { openFoundation } from './foundation';
-import { createPlaybackServices, type PlaybackDevices } from './playback';
+import type { AudioEngine } from './playback/audioEngine';
+import { PlaybackService } from './playback/playbackService';
 import type { FoundationDevices } from './ports';
-import { createReadingServices } from './reading';
-import { createReminderServices, type ReminderDevices } from './reminders';
+import { ReadingService } from './reading/readingService';
+import type { Locator, Scheduler } from './reminders/ports';
+import { ReminderService } from './reminders/reminderService';
 
-export type Devices = FoundationDevices &
-  DownloadDevices &
-  PlaybackDevices &
-  ReminderDevices &
-  CertificateDevices &
-  BackupDevices;
+export interface Devices extends FoundationDevices, DownloadDevices {
+  audioEngine: AudioEngine;
+  scheduler: Scheduler;
+  locator: Locator;
+  certificatePress: CertificatePress;
+  documents: Documents;
+}
 
 /** Starts the app's services. Each feature may use the devices and the features before it. */
 export async function startServices(devices: Devices) {
   const base = { ...devices, ...(await openFoundation(devices)) };
-  const stored = { ...base, ...createDownloadServices(base), ...createBookmarkServices(base) };
+  const stored = { ...base, ...createDownloadServices(base), bookmarks: new BookmarkService(base) };
   const studying = {
     ...stored,
-    ...createPlaybackServices(stored),
-    ...createReadingServices(stored),
-    ...createReminderServices(stored),
-    ...createCertificateServices(stored),
+    playback: new PlaybackService(stored),
+    reading: new ReadingService(stored),
+    reminders: new ReminderService(stored),
+    certificates: new CertificateService(stored),
   };
-  return { ...studying, ...createBackupServices(studying) };
+  return {
+    ...studying,
+    backup: new BackupService(studying),
+    eraseEverything: () => eraseEverything(studying),
+  };
 }
 
 export type Services = Awaited<ReturnType<typeof startServices>>;

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { MemoryDocuments } from '@test/rules/memoryDocuments';
 import { World } from '@test/rules/world';
 
-import { createBookmarkServices } from '../../bookmarks';
+import { BookmarkService } from '../../bookmarks/bookmarkService';
 import { BackupService } from '../backupService';
 
 export const VERSION_1 = readFileSync(path.join(__dirname, 'fixtures/backup-v1.json'), 'utf8');
@@ -22,7 +22,7 @@ export async function aDevice(world = new World()) {
   const backup = new BackupService({ ...app, documents });
   return {
     ...app,
-    ...createBookmarkServices(app),
+    bookmarks: new BookmarkService(app),
     world,
     documents,
     backup,

@@ -3,15 +3,15 @@ import fc from 'fast-check';
 import { settle, World } from '@test/rules/world';
 import { aLesson } from '@test/support/catalogFixture';
 
-import { createBookmarkServices } from '..';
 import { placeKey } from '../anchor';
+import { BookmarkService } from '../bookmarkService';
 
 const moment = (timeSec: number, lessonId = 'l1') => ({ lessonId, timeSec });
 const PAGE = { bookId: 'b1', page: 37 };
 
 async function launch(world = new World()) {
   const app = await world.launch();
-  const { bookmarks } = createBookmarkServices(app);
+  const bookmarks = new BookmarkService(app);
   const all = () => app.records.bookmarks.get().values();
   const add = (anchor, note = '') => {
     const { id } = bookmarks.add(anchor);

@@ -1,13 +1,13 @@
 import { World } from '@test/rules/world';
 
-import { createBookmarkServices } from '..';
+import { BookmarkService } from '../bookmarkService';
 import { arrangeNotebook, prepareSearch, searchNotebook } from '../notebook';
 import { notebookDocument } from '../notebookText';
 
 async function withNotes() {
   const world = new World();
   const app = await world.launch();
-  const { bookmarks } = createBookmarkServices(app);
+  const bookmarks = new BookmarkService(app);
   const add = (note: string, lessonId?: string, timeSec?: number, page?: number) => {
     const moment = lessonId && { lessonId, timeSec };
     const { id } = bookmarks.add({ moment, page: page && { bookId: 'b1', page } });

@@ -6,7 +6,7 @@ import { settle, World } from '@test/rules/world';
 import { aCatalog, aLesson } from '@test/support/catalogFixture';
 import { setTimeZone } from '@test/support/timeZone';
 
-import { createCertificateServices } from '..';
+import { CertificateService } from '../certificateService';
 import { fitText } from '../fitText';
 import { checkName } from '../name';
 import type { Certificate } from '../record';
@@ -19,7 +19,7 @@ async function launch(world = new World()) {
     const { catalog } = foundation.catalog.state.get();
     for (const id of ids) foundation.progress.toggleCompleted(catalog.lesson(id));
   };
-  return { world, finish, ...deps, ...createCertificateServices(deps) };
+  return { world, finish, ...deps, certificates: new CertificateService(deps) };
 }
 
 test.each([

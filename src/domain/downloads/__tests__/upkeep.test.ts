@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
-import { bookToRead } from '../rules';
 import { settle } from '@test/rules/world';
 import { aBook, aLesson } from '@test/support/catalogFixture';
 
 import { fileNameOf, pathsOf } from '../edition';
 import { downloadSchema } from '../record';
+import { bookToRead } from '../rules';
 import { copyOf } from '../rules';
 import { aDevice, after } from './device';
 

@@ -2,8 +2,8 @@ import { FakeAudioEngine } from '@test/rules/fakeAudioEngine';
 import { MemoryFiles } from '@test/rules/memoryFiles';
 import { settle, World } from '@test/rules/world';
 
-import { createPlaybackServices } from '..';
 import { createDownloadServices } from '../../downloads';
+import { PlaybackService } from '../playbackService';
 import { offeredPoint } from '../returnPoints';
 
 /** A device that plays lessons. Each `start` is a relaunch, or another tab. */
@@ -15,7 +15,7 @@ export class Listener extends World {
     const foundation = await this.launch(options);
     const stored = { ...foundation, ...createDownloadServices({ ...foundation, ...devices }) };
     const engine = new FakeAudioEngine(this);
-    const { playback } = createPlaybackServices({ ...stored, audioEngine: engine });
+    const playback = new PlaybackService({ ...stored, audioEngine: engine });
     await settle();
     const { records, catalog } = foundation;
     return {

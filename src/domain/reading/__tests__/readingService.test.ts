@@ -5,9 +5,9 @@ import { settle, World } from '@test/rules/world';
 
 import { pagesReadOn } from '../../activity/record';
 import { decodeRecord } from '../../storage/recordFormat';
-import { createReadingServices } from '..';
 import { explains } from '../margin';
 import { afterJump, afterTurn } from '../place';
+import { ReadingService } from '../readingService';
 
 const book = aBook('b1');
 
@@ -17,7 +17,7 @@ async function launch(world = new World()) {
   const { records } = foundation;
   return {
     ...foundation,
-    ...createReadingServices(foundation),
+    reading: new ReadingService(foundation),
     world,
     stored: () => records.reading.find(book.id),
     today: () => records.days.get().values().map(pagesReadOn),

@@ -6,8 +6,8 @@ import { MemoryLocator, MemoryScheduler } from '@test/rules/memoryScheduler';
 import { settle, World } from '@test/rules/world';
 import { setTimeZone } from '@test/support/timeZone';
 
-import { createReminderServices } from '..';
 import { DEFAULT_FAJR_REMINDER, EVERY_DAY, FAJR_ID } from '../record';
+import { ReminderService } from '../reminderService';
 
 const MINUTE = 60_000;
 const daily = (time: string, label = '') => ({ time, weekdays: EVERY_DAY, label });
@@ -20,7 +20,9 @@ async function aPhone({ fajr = true } = {}) {
   const locator = new MemoryLocator();
   async function launch(device = scheduler) {
     const foundation = await world.launch({ sync: false });
-    const services = createReminderServices({ ...foundation, scheduler: device, locator });
+    const services = {
+      reminders: new ReminderService({ ...foundation, scheduler: device, locator }),
+    };
     await settle();
     return { ...foundation, ...services };
   }
