@@ -28,7 +28,7 @@ test("every kind of learner's record at version 1 opens with all that it held", 
 test("the catalog's cache at version 1 opens with no server", async () => {
   const { catalog } = await openFixture();
   await catalog.loadTerms();
-  expect(catalog.current.placeOf('l2')).toMatchObject({
+  expect(catalog.current.locate('l2')).toMatchObject({
     lesson: { title: 'حقيقة التوكل', durationSec: 2710 },
     track: { title: 'العقيدة والتوحيد' },
   });

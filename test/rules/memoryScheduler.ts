@@ -2,7 +2,7 @@ import {
   notificationId,
   type Locator,
   type Permission,
-  type Place,
+  type Coordinates,
   type ReminderMessage,
   type Scheduler,
 } from '@/domain/reminders/ports';
@@ -47,5 +47,5 @@ export class MemoryScheduler implements Scheduler {
 }
 
 export class MemoryLocator implements Locator {
-  locate = async (): Promise<Place | 'denied'> => ({ lat: 21.427009, lng: 39.828685 });
+  locate = async (): Promise<Coordinates | 'denied'> => ({ lat: 21.427009, lng: 39.828685 });
 }

@@ -7,18 +7,18 @@ import { TracksReader } from './readTracks';
 import type { Source, SourceFile } from './source';
 import { joinTitles, NOUNS, toSourceFile } from './titles';
 
-interface Shelf {
+interface LooseFiles {
   noun: string;
   accepts(entry: Entry): boolean | Promise<boolean>;
   otherwise: string;
 }
 
-const BOOKS: Shelf = {
+const BOOKS: LooseFiles = {
   noun: NOUNS.volume,
   accepts: ({ extension }) => extension === 'pdf',
   otherwise: 'not a PDF',
 };
-const VIDEOS: Shelf = {
+const VIDEOS: LooseFiles = {
   noun: NOUNS.video,
   accepts: (entry) => isMeantAs('video', entry),
   otherwise: 'not a video',
@@ -31,17 +31,17 @@ export async function readSource(root: string, findings: Findings): Promise<Sour
   const lister = new FolderLister(findings);
   const skip = ({ shown }: Entry, cause: string) => findings.skipped.push({ file: shown, cause });
 
-  async function readShelf(shelf: Shelf, folder: FolderEntry, trail: string[] = []) {
+  async function readLooseFiles(kind: LooseFiles, folder: FolderEntry, trail: string[] = []) {
     const { files, folders } = await lister.list(folder);
-    const noun = joinTitles([...trail.map((name) => titleOf(name, shelf.noun)), shelf.noun]);
+    const noun = joinTitles([...trail.map((name) => titleOf(name, kind.noun)), kind.noun]);
     let found: SourceFile[] = [];
     for (const file of files) {
       const name = [...trail, file.name].join('/');
-      if (await shelf.accepts(file)) found.push({ ...toSourceFile(file, noun), name });
-      else skip(file, shelf.otherwise);
+      if (await kind.accepts(file)) found.push({ ...toSourceFile(file, noun), name });
+      else skip(file, kind.otherwise);
     }
     for (const inner of folders) {
-      found = found.concat(await readShelf(shelf, inner, [...trail, inner.name]));
+      found = found.concat(await readLooseFiles(kind, inner, [...trail, inner.name]));
     }
     return found;
   }
@@ -53,8 +53,8 @@ export async function readSource(root: string, findings: Findings): Promise<Sour
   for (const folder of top.folders) {
     const name = folder.name.toLowerCase();
     if (name === 'tracks') await inTracks.read(folder);
-    else if (name === 'books') books = books.concat(await readShelf(BOOKS, folder));
-    else if (name === 'videos') videos = videos.concat(await readShelf(VIDEOS, folder));
+    else if (name === 'books') books = books.concat(await readLooseFiles(BOOKS, folder));
+    else if (name === 'videos') videos = videos.concat(await readLooseFiles(VIDEOS, folder));
     else skip(folder, OUTSIDE);
   }
 

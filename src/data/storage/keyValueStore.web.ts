@@ -5,7 +5,7 @@ import { StoreFullError, type KeyValueStore, type OutsideChange } from '@/domain
 const TABLE = 'values';
 type Database = IDBPDatabase<{ [TABLE]: { key: string; value: string } }>;
 
-const under = (prefix: string) => IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+const keysStartingWith = (prefix: string) => IDBKeyRange.bound(prefix, `${prefix}\uffff`);
 
 /** IndexedDB, since localStorage is written late and loses saves when the browser is killed. */
 export function createKeyValueStore(): KeyValueStore {
@@ -36,7 +36,7 @@ export function createKeyValueStore(): KeyValueStore {
     readPrefix: (prefix) =>
       transact(async (db) => {
         const { store } = db.transaction(TABLE);
-        const range = under(prefix);
+        const range = keysStartingWith(prefix);
         const [keys, values] = await Promise.all([store.getAllKeys(range), store.getAll(range)]);
         return keys.map((key, i) => [key, values[i] ?? '']);
       }),
@@ -57,7 +57,7 @@ export function createKeyValueStore(): KeyValueStore {
       }),
     clear: (prefix) =>
       transact(async (db) => {
-        await db.delete(TABLE, under(prefix));
+        await db.delete(TABLE, keysStartingWith(prefix));
         announce({ clearedPrefix: prefix });
       }),
     onOutsideChange(listener) {

@@ -11,7 +11,7 @@ import {
   type BackupProblem,
 } from './format';
 import { portable } from './portable';
-import { fajrLacksPlace, mergeBackup } from './restore';
+import { fajrLacksCoordinates, mergeBackup } from './restore';
 
 type RestoreProblem = BackupProblem | 'too-large' | 'unreadable' | 'unsaved';
 export type RestoreOutcome =
@@ -69,7 +69,7 @@ export class BackupService {
   private async take(backup: BackupContent): Promise<RestoreOutcome> {
     const { records, storage } = this.deps;
     const before = records.bookmarks.get().size;
-    const fajrOff = fajrLacksPlace(this.deps, backup);
+    const fajrOff = fajrLacksCoordinates(this.deps, backup);
     const changed = mergeBackup(this.deps, backup) > 0;
     const newBookmarks = records.bookmarks.get().size - before;
     const saved = await Promise.all([storage.save(), this.keepAside(backup.setAside)]);

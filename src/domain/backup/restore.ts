@@ -1,6 +1,6 @@
 import { groupBy } from '@/core/groupBy';
 
-import { absorb, placeKey } from '../bookmarks/anchor';
+import { absorb, anchorKey } from '../bookmarks/anchor';
 import type { Bookmark } from '../bookmarks/record';
 import type { Foundation } from '../foundation';
 import { FAJR_ID, isWanted, switchedTo, type Reminder } from '../reminders/record';
@@ -19,7 +19,7 @@ export function mergeBackup(deps: Deps, backup: BackupContent): number {
   const { records, newId } = deps;
   const { listening, settings, fajr } = records;
   const ownFajr = records.reminders.find(FAJR_ID);
-  const unplaced = fajrLacksPlace(deps, backup);
+  const unplaced = fajrLacksCoordinates(deps, backup);
   const reminders = newReminders(deps, backup.reminders).map((reminder) =>
     unplaced && reminder.id === FAJR_ID ? { ...reminder, ...switchedTo(false, false) } : reminder,
   );
@@ -53,7 +53,10 @@ export function mergeBackup(deps: Deps, backup: BackupContent): number {
 }
 
 /** A calculated alarm arrives with no coordinates: it is left off, not rung at the wrong time. */
-export function fajrLacksPlace({ records }: Deps, { fajr, reminders }: BackupContent): boolean {
+export function fajrLacksCoordinates(
+  { records }: Deps,
+  { fajr, reminders }: BackupContent,
+): boolean {
   return (
     fajr.mode === 'calculated' &&
     records.fajr.get().mode !== 'calculated' &&
@@ -65,11 +68,11 @@ export function fajrLacksPlace({ records }: Deps, { fajr, reminders }: BackupCon
 /** A bookmark is known by its place. One that has moved since keeps its id, and both places stay. */
 function bookmarkChanges({ records, newId }: Deps, incoming: Bookmark[]) {
   const own = records.bookmarks.get().values();
-  const idsByPlace = new Map(own.map((bookmark) => [placeKey(bookmark), bookmark.id]));
+  const idsByAnchor = new Map(own.map((bookmark) => [anchorKey(bookmark), bookmark.id]));
   const usedIds = new Set(own.map(({ id }) => id));
-  return [...groupBy(incoming, placeKey)].map(([place, twins]): [string, Change<Bookmark>] => {
+  return [...groupBy(incoming, anchorKey)].map(([at, twins]): [string, Change<Bookmark>] => {
     const other = twins.reduce(absorb);
-    const id = idsByPlace.get(place) ?? (usedIds.has(other.id) ? newId() : other.id);
+    const id = idsByAnchor.get(at) ?? (usedIds.has(other.id) ? newId() : other.id);
     usedIds.add(id);
     return [id, (current) => (current ? absorb(current, other) : { ...other, id })];
   });

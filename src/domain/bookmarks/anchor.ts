@@ -1,17 +1,18 @@
 import type { Catalog } from '../catalog/catalog';
+import type { Moment } from '../moment';
 import { joinNotes } from './note';
-import type { Bookmark, BookmarkAnchor, Moment } from './record';
+import type { Bookmark, BookmarkAnchor } from './record';
 
-export type Place = Pick<Bookmark, 'lessonId' | 'timeSec' | 'bookId' | 'page'>;
+export type AnchorFields = Pick<Bookmark, 'lessonId' | 'timeSec' | 'bookId' | 'page'>;
 
-export function anchorOf({ lessonId, timeSec, bookId, page }: Place): BookmarkAnchor {
+export function anchorOf({ lessonId, timeSec, bookId, page }: AnchorFields): BookmarkAnchor {
   return {
     moment: lessonId === null || timeSec === null ? undefined : { lessonId, timeSec },
     page: bookId === null || page === null ? undefined : { bookId, page },
   };
 }
 
-export function placeOf({ moment, page }: BookmarkAnchor): Place {
+export function anchorFields({ moment, page }: BookmarkAnchor): AnchorFields {
   return {
     lessonId: moment?.lessonId ?? null,
     timeSec: moment?.timeSec ?? null,
@@ -21,7 +22,7 @@ export function placeOf({ moment, page }: BookmarkAnchor): Place {
 }
 
 /** Two bookmarks are the same only if lesson, second, book and page all match. */
-export function placeKey({ lessonId, timeSec, bookId, page }: Place): string {
+export function anchorKey({ lessonId, timeSec, bookId, page }: AnchorFields): string {
   return JSON.stringify([lessonId, timeSec, bookId, page]);
 }
 
@@ -32,11 +33,11 @@ export function wholeMoment({ lessonId, timeSec }: Moment, lastSec = Infinity): 
 
 /** The catalog's titles for a place, or those kept where it no longer has the lesson or book. */
 export function titlesOf(
-  { lessonId, bookId }: Place,
+  { lessonId, bookId }: AnchorFields,
   catalog: Catalog | undefined,
   kept: Bookmark['titles'] = {},
 ): Bookmark['titles'] {
-  const found = lessonId === null ? undefined : catalog?.placeOf(lessonId);
+  const found = lessonId === null ? undefined : catalog?.locate(lessonId);
   return {
     ...(lessonId !== null && {
       track: found?.track.title ?? kept.track,

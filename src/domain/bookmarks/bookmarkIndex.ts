@@ -1,5 +1,5 @@
 import type { Collection } from '../storage/collection';
-import { placeKey, type Place } from './anchor';
+import { anchorKey, type AnchorFields } from './anchor';
 import type { Bookmark } from './record';
 
 const NONE: readonly Bookmark[] = [];
@@ -46,11 +46,11 @@ export class BookmarkIndex {
     records.touched.subscribe((ids) => ids.forEach((id) => this.replace(id, records.find(id))));
   }
 
-  at(place: Place): Bookmark[] {
-    const { lessonId, bookId, timeSec } = place;
+  at(fields: AnchorFields): Bookmark[] {
+    const { lessonId, bookId, timeSec } = fields;
     const near = lessonId === null ? this.books.of(bookId ?? '') : this.lessons.of(lessonId);
-    const key = placeKey(place);
-    return near.filter((other) => other.timeSec === timeSec && placeKey(other) === key);
+    const key = anchorKey(fields);
+    return near.filter((other) => other.timeSec === timeSec && anchorKey(other) === key);
   }
 
   private replace(id: string, next: Bookmark | undefined): void {

@@ -1,10 +1,11 @@
 import type { Catalog } from '../catalog/catalog';
 import type { Foundation } from '../foundation';
+import type { Moment } from '../moment';
 import type { Change, Collection } from '../storage/collection';
-import { absorb, anchorOf, placeKey, placeOf, titlesOf, wholeMoment } from './anchor';
+import { absorb, anchorOf, anchorKey, anchorFields, titlesOf, wholeMoment } from './anchor';
 import { BookmarkIndex } from './bookmarkIndex';
 import { fitNote } from './note';
-import type { Bookmark, BookmarkAnchor, Moment } from './record';
+import type { Bookmark, BookmarkAnchor } from './record';
 
 export type Undo = () => void;
 
@@ -29,14 +30,14 @@ export class BookmarkService {
   add({ moment, page }: BookmarkAnchor): { id: string; isNew: boolean; saved: Promise<boolean> } {
     const { haptics, newId, catalog, storage } = this.deps;
     haptics.light();
-    const place = placeOf({ moment: moment && this.within(moment), page });
-    const [existing] = this.index.at(place);
+    const fields = anchorFields({ moment: moment && this.within(moment), page });
+    const [existing] = this.index.at(fields);
     if (existing) return { id: existing.id, isNew: false, saved: storage.save() };
 
     const id = newId();
     const now = this.stamp();
-    const titles = titlesOf(place, catalog.current);
-    const bookmark = { id, ...place, note: '', titles, createdAt: now, updatedAt: now };
+    const titles = titlesOf(fields, catalog.current);
+    const bookmark = { id, ...fields, note: '', titles, createdAt: now, updatedAt: now };
     const saved = this.records.put(id, bookmark);
     if (!this.records.get().loaded) this.whenLoaded(() => this.mergeTwins(id));
     return { id, isNew: true, saved };
@@ -57,7 +58,7 @@ export class BookmarkService {
   }
 
   /** Joins a page's bookmark to a moment, or with none parts it from the one that it has. */
-  link(id: string, moment: Moment | undefined): Undo | undefined {
+  setMoment(id: string, moment: Moment | undefined): Undo | undefined {
     const bookmark = this.records.find(id);
     const page = bookmark && anchorOf(bookmark).page;
     return page && this.move(id, { moment: moment && this.within(moment), page });
@@ -71,10 +72,10 @@ export class BookmarkService {
 
   private move(id: string, anchor: BookmarkAnchor): Undo | undefined {
     const before = this.records.find(id);
-    const place = placeOf(anchor);
-    if (!before || placeKey(before) === placeKey(place)) return undefined;
-    const titles = titlesOf(place, this.deps.catalog.current, before.titles);
-    void this.edit(id, { ...place, titles });
+    const fields = anchorFields(anchor);
+    if (!before || anchorKey(before) === anchorKey(fields)) return undefined;
+    const titles = titlesOf(fields, this.deps.catalog.current, before.titles);
+    void this.edit(id, { ...fields, titles });
     const absorbed = this.mergeTwins(id);
     if (absorbed.length === 0) return undefined;
 

@@ -15,7 +15,7 @@ const FOLDED_AT_A_TIME = 300;
 export interface NotebookGroup {
   id: string;
   /** The track, or «الكتب». */
-  shelf: string;
+  heading: string;
   /** With the lesson's number in it, since sixty lessons may share a title. */
   section?: string;
   title: string;
@@ -33,11 +33,13 @@ export function arrangeNotebook(index: BookmarkIndex, catalog?: Catalog): Notebo
     const bookmarks = index.lessons.of(id);
     return bookmarks.slice(0, 1).map((first) => {
       const { track, section, lesson } = titlesOf(first, catalog, first.titles);
-      const place = catalog?.placeOf(id);
+      const located = catalog?.locate(id);
       return {
         id,
-        shelf: track ?? untitled,
-        section: place ? strings.library.lessonOf(place.section.title, place.number) : section,
+        heading: track ?? untitled,
+        section: located
+          ? strings.library.lessonOf(located.section.title, located.number)
+          : section,
         title: lesson ?? untitled,
         bookmarks,
       };
@@ -47,10 +49,10 @@ export function arrangeNotebook(index: BookmarkIndex, catalog?: Catalog): Notebo
     const bookmarks = index.books.of(id).filter(({ lessonId }) => lessonId === null);
     return bookmarks.slice(0, 1).map((first) => {
       const title = titlesOf(first, catalog, first.titles).book ?? untitled;
-      return { id: `book/${id}`, shelf: notebook.books, title, bookmarks };
+      return { id: `book/${id}`, heading: notebook.books, title, bookmarks };
     });
   });
-  return [...[...groupBy(lessons, ({ shelf }) => shelf).values()].flat(), ...books];
+  return [...[...groupBy(lessons, ({ heading }) => heading).values()].flat(), ...books];
 }
 
 /** The first `limit` bookmarks whose note has every word typed, ignoring harakat and alef forms. */

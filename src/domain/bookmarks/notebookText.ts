@@ -15,16 +15,16 @@ export function notebookDocument(
   groups: readonly NotebookGroup[],
   serverUrl: string,
 ): OutgoingDocument {
-  const blocks = groups.flatMap(({ shelf, section, title, bookmarks }, i) => [
-    ...(groups[i - 1]?.shelf === shelf ? [] : [`══ ${shelf} ══`]),
+  const blocks = groups.flatMap(({ heading, section, title, bookmarks }, i) => [
+    ...(groups[i - 1]?.heading === heading ? [] : [`══ ${heading} ══`]),
     `■ ${[title, section].filter(Boolean).join(' · ')}`,
     ...bookmarks.map((bookmark) => describe(bookmark, serverUrl)),
   ]);
-  const heading = `${words.title} · ${strings.appName}`;
+  const caption = `${words.title} · ${strings.appName}`;
   return {
     name: `${words.title}.txt`,
     mimeType: 'text/plain',
-    content: `${BYTE_ORDER_MARK}${[heading, ...blocks].join('\n\n')}\n`,
+    content: `${BYTE_ORDER_MARK}${[caption, ...blocks].join('\n\n')}\n`,
   };
 }
 

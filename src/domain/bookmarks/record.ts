@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { Moment } from '../moment';
+
 /** A moment in a lesson, a page of a book, or both. The titles let it outlive either. */
 export const bookmarkSchema = z
   .object({
@@ -26,11 +28,6 @@ export const bookmarkSchema = z
   );
 
 export type Bookmark = z.infer<typeof bookmarkSchema>;
-
-export interface Moment {
-  lessonId: string;
-  timeSec: number;
-}
 
 export interface BookmarkAnchor {
   moment?: Moment;

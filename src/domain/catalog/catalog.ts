@@ -10,7 +10,7 @@ export interface CatalogItems {
   videos: Map<string, Video>;
 }
 
-export interface LessonPlace {
+export interface LessonInTrack {
   lesson: Lesson;
   section: Section;
   track: Track;
@@ -77,7 +77,7 @@ export class Catalog {
     return this.lessonsByTrack.get(trackId) ?? NONE;
   }
 
-  placeOf(lessonId: string): LessonPlace | undefined {
+  locate(lessonId: string): LessonInTrack | undefined {
     const lesson = this.lesson(lessonId);
     const section = lesson && this.section(lesson.sectionId);
     const track = section && this.track(section.trackId);
@@ -88,10 +88,10 @@ export class Catalog {
 
   /** The lesson after (1) or before (-1) this one in its track, across sections. */
   neighbourOf(lessonId: string, step: 1 | -1): Lesson | undefined {
-    const place = this.placeOf(lessonId);
-    if (!place) return undefined;
-    const lessons = this.lessonsOfTrack(place.track.id);
-    return lessons[lessons.indexOf(place.lesson) + step];
+    const located = this.locate(lessonId);
+    if (!located) return undefined;
+    const lessons = this.lessonsOfTrack(located.track.id);
+    return lessons[lessons.indexOf(located.lesson) + step];
   }
 
   /** A lesson's transcripts, then the volumes of its section's text. */

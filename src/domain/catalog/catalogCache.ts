@@ -3,21 +3,21 @@ import { z } from 'zod';
 import { groupBy } from '@/core/groupBy';
 
 import type { Entry, KeyValueStore } from '../storage/ports';
-import type { CatalogItems } from './catalog';
 import {
   CATALOG_PREFIX,
-  shelfKeyOf,
-  shelfKeys,
-  SHELVES,
+  tableKeyOf,
+  tableKeys,
+  TABLES,
   withChanges,
-  type Shelf,
-  type ShelfChanges,
-  type ShelfItems,
-} from './shelves';
+  type Table,
+  type TableChanges,
+  type TableItems,
+} from './cacheTables';
+import type { CatalogItems } from './catalog';
 
 const HEAD_KEY = `${CATALOG_PREFIX}head`;
 /** What the app can do without: it still lists and plays every lesson. */
-const BULKY_KEYS = new Set([...shelfKeys('terms'), ...shelfKeys('waveforms')]);
+const BULKY_KEYS = new Set([...tableKeys('terms'), ...tableKeys('waveforms')]);
 /** Characters. At two bytes each, a quarter of the room that the Android build asks for. */
 export const CACHE_BUDGET = 16_000_000;
 
@@ -45,11 +45,11 @@ export class CatalogCache {
     try {
       const [[head], tracks, sections, lessons, books, videos] = await Promise.all([
         this.store.read([HEAD_KEY]),
-        this.readShelf('tracks'),
-        this.readShelf('sections'),
-        this.readShelf('lessons'),
-        this.readShelf('books'),
-        this.readShelf('videos'),
+        this.readTable('tracks'),
+        this.readTable('sections'),
+        this.readTable('lessons'),
+        this.readTable('books'),
+        this.readTable('videos'),
       ]);
       this.head = headSchema.parse(JSON.parse(head ?? ''));
       return { stamp: this.head, items: { tracks, sections, lessons, books, videos } };
@@ -58,18 +58,18 @@ export class CatalogCache {
     }
   }
 
-  /** Rejects where part of the shelf is missing or damaged. */
-  async readShelf<S extends Shelf>(shelf: S, keys = shelfKeys(shelf)) {
-    return new Map((await this.readKeys<ShelfItems[S]>(keys)).flat());
+  /** Rejects where part of the table is missing or damaged. */
+  async readTable<S extends Table>(table: S, keys = tableKeys(table)) {
+    return new Map((await this.readKeys<TableItems[S]>(keys)).flat());
   }
 
   /** Rejects, having changed nothing, where a part that the changes touch cannot be read. */
-  async apply(changes: ShelfChanges, stamp: CatalogStamp, { replace }: { replace: boolean }) {
+  async apply(changes: TableChanges, stamp: CatalogStamp, { replace }: { replace: boolean }) {
     const written = await Promise.all(
-      SHELVES.map(async (shelf) => {
-        const changed: Map<string, unknown> = changes[shelf];
-        const byKey = groupBy(changed, ([id]) => shelfKeyOf(shelf, id));
-        const keys = replace ? shelfKeys(shelf) : [...byKey.keys()];
+      TABLES.map(async (table) => {
+        const changed: Map<string, unknown> = changes[table];
+        const byKey = groupBy(changed, ([id]) => tableKeyOf(table, id));
+        const keys = replace ? tableKeys(table) : [...byKey.keys()];
         const before = replace ? [] : await this.readKeys(keys);
         return keys.map((key, i) => {
           const items = withChanges(before[i], byKey.get(key) ?? []);

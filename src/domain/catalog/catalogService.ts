@@ -1,9 +1,9 @@
 import { State } from '../observable';
+import { tableChanges, tableKeyOf, withChanges } from './cacheTables';
 import { Catalog } from './catalog';
 import type { CatalogApi } from './catalogApi';
 import type { CatalogCache, CatalogStamp } from './catalogCache';
 import type { CatalogReply, Term } from './schema';
-import { shelfChanges, shelfKeyOf, withChanges } from './shelves';
 import { unpackWaveform } from './waveform';
 
 export interface CatalogState {
@@ -41,13 +41,13 @@ export class CatalogService {
   /** Rejects where they are neither on the device nor to be had from the server. */
   async loadTerms(): Promise<void> {
     if (this.state.get().terms) return;
-    this.state.patch({ terms: await this.readOrRefetch(() => this.deps.cache.readShelf('terms')) });
+    this.state.patch({ terms: await this.readOrRefetch(() => this.deps.cache.readTable('terms')) });
   }
 
   /** Undefined where it is neither on the device nor to be had from the server. */
   async waveformOf(lessonId: string): Promise<number[] | undefined> {
-    const keys = [shelfKeyOf('waveforms', lessonId)];
-    const read = () => this.deps.cache.readShelf('waveforms', keys);
+    const keys = [tableKeyOf('waveforms', lessonId)];
+    const read = () => this.deps.cache.readTable('waveforms', keys);
     const packed = (await this.readOrRefetch(read).catch(() => undefined))?.get(lessonId);
     return packed === undefined ? undefined : unpackWaveform(packed);
   }
@@ -89,7 +89,7 @@ export class CatalogService {
 
   private async take(reply: CatalogReply, { replace }: { replace: boolean }): Promise<void> {
     const { catalogId, syncedAt, sample } = reply;
-    const changes = shelfChanges(reply);
+    const changes = tableChanges(reply);
     await this.deps.cache.apply(changes, { catalogId, syncedAt, sample }, { replace });
     this.stamp = { catalogId, syncedAt, sample };
     const { catalog, terms } = this.state.get();

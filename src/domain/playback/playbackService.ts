@@ -195,7 +195,7 @@ export class PlaybackService {
   }
 
   private describe(): void {
-    const place = this.deck.lesson && this.deps.catalog.current?.placeOf(this.deck.lesson.id);
+    const place = this.deck.lesson && this.deps.catalog.current?.locate(this.deck.lesson.id);
     this.deps.audioEngine.describe(
       place && {
         title: place.lesson.title,

@@ -1,11 +1,11 @@
-import type { Catalog, LessonPlace } from '../catalog/catalog';
+import type { Catalog, LessonInTrack } from '../catalog/catalog';
 import { currentLesson, type ProgressLookup } from './rules';
 
 /** A lesson counts as complete at 90%, but the learner may still want its end. */
 const HEARD_OUT_SEC = 5;
 
 export interface NextToHear {
-  place: LessonPlace;
+  located: LessonInTrack;
   reason: 'resume' | 'next' | 'first' | 'again';
 }
 
@@ -15,20 +15,20 @@ export function nextToHear(
   progress: ProgressLookup,
   lastLessonId: string | null,
 ): NextToHear | undefined {
-  const last = lastLessonId === null ? undefined : catalog.placeOf(lastLessonId);
+  const last = lastLessonId === null ? undefined : catalog.locate(lastLessonId);
   if (last) {
     const { completed = false, positionSec = 0 } = progress.get(last.lesson.id) ?? {};
     const midway = positionSec > 0 && positionSec < last.lesson.durationSec - HEARD_OUT_SEC;
-    if (!completed || midway) return { place: last, reason: 'resume' };
+    if (!completed || midway) return { located: last, reason: 'resume' };
   }
   for (const track of last ? [last.track, ...catalog.tracks] : catalog.tracks) {
     const lesson = currentLesson(catalog.lessonsOfTrack(track.id), progress);
-    const place = lesson && catalog.placeOf(lesson.id);
-    if (!place) continue;
-    if (progress.get(lesson.id)?.positionSec) return { place, reason: 'resume' };
-    return { place, reason: progress.size > 0 ? 'next' : 'first' };
+    const located = lesson && catalog.locate(lesson.id);
+    if (!located) continue;
+    if (progress.get(lesson.id)?.positionSec) return { located, reason: 'resume' };
+    return { located, reason: progress.size > 0 ? 'next' : 'first' };
   }
   const first = catalog.tracks.flatMap(({ id }) => catalog.lessonsOfTrack(id).slice(0, 1))[0];
-  const place = last ?? (first && catalog.placeOf(first.id));
-  return place && { place, reason: 'again' };
+  const located = last ?? (first && catalog.locate(first.id));
+  return located && { located, reason: 'again' };
 }

@@ -17,7 +17,7 @@ export class RangeQueue {
   private readonly pictures = new Set<object>();
 
   /** Holds back the ranges until the function that it returns is called. */
-  giveWay(): () => void {
+  pauseReads(): () => void {
     const picture = {};
     this.pictures.add(picture);
     return () => {

@@ -1,12 +1,12 @@
 import {
   CalculationMethod,
-  Coordinates,
+  Coordinates as AdhanCoordinates,
   HighLatitudeRule,
   PolarCircleResolution,
   PrayerTimes,
 } from 'adhan';
 
-import type { Place } from './ports';
+import type { Coordinates } from './ports';
 import type { FajrMethod } from './record';
 
 const MINUTE_MS = 60_000;
@@ -14,12 +14,12 @@ const MINUTE_MS = 60_000;
 const HIGH_LATITUDE = 48;
 
 /** The instant of Fajr on `day`'s local date. */
-export function dawnOn(day: Date, { lat, lng }: Place, method: FajrMethod): number {
+export function dawnOn(day: Date, { lat, lng }: Coordinates, method: FajrMethod): number {
   const timesWith = (resolution: keyof typeof PolarCircleResolution) => {
     const parameters = CalculationMethod[method]();
     parameters.polarCircleResolution = PolarCircleResolution[resolution];
     if (Math.abs(lat) > HIGH_LATITUDE) parameters.highLatitudeRule = HighLatitudeRule.TwilightAngle;
-    return new PrayerTimes(new Coordinates(lat, lng), day, parameters);
+    return new PrayerTimes(new AdhanCoordinates(lat, lng), day, parameters);
   };
   const fajr = Math.floor(timesWith('AqrabBalad').fajr.getTime() / MINUTE_MS) * MINUTE_MS;
   // On the eve of the midnight sun adhan already borrows another latitude, whose dawn comes later.

@@ -1,5 +1,5 @@
 import { dawnOn } from './dawn';
-import type { Place } from './ports';
+import type { Coordinates } from './ports';
 import type { FajrSettings, Reminder } from './record';
 import { atTime } from './timeOfDay';
 
@@ -8,7 +8,7 @@ const DAYS_AHEAD = 7;
 const SPARE_DAYS = 2;
 
 /** Where Fajr is calculated for. Undefined means that the entered time is used. */
-export function calculatedPlace({ mode, lat, lng }: FajrSettings): Place | undefined {
+export function coordinatesInUse({ mode, lat, lng }: FajrSettings): Coordinates | undefined {
   return mode === 'calculated' && lat !== null && lng !== null ? { lat, lng } : undefined;
 }
 
@@ -33,6 +33,6 @@ export function occurrences(reminder: Reminder, fajr: FajrSettings, afterMs: num
 function instantOn(day: Date, { kind, time }: Reminder, fajr: FajrSettings): number {
   const entered = atTime(day, time).getTime();
   if (kind === 'study') return entered;
-  const place = calculatedPlace(fajr);
-  return (place ? dawnOn(day, place, fajr.method) : entered) + fajr.offsetMin * 60_000;
+  const coordinates = coordinatesInUse(fajr);
+  return (coordinates ? dawnOn(day, coordinates, fajr.method) : entered) + fajr.offsetMin * 60_000;
 }

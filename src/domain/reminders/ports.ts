@@ -24,14 +24,14 @@ export interface Scheduler {
   firesWhileClosed: boolean;
 }
 
-export interface Place {
+export interface Coordinates {
   lat: number;
   lng: number;
 }
 
 export interface Locator {
   /** Asks once for a coarse position. Rejects if it is allowed but cannot be found. */
-  locate(): Promise<Place | 'denied'>;
+  locate(): Promise<Coordinates | 'denied'>;
 }
 
 /** A notification that could not fire on time is still worth showing for this long. */

@@ -1,6 +1,6 @@
 import type { Foundation } from '../foundation';
 import { NotificationSync, type SyncDeps } from './notificationSync';
-import type { Locator, Place } from './ports';
+import type { Locator, Coordinates } from './ports';
 import {
   DEFAULT_FAJR_REMINDER,
   FAJR_ID,
@@ -82,8 +82,8 @@ export class ReminderService {
     }
     // About a kilometre, which moves Fajr by seconds.
     const coarse = (degrees: number) => Math.round(degrees * 100) / 100;
-    const place = { lat: coarse(found.lat), lng: coarse(found.lng) };
-    void this.deps.records.fajr.patch({ mode: 'calculated', ...place });
+    const coordinates = { lat: coarse(found.lat), lng: coarse(found.lng) };
+    void this.deps.records.fajr.patch({ mode: 'calculated', ...coordinates });
     return 'located';
   }
 
@@ -106,7 +106,7 @@ export class ReminderService {
     return switchedTo(wanted, this.state.get().permission === 'granted');
   }
 
-  private locate(): Promise<Place | 'denied' | undefined> {
+  private locate(): Promise<Coordinates | 'denied' | undefined> {
     return new Promise((resolve) => {
       const giveUp = () => resolve(undefined);
       const stopTimer = this.deps.clock.after(LOCATE_TIMEOUT_MS, giveUp);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { placeKey } from '../../bookmarks/anchor';
+import { anchorKey } from '../../bookmarks/anchor';
 import { aDevice, VERSION_1 } from './device';
 
 type Device = Awaited<ReturnType<typeof aDevice>>;
@@ -55,7 +55,7 @@ function seen({ records }: Device) {
   const sorted = (pages: number[] = []) => [...pages].sort();
   return {
     count: records.bookmarks.get().size,
-    bookmarks: by(records.bookmarks, placeKey, (b) => ({ ...b, id: '', note: b.note.trim() })),
+    bookmarks: by(records.bookmarks, anchorKey, (b) => ({ ...b, id: '', note: b.note.trim() })),
     progress: by(
       records.progress,
       (p) => p.lessonId,
@@ -117,7 +117,7 @@ test('nothing of either side is lost, and each minute counts once', () =>
     const kept = seen(await aDevice(a.world));
     for (const side of backups.map((text) => JSON.parse(text))) {
       for (const bookmark of side.bookmarks) {
-        const { note } = kept.bookmarks[placeKey(bookmark)];
+        const { note } = kept.bookmarks[anchorKey(bookmark)];
         for (const part of bookmark.note.split('—')) expect(note).toContain(part.trim());
       }
       for (const { lessonId, completed, maxPositionSec } of side.progress) {

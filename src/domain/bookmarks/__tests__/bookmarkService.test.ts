@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { settle, World } from '@test/rules/world';
 import { aLesson } from '@test/support/catalogFixture';
 
-import { placeKey } from '../anchor';
+import { anchorKey } from '../anchor';
 import { BookmarkService } from '../bookmarkService';
 
 const moment = (timeSec: number, lessonId = 'l1') => ({ lessonId, timeSec });
@@ -112,10 +112,10 @@ test('a nudge stops at the ends, and a shortened lesson leaves the stored second
 test('an offered moment is linked and unlinked, and unlinking onto a page merges', async () => {
   const { bookmarks, add, all } = await launch();
   const id = add({ page: PAGE }, 'أ');
-  bookmarks.link(id, moment(70.5, 'l4'));
+  bookmarks.setMoment(id, moment(70.5, 'l4'));
   expect(all()).toMatchObject([{ ...PAGE, ...moment(70, 'l4'), titles: { lesson: 'حياة القلب' } }]);
   add({ page: PAGE }, 'ب');
-  bookmarks.link(id, undefined);
+  bookmarks.setMoment(id, undefined);
   expect(all()).toMatchObject([{ ...PAGE, lessonId: null, timeSec: null, note: 'أ\n—\nب' }]);
   expect(all()[0].titles).toEqual({ book: 'كتاب التوكل' });
 });
@@ -191,8 +191,8 @@ test('no run of nudges, links and undos drops a note or leaves twins, through fa
           const added = bookmarks.add({ moment: moment(second), page: onPage ? PAGE : undefined });
           if (added.isNew) void bookmarks.setNote(added.id, written[written.push(`<${n}>`) - 1]);
         } else if (action === 'nudge') undo = bookmarks.nudge(id, second) ?? undo;
-        else if (action === 'link') undo = bookmarks.link(id, moment(second)) ?? undo;
-        else if (action === 'unlink') undo = bookmarks.link(id, undefined) ?? undo;
+        else if (action === 'link') undo = bookmarks.setMoment(id, moment(second)) ?? undo;
+        else if (action === 'unlink') undo = bookmarks.setMoment(id, undefined) ?? undo;
         else if (action === 'delete') bookmarks.remove(id)();
         else [undo] = [void undo?.()];
         await settle();
@@ -201,7 +201,7 @@ test('no run of nudges, links and undos drops a note or leaves twins, through fa
       await storage.save();
       const kept = (await launch(world)).all();
       for (const note of written) expect(kept.map((b) => b.note).join()).toContain(note);
-      expect(new Set(kept.map(placeKey)).size).toBe(kept.length);
+      expect(new Set(kept.map(anchorKey)).size).toBe(kept.length);
     }),
     { numRuns: 150 },
   );

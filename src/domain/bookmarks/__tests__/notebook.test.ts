@@ -22,7 +22,7 @@ async function withNotes() {
   return { ...app, world, bookmarks, arrange };
 }
 
-const outline = (groups) => groups.map((g) => `${g.shelf}/${g.title}/${g.bookmarks.length}`);
+const outline = (groups) => groups.map((g) => `${g.heading}/${g.title}/${g.bookmarks.length}`);
 
 test('it gathers each bookmark once, by track and lesson, then by book', async () => {
   const { arrange } = await withNotes();

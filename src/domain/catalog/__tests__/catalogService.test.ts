@@ -135,7 +135,7 @@ test('a catalog past the budget is stored without its terms, which still work fr
 
 test('the catalog knows where a lesson stands, and what goes with it', async () => {
   const catalog = (await synced()).catalog.current;
-  expect(catalog.placeOf('l2')).toMatchObject({ number: 2, count: 2, track: { id: 't1' } });
+  expect(catalog.locate('l2')).toMatchObject({ number: 2, count: 2, track: { id: 't1' } });
   expect(catalog.neighbourOf('l2', 1).id).toBe('l3');
   expect(catalog.neighbourOf('l3', 1)).toBeUndefined();
   expect(catalog.neighbourOf('l1', -1)).toBeUndefined();

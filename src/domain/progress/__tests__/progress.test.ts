@@ -68,8 +68,8 @@ test("a track's share is rounded down, and an empty track has none", () => {
 test('Home offers the first lesson, then the last one heard, then what follows it', async () => {
   const { world, progress, records, catalog } = await start();
   const offer = (last) => {
-    const { place, reason } = nextToHear(catalog.current, records.progress.get(), last);
-    return [place.lesson.id, reason];
+    const { located, reason } = nextToHear(catalog.current, records.progress.get(), last);
+    return [located.lesson.id, reason];
   };
   const hear = (id, sec) => {
     world.clock.advance(1000);

@@ -52,7 +52,7 @@ describe('ranges', () => {
       if (begin === 20) throw new Error('dropped');
       return file.slice(begin, end);
     };
-    const [first, second] = [queue.giveWay(), queue.giveWay()];
+    const [first, second] = [queue.pauseReads(), queue.pauseReads()];
     const reads = [10, 20, 30].map((begin) => queue.read(read, begin, begin + 5));
     const outcomes = Promise.allSettled([...reads, queue.clear()]);
     first();

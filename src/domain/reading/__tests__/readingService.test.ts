@@ -5,7 +5,7 @@ import { settle, World } from '@test/rules/world';
 
 import { pagesReadOn } from '../../activity/record';
 import { decodeRecord } from '../../storage/recordFormat';
-import { explains } from '../margin';
+import { isTextOf } from '../margin';
 import { afterJump, afterTurn } from '../place';
 import { ReadingService } from '../readingService';
 
@@ -171,7 +171,7 @@ describe("a lesson's texts", () => {
   it('are the only books that take its moment unasked', async () => {
     const { catalog } = (await launch()).catalog.state.get();
     for (const lesson of catalog.items.lessons.values()) {
-      const explained = catalog.books.filter((text) => explains(lesson, text));
+      const explained = catalog.books.filter((text) => isTextOf(lesson, text));
       expect(new Set(explained)).toEqual(new Set(catalog.textsOf(lesson)));
     }
   });

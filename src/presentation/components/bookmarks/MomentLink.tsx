@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { formatClock } from '@/core/format/time';
 import { strings } from '@/core/strings';
 import { anchorOf } from '@/domain/bookmarks/anchor';
-import type { Bookmark, Moment } from '@/domain/bookmarks/record';
+import type { Bookmark } from '@/domain/bookmarks/record';
+import type { Moment } from '@/domain/moment';
 
 import { useCatalog } from '../../hooks/useCatalog';
 import { Notice } from '../common/feedback/Notice';

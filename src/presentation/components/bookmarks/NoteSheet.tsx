@@ -64,7 +64,7 @@ export function NoteSheet({ id, bookmark, isNew, offeredMoment, onClose }: Props
         <MomentLink
           bookmark={bookmark}
           offered={offeredMoment}
-          onChange={(linked) => offerUndo(words.merged, bookmarks.link(id, linked))}
+          onChange={(linked) => offerUndo(words.merged, bookmarks.setMoment(id, linked))}
         />
       )}
       <View className="flex-row gap-3">

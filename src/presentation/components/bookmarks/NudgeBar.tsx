@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { formatClock } from '@/core/format/time';
 import { strings } from '@/core/strings';
-import type { Moment } from '@/domain/bookmarks/record';
+import type { Moment } from '@/domain/moment';
 
 import { useCanOpen } from '../../hooks/downloads/useCanOpen';
 import { useCatalog } from '../../hooks/useCatalog';

@@ -1,6 +1,7 @@
 import { createContext, use, useCallback } from 'react';
 
-import type { BookmarkAnchor, Moment } from '@/domain/bookmarks/record';
+import type { BookmarkAnchor } from '@/domain/bookmarks/record';
+import type { Moment } from '@/domain/moment';
 
 import { useServices } from '../useServices';
 

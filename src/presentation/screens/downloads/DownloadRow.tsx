@@ -23,7 +23,7 @@ export const DownloadRow = memo(function DownloadRow({ itemId, onAskToRemove }: 
   const { downloads } = useServices();
   const state = useDownloadState(itemId);
   // Many lessons and transcripts share a title.
-  const place = useCatalog()?.placeOf(state?.download.edition.book?.lessonId ?? itemId);
+  const located = useCatalog()?.locate(state?.download.edition.book?.lessonId ?? itemId);
   if (!state) return null;
   const { download, status } = state;
   const action = (icon: IconName, name: string, onPress: () => void) => (
@@ -41,7 +41,7 @@ export const DownloadRow = memo(function DownloadRow({ itemId, onAskToRemove }: 
       testID={`downloads-row-${itemId}`}
       className="mb-2.5"
       title={download.title}
-      caption={place && strings.library.lessonOf(place.section.title, place.number)}
+      caption={located && strings.library.lessonOf(located.section.title, located.number)}
       leading={<IconChip icon={ICONS[download.itemType]} tint={tint} />}
       trailing={
         <>

@@ -22,7 +22,7 @@ const text = strings.downloads;
 /** A heading, or a download. */
 type Line = string | Download;
 
-const under = (heading: string, downloads: Download[]): Line[] =>
+const linesOf = (heading: string, downloads: Download[]): Line[] =>
   downloads.length > 0 ? [heading, ...downloads] : [];
 
 export function DownloadsScreen({ navigation }: ScreenProps<'Downloads'>) {
@@ -44,7 +44,7 @@ export function DownloadsScreen({ navigation }: ScreenProps<'Downloads'>) {
         />
       ) : (
         <FlashList
-          data={[...under(text.queue, queue), ...under(text.onDevice, done)]}
+          data={[...linesOf(text.queue, queue), ...linesOf(text.onDevice, done)]}
           keyExtractor={(line) => (typeof line === 'string' ? line : line.itemId)}
           getItemType={(line) => typeof line}
           renderItem={({ item }) =>

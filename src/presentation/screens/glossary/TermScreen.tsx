@@ -75,8 +75,8 @@ function TermLesson({ lesson }: { lesson: Lesson }) {
   const openLesson = useOpenLesson();
   const canOpen = useCanOpen(lesson.id);
   const playing = useIsPlaying(lesson.id);
-  const place = useCatalog()?.placeOf(lesson.id);
-  const section = place && strings.library.lessonOf(place.section.title, place.number);
+  const located = useCatalog()?.locate(lesson.id);
+  const section = located && strings.library.lessonOf(located.section.title, located.number);
   const state = canOpen ? formatClock(lesson.durationSec) : strings.requiresConnection;
   return (
     <Row

@@ -33,7 +33,7 @@ export function ContinueCard({ catalog }: { catalog: Catalog }) {
   );
 }
 
-function LessonHero({ place: { lesson, track, number }, reason }: NextToHear) {
+function LessonHero({ located: { lesson, track, number }, reason }: NextToHear) {
   const openLesson = useOpenLesson();
   const canOpen = useCanOpen(lesson.id);
   const { percent } = useTrackProgress(track.id);

@@ -24,7 +24,7 @@ export const BookRow = memo(function BookRow({ book }: { book: Book }) {
     useAppSelector((state) => state.reading.get(book.id)),
   );
   // Sixty transcripts may share a title, as their lessons do.
-  const place = useCatalog()?.placeOf(book.lessonId ?? '');
+  const located = useCatalog()?.locate(book.lessonId ?? '');
   const facts = [
     counted(book.pages, nouns.page),
     canOpen ? formatSize(book.sizeBytes) : strings.requiresConnection,
@@ -35,7 +35,9 @@ export const BookRow = memo(function BookRow({ book }: { book: Book }) {
       testID={`book-${book.id}`}
       title={book.title}
       caption={
-        place ? `${strings.library.lessonOf(place.section.title, place.number)}\n${facts}` : facts
+        located
+          ? `${strings.library.lessonOf(located.section.title, located.number)}\n${facts}`
+          : facts
       }
       leading={<BookCover book={book} />}
       trailing={<DownloadButton type="book" id={book.id} />}

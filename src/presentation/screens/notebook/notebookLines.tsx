@@ -6,7 +6,7 @@ import { AppText } from '../../components/common/display/AppText';
 import { SectionTitle } from '../../components/common/display/SectionTitle';
 
 type Line = { key: string } & (
-  | { type: 'shelf'; title: string }
+  | { type: 'heading'; title: string }
   | { type: 'group'; group: NotebookGroup }
   | { type: 'bookmark'; bookmark: Bookmark }
 );
@@ -14,9 +14,9 @@ type Line = { key: string } & (
 /** The groups as one list, under their headings. */
 export function notebookLines(groups: NotebookGroup[]): Line[] {
   return groups.flatMap((group, i): Line[] => [
-    ...(groups[i - 1]?.shelf === group.shelf
+    ...(groups[i - 1]?.heading === group.heading
       ? []
-      : [{ type: 'shelf', key: `shelf/${group.id}`, title: group.shelf } as const]),
+      : [{ type: 'heading', key: `heading/${group.id}`, title: group.heading } as const]),
     { type: 'group', key: `group/${group.id}`, group },
     ...group.bookmarks.map((bookmark): Line => ({ type: 'bookmark', key: bookmark.id, bookmark })),
   ]);
@@ -24,7 +24,7 @@ export function notebookLines(groups: NotebookGroup[]): Line[] {
 
 export function renderNotebookLine({ item }: { item: Line }) {
   if (item.type === 'bookmark') return <BookmarkRow bookmark={item.bookmark} />;
-  if (item.type === 'shelf') return <SectionTitle title={item.title} />;
+  if (item.type === 'heading') return <SectionTitle title={item.title} />;
   const { title, section } = item.group;
   return (
     <AppText role="heading" aria-level={3} variant="label" tone="primary" className="pb-2 pt-1">

@@ -2,7 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { strings } from '@/core/strings';
-import type { LessonPlace } from '@/domain/catalog/catalog';
+import type { LessonInTrack } from '@/domain/catalog/catalog';
 
 import { LessonBookmarks } from '../../components/bookmarks/LessonBookmarks';
 import { Button } from '../../components/common/controls/Button';
@@ -38,8 +38,8 @@ export function PlayerScreen(props: ScreenProps<'Player'>) {
   const compact = useWindowDimensions().height < COMPACT_HEIGHT;
   const catalog = useCatalog();
   const heldId = useAppSelector(({ playback }) => playback.lessonId);
-  const linked = catalog?.placeOf(props.route.params.id);
-  const place = linked && catalog?.placeOf(heldId ?? linked.lesson.id);
+  const linked = catalog?.locate(props.route.params.id);
+  const located = linked && catalog?.locate(heldId ?? linked.lesson.id);
   return (
     <DarkForSleep>
       <Screen>
@@ -52,23 +52,23 @@ export function PlayerScreen(props: ScreenProps<'Player'>) {
             numberOfLines={1}
             className="flex-1"
           >
-            {compact ? place?.lesson.title : place?.track.title}
+            {compact ? located?.lesson.title : located?.track.title}
           </AppText>
-          {place && compact && <MarkButton lessonId={place.lesson.id} iconOnly />}
+          {located && compact && <MarkButton lessonId={located.lesson.id} iconOnly />}
           <View className="min-w-[44px]">
-            {place && <DownloadButton type="lesson" id={place.lesson.id} />}
+            {located && <DownloadButton type="lesson" id={located.lesson.id} />}
           </View>
         </View>
         <CatalogGate>
-          {() => (place ? <Player place={place} compact={compact} /> : <NotFoundView />)}
+          {() => (located ? <Player located={located} compact={compact} /> : <NotFoundView />)}
         </CatalogGate>
       </Screen>
     </DarkForSleep>
   );
 }
 
-function Player({ place, compact }: { place: LessonPlace; compact: boolean }) {
-  const { lesson, section, track, number, count } = place;
+function Player({ located, compact }: { located: LessonInTrack; compact: boolean }) {
+  const { lesson, section, track, number, count } = located;
   const { bottom } = useSafeAreaInsets();
   return (
     <View className="flex-1" style={{ paddingBottom: bottom }} {...PLAYER_CONTROLS}>

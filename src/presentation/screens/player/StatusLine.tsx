@@ -38,7 +38,7 @@ export function StatusLine({ lesson }: { lesson: Lesson }) {
 
 function WayBack({ point, heldId }: { point: ReturnPoint; heldId: string }) {
   const { playback } = useServices();
-  const left = useCatalog()?.placeOf(point.lessonId);
+  const left = useCatalog()?.locate(point.lessonId);
   const title = left ? strings.tracks.numbered(left.number, opening(left.lesson.title)) : '';
   const time = formatClock(point.positionSec);
   const place = point.lessonId === heldId ? time : words.timeIn(time, title);

@@ -11,7 +11,7 @@ import { AppText } from '../../components/common/display/AppText';
 import { ReturnPill } from '../../components/common/feedback/ReturnPill';
 import { PageSlider } from './PageSlider';
 import { useNightPage, type Fit } from './usePageLook';
-import type { Place } from './usePlace';
+import type { PlaceControls } from './usePlace';
 
 const words = strings.reader;
 /** From here the controls share one line, which a phone on its side has no height to spare for. */
@@ -19,7 +19,7 @@ const ONE_LINE_WIDTH = 640;
 
 interface Props {
   book: Book;
-  place: Place;
+  place: PlaceControls;
   chapters: readonly Chapter[];
   printed: PrintedPages;
   fit: Fit;

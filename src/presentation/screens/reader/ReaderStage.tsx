@@ -18,11 +18,11 @@ import { PageView } from './page/PageView';
 import { PageLoading, PageUnavailable } from './PageStates';
 import { useNightPage } from './usePageLook';
 import type { PageSource } from './usePageSource';
-import type { Place } from './usePlace';
+import type { PlaceControls } from './usePlace';
 
 interface Props {
   book: Book;
-  place: Place;
+  place: PlaceControls;
   source: PageSource;
   fit: PageFit;
   aspects: number[] | undefined;

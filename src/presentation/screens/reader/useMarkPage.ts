@@ -1,5 +1,5 @@
 import type { Book } from '@/domain/catalog/schema';
-import { explains } from '@/domain/reading/margin';
+import { isTextOf } from '@/domain/reading/margin';
 
 import { useAddBookmark } from '../../hooks/bookmarks/useBookmarkEditor';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -12,7 +12,7 @@ export function useMarkPage(book: Book, page: number) {
   const addBookmark = useAddBookmark();
   const lessonId = useAppSelector((state) => state.playback.lessonId);
   const lesson = useCatalog()?.lesson(lessonId ?? '');
-  const related = lesson !== undefined && explains(lesson, book);
+  const related = lesson !== undefined && isTextOf(lesson, book);
   const here = { bookId: book.id, page };
   return {
     /** For the mini player, whose bookmark takes the page under the same condition. */

@@ -14,8 +14,8 @@ interface Found {
 }
 
 interface Outcome extends Found {
-  /** The conditions that it came about under. When they change, it is tried again. */
-  under: string;
+  /** The conditions that it came about in. When they change, it is tried again. */
+  conditions: string;
 }
 
 /**
@@ -31,8 +31,10 @@ export function usePdfFile(book: Book, attempt: number, linkIsFree: boolean) {
   const [outcome, setOutcome] = useState<Outcome>();
 
   // Nothing but a retry replaces a file that is open from the device.
-  const keeps = outcome?.file?.local && outcome.under.startsWith(`${attempt} `);
-  const under = keeps ? outcome.under : [attempt, downloaded, mayFetch, linkIsFree].join(' ');
+  const keeps = outcome?.file?.local && outcome.conditions.startsWith(`${attempt} `);
+  const conditions = keeps
+    ? outcome.conditions
+    : [attempt, downloaded, mayFetch, linkIsFree].join(' ');
 
   const obtain = useEffectEvent(async (signal: AbortSignal): Promise<Found> => {
     if (!(await media.hasPdf(book))) {
@@ -49,18 +51,18 @@ export function usePdfFile(book: Book, attempt: number, linkIsFree: boolean) {
     const wanted = new AbortController();
     void obtain(wanted.signal)
       .catch((): Found => ({ fault: 'failed' }))
-      .then((found) => wanted.signal.aborted || setOutcome({ under, ...found }));
+      .then((found) => wanted.signal.aborted || setOutcome({ conditions, ...found }));
     return () => wanted.abort();
-  }, [under]);
+  }, [conditions]);
 
-  const { file, fault }: Found = outcome?.under === under ? outcome : {};
+  const { file, fault }: Found = outcome?.conditions === conditions ? outcome : {};
   return {
     file: fault ? undefined : file,
     fault,
     /** It came from the device and would not open. */
     damaged: Boolean(fault && file?.local),
     onFault(fault: PdfFault) {
-      setOutcome({ under, file, fault });
+      setOutcome({ conditions, file, fault });
       if (fault === 'failed' && !file?.local) void connection.check();
     },
   };

@@ -8,7 +8,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../routes';
 
-export type Place = ReturnType<typeof usePlace>;
+export type PlaceControls = ReturnType<typeof usePlace>;
 
 /** The page on this screen. It is the screen's own, so that another tab does not turn it. */
 export function usePlace(book: Book, linkedPage: number | undefined) {
@@ -16,9 +16,9 @@ export function usePlace(book: Book, linkedPage: number | undefined) {
   const navigation = useNavigation<ScreenProps<'Reader'>['navigation']>();
   const [wanted, setWanted] = useState(() => linkedPage ?? reading.resumePage(book) ?? 1);
   const [expected, expect] = useState<number>();
-  const [link, setLink] = useState(linkedPage);
-  if (link !== linkedPage) {
-    setLink(linkedPage);
+  const [appliedLink, setAppliedLink] = useState(linkedPage);
+  if (appliedLink !== linkedPage) {
+    setAppliedLink(linkedPage);
     if (linkedPage !== undefined) setWanted(linkedPage);
   }
   const page = pageWithin(book, wanted);

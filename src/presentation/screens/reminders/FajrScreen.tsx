@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { strings } from '@/core/strings';
-import { calculatedPlace } from '@/domain/reminders/occurrences';
+import { coordinatesInUse } from '@/domain/reminders/occurrences';
 import { FAJR_ID } from '@/domain/reminders/record';
 
 import { Segmented } from '../../components/common/controls/Segmented';
@@ -31,7 +31,7 @@ export function FajrScreen() {
   const { status, locate, chooseManual } = useLocating();
   const [sheet, setSheet] = useState<'time' | 'method' | 'offset'>();
   const close = () => setSheet(undefined);
-  const mode = calculatedPlace(settings) ? 'calculated' : 'manual';
+  const mode = coordinatesInUse(settings) ? 'calculated' : 'manual';
   return (
     <Screen>
       <ScreenHeader back title={words.title} />

@@ -1,6 +1,6 @@
 import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 
-import { link } from './pdfjs/link';
+import { pdfReads } from './pdfjs/pdfReads';
 import type { PagePictureProps } from './types';
 
 const FILL = {
@@ -23,7 +23,7 @@ export function PagePicture({ uri, onLoad, onError }: PagePictureProps) {
   useLayoutEffect(() => {
     const image = element.current;
     if (!image) return;
-    const resume = link.giveWay();
+    const resume = pdfReads.pauseReads();
     const patience = setTimeout(resume, LONGEST_WAIT_MS);
     image.onload = () => {
       loaded(image.naturalWidth / image.naturalHeight);

@@ -6,7 +6,7 @@ import { OPENING_BYTES, rangeBytesFor } from '@/domain/reading/pdfFetching';
 import type { ReadRange } from '@/domain/reading/rangeQueue';
 
 import type { PdfFault, PdfFile } from '../types';
-import { link } from './link';
+import { pdfReads } from './pdfReads';
 
 const HOME = `/pdfjs/${version}`;
 /** No range from the server is larger than 32 KB. */
@@ -60,7 +60,7 @@ export function openDocument(book: Book, file: PdfFile, { onOpen, onFault }: Lis
   const fail = () => stop('failed');
 
   async function open() {
-    if (!file.local) await link.clear();
+    if (!file.local) await pdfReads.clear();
     signal.throwIfAborted();
     // Our own worker, since pdf.js gives up on workers for good once one has failed to load.
     const port = new Worker(`${HOME}/pdf.worker.min.mjs`, { type: 'module' });
@@ -79,7 +79,7 @@ export function openDocument(book: Book, file: PdfFile, { onOpen, onFault }: Lis
     range.requestDataRange = (begin, end) => {
       allowance -= end - begin;
       if (allowance < 0) return stop('too-large');
-      const reading = file.local ? read(begin, end) : link.read(readInTime, begin, end);
+      const reading = file.local ? read(begin, end) : pdfReads.read(readInTime, begin, end);
       reading.then((bytes) => range.onDataRange(begin, bytes)).catch(fail);
     };
     const heldWhole = file.local && book.sizeBytes <= HELD_WHOLE_BYTES;

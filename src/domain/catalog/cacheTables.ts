@@ -12,7 +12,7 @@ import {
 } from './schema';
 import { packWaveform } from './waveform';
 
-export interface ShelfItems {
+export interface TableItems {
   tracks: Track;
   sections: Section;
   lessons: Lesson;
@@ -22,14 +22,14 @@ export interface ShelfItems {
   waveforms: string;
 }
 
-export type Shelf = keyof ShelfItems;
-/** What a reply changes on each shelf. An item of `undefined` is removed. */
-export type ShelfChanges = { [S in Shelf]: Map<string, ShelfItems[S] | undefined> };
+export type Table = keyof TableItems;
+/** What a reply changes in each table. An item of `undefined` is removed. */
+export type TableChanges = { [S in Table]: Map<string, TableItems[S] | undefined> };
 
 export const CATALOG_PREFIX = 'catalog/';
 
-/** Each shelf is spread over several keys, since Android cannot read back a value over 2 MB. */
-const KEYS_PER_SHELF: Record<Shelf, number> = {
+/** Each table is spread over several keys, since Android cannot read back a value over 2 MB. */
+const KEYS_PER_TABLE: Record<Table, number> = {
   tracks: 1,
   sections: 2,
   lessons: 16,
@@ -39,20 +39,20 @@ const KEYS_PER_SHELF: Record<Shelf, number> = {
   waveforms: 64,
 };
 
-export const SHELVES = Object.keys(KEYS_PER_SHELF) as Shelf[];
+export const TABLES = Object.keys(KEYS_PER_TABLE) as Table[];
 
-export function shelfKeys(shelf: Shelf): string[] {
-  return Array.from({ length: KEYS_PER_SHELF[shelf] }, (_, n) => `${CATALOG_PREFIX}${shelf}/${n}`);
+export function tableKeys(table: Table): string[] {
+  return Array.from({ length: KEYS_PER_TABLE[table] }, (_, n) => `${CATALOG_PREFIX}${table}/${n}`);
 }
 
-export function shelfKeyOf(shelf: Shelf, id: string): string {
-  return `${CATALOG_PREFIX}${shelf}/${hashText(id) % KEYS_PER_SHELF[shelf]}`;
+export function tableKeyOf(table: Table, id: string): string {
+  return `${CATALOG_PREFIX}${table}/${hashText(id) % KEYS_PER_TABLE[table]}`;
 }
 
-export function shelfChanges(reply: CatalogReply): ShelfChanges {
+export function tableChanges(reply: CatalogReply): TableChanges {
   const byId = <T extends { id: string }>(items: T[]) =>
     new Map<string, T | undefined>(items.map((item) => [item.id, item]));
-  const changes: ShelfChanges = {
+  const changes: TableChanges = {
     tracks: byId(reply.tracks),
     sections: byId(reply.sections),
     lessons: byId(reply.lessons.map(({ waveform, ...lesson }) => lesson)),
@@ -62,9 +62,9 @@ export function shelfChanges(reply: CatalogReply): ShelfChanges {
     waveforms: new Map(reply.lessons.map(({ id, waveform }) => [id, packWaveform(waveform)])),
   };
   for (const { kind, id } of reply.removed) {
-    const shelf = changes[CATALOG_LISTS[kind]];
-    if (shelf.has(id)) continue;
-    shelf.set(id, undefined);
+    const table = changes[CATALOG_LISTS[kind]];
+    if (table.has(id)) continue;
+    table.set(id, undefined);
     if (kind === 'lesson') changes.waveforms.set(id, undefined);
   }
   return changes;

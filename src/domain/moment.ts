@@ -1,0 +1,5 @@
+/** A second of a lesson. */
+export interface Moment {
+  lessonId: string;
+  timeSec: number;
+}
