@@ -1,0 +1,48 @@
+import { spell, type Range } from '@/core/text/spelling';
+
+import { exactFinder } from './exact';
+import { DISTANCE, type Match } from './match';
+import { nearFinder } from './near';
+import { formsOf, wordsFinder } from './wordForms';
+
+export const MAX_QUERY_LENGTH = 200;
+/** Words that lie further apart on a page, in letters, are not about one thing. */
+const REACH_IN_PROSE = 40;
+
+/** One query, ready to be tried on any number of texts that `spell` made. */
+export interface Matcher {
+  /** The query, spelled. */
+  query: string;
+  /** For each of its words, letters that every form of the word has. */
+  cores: string[];
+  /** For what a person wrote, such as a title or a note: the phrase, or else all of its words. */
+  inWriting(spelled: string): Match | undefined;
+  /** For a page or speech, which also matches nearly, within the ranges given. */
+  inProse(spelled: string, nearWithin?: readonly Range[]): Match | undefined;
+}
+
+/** Undefined for a query without a letter or a digit. */
+export function createMatcher(typed: string): Matcher | undefined {
+  const query = spell(typed.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_QUERY_LENGTH).trim();
+  if (query === '') return undefined;
+  const words = query.split(' ').map(formsOf);
+  const exact = exactFinder(query);
+  const anywhere = wordsFinder(words, Infinity);
+  const together = wordsFinder(words, REACH_IN_PROSE);
+  const near = nearFinder(query);
+
+  return {
+    query,
+    cores: words.map(({ core }) => core),
+    inWriting: (spelled) => exact(spelled) ?? anywhere(spelled),
+    inProse(spelled, nearWithin = [{ start: 0, end: spelled.length }]) {
+      let best = exact(spelled) ?? together(spelled);
+      if (!near || (best && best.distance < DISTANCE.nearest)) return best;
+      for (const range of nearWithin) {
+        const match = near(spelled, range);
+        if (match && match.distance < (best?.distance ?? Infinity)) best = match;
+      }
+      return best;
+    },
+  };
+}

@@ -1,0 +1,91 @@
+import { PARTICLES, type Range } from '@/core/text/spelling';
+
+import { DISTANCE, wordEnd, wordStart, type Finder } from './match';
+
+const ARTICLE = /^[وف]?(?:[بك]?ال|لل)(?=..)/;
+const NAME_OF_GOD = /^[وف]?(?:[بت]?ا)?لله$/;
+/** Of the five nouns, those that stand in names: أبو، أبي، أبا. */
+const DECLINED = /^[وف]?[بل]?(اب|اخ|ذ)[ويا]$/;
+const SON = /^[وف]?(?:[بل]?ا)?بن$/;
+const SOUND_PLURAL = /^(.{3,})[وي]ن$/;
+const PRONOUN = '(?:ه|ها|هم|هما|هن|ك|كم|كما|نا|ي)';
+const ENDING = `(?:ا|ه|[اوي]ن|ات)?${PRONOUN}?`;
+/** A word of fewer letters is inside too many others. */
+const SHORTEST_INSIDE = 3;
+
+export interface WordForms {
+  /** Letters that every form has. */
+  core: string;
+  /** Matches a whole word. */
+  pattern: RegExp;
+}
+
+/** The same word with other particles, in another case, or with a pronoun. */
+export function formsOf(word: string): WordForms {
+  const forms = (core: string, stem: string): WordForms => {
+    const asTyped = word.length >= SHORTEST_INSIDE && !DECLINED.test(word) ? `|${word}` : '';
+    return { core, pattern: new RegExp(`^${PARTICLES}${stem}$${asTyped}`) };
+  };
+  if (NAME_OF_GOD.test(word)) return forms('لله', '(?:ت?ا)?لله');
+  if (SON.test(word)) return forms('بن', 'ا?بن');
+  const [, declined] = DECLINED.exec(word) ?? [];
+  if (declined) return forms(declined, `${declined}[ويا]`);
+
+  const stem = word.replace(ARTICLE, '');
+  if (stem.length < SHORTEST_INSIDE) return forms(stem, stem === word ? stem : `${stem}ا?`);
+  const [, singular] = SOUND_PLURAL.exec(stem) ?? [];
+  if (singular) return forms(singular, `${singular}[وي]ن${ENDING}`);
+  if (!stem.endsWith('ه')) return forms(stem, stem + ENDING);
+  const beforeTa = stem.slice(0, -1);
+  return forms(beforeTa, `${beforeTa}(?:ه${ENDING}|ت${PRONOUN})`);
+}
+
+function placesOf({ core, pattern }: WordForms, spelled: string): Range[] {
+  const places: Range[] = [];
+  for (let at = spelled.indexOf(core); at >= 0;) {
+    const [start, end] = [wordStart(spelled, at), wordEnd(spelled, at)];
+    if (pattern.test(spelled.slice(start, end))) places.push({ start, end });
+    at = spelled.indexOf(core, end);
+  }
+  return places;
+}
+
+/** For each word in turn, its place that is nearest to the one before and not yet taken. */
+function gather(first: Range, others: Range[][]): [Range, ...Range[]] | undefined {
+  const parts: [Range, ...Range[]] = [first];
+  let last = first;
+  for (const places of others) {
+    const gapTo = ({ start }: Range) => Math.abs(start - last.end);
+    const free = places.filter(({ start }) => parts.every((part) => part.start !== start));
+    if (free.length === 0) return undefined;
+    last = free.reduce((nearest, place) => (gapTo(place) < gapTo(nearest) ? place : nearest));
+    parts.push(last);
+  }
+  return parts;
+}
+
+/** Finds every word in some form and in any order, with at most `reach` other letters among them. */
+export function wordsFinder(words: WordForms[], reach: number): Finder {
+  const longestFirst = words.map(({ core }) => core).sort((a, b) => b.length - a.length);
+  return (spelled) => {
+    if (!longestFirst.every((core) => spelled.includes(core))) return undefined;
+    const [firsts = [], ...others] = words.map((word) => placesOf(word, spelled));
+    let best: ReturnType<Finder>;
+    for (const first of firsts) {
+      const typed = gather(first, others);
+      if (!typed) continue;
+      const parts = ([...typed] as typeof typed).sort((a, b) => a.start - b.start);
+      const gap = parts.reduce(
+        (sum, { start }, n) => sum + start - (parts[n - 1]?.end ?? start),
+        1,
+      );
+      const between = gap - parts.length;
+      if (between > reach) continue;
+      const isPhrase = between === 0 && parts.every((part, n) => part === typed[n]);
+      const distance = isPhrase ? DISTANCE.otherForms : DISTANCE.apart + between / 1000;
+      if (distance < (best?.distance ?? Infinity)) best = { parts, exact: false, distance };
+      if (isPhrase) break;
+    }
+    return best;
+  };
+}
