@@ -2,7 +2,6 @@ import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 import http from 'node:http';
 import path from 'node:path';
 
-import { mediaPath } from '../db/catalogFile';
 import { CatalogEndpoint } from './catalogEndpoint';
 import { COMMON_HEADERS } from './headers';
 import { mediaRoutes } from './mediaRoutes';
@@ -49,9 +48,7 @@ export function createServer({ dataDir, webDir, sampleDir }: ServerFolders): Fas
   });
 
   catalog.addRoutes(app);
-  // The sample's media stays, so that a sample lesson plays on through the first publish.
-  const roots = [dataDir, sampleDir].map((folder) => path.resolve(mediaPath(folder)));
-  app.register(mediaRoutes, { roots });
+  app.register(mediaRoutes, { dataDir, sampleDir });
   app.register(webRoutes, { root: path.resolve(webDir) });
   return app;
 }

@@ -4,6 +4,8 @@ import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { mediaPath } from '../db/catalogFile';
+import { createExpiryCheck } from '../db/withdrawnMedia';
 import { chooseEncoding } from './encoding';
 import { CACHE_FOR_EVER, holdsCurrentCopy } from './headers';
 import { JsonReplyCache, writeJsonReply } from './jsonReplies';
@@ -17,8 +19,14 @@ const SEND_OPTIONS = { acceptRanges: true, highWaterMark: 256 * 1024 };
 // The name holds the content's hash, so this tag is the same on every server and after a restore.
 const etagOf = (name: string) => `"${name}"`;
 
-/** GET /media/…, from the first of `roots` that holds the file. */
-export async function mediaRoutes(app: FastifyInstance, { roots }: { roots: string[] }) {
+/** GET /media/…, from the data folder or else the sample's. */
+export async function mediaRoutes(
+  app: FastifyInstance,
+  { dataDir, sampleDir }: { dataDir: string; sampleDir: string },
+) {
+  // The sample's media stays, so that a sample lesson plays on through the first publish.
+  const roots = [dataDir, sampleDir].map((folder) => path.resolve(mediaPath(folder)));
+  const hasExpired = createExpiryCheck(dataDir);
   await app.register(fastifyStatic, {
     root: roots,
     serve: false,
@@ -44,7 +52,7 @@ export async function mediaRoutes(app: FastifyInstance, { roots }: { roots: stri
     url: '/media/*',
     handler(request, reply) {
       const name = nameIn(request);
-      if (!MEDIA_NAME.test(name)) return reply.callNotFound();
+      if (!MEDIA_NAME.test(name) || hasExpired(name)) return reply.callNotFound();
       if (name.endsWith('.json')) return sendJson(request, reply, name);
       const etag = etagOf(name);
       if (holdsCurrentCopy(request.raw, etag)) {

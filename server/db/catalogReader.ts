@@ -1,12 +1,15 @@
 import type Database from 'better-sqlite3';
-import { existsSync, statSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 
 import { CATALOG_LISTS, type CatalogReply } from '@/domain/catalog/schema';
 
 import {
+  catalogFileVersion,
   catalogPath,
   queryCatalog,
+  selectFiles,
   selectHead,
+  type CatalogFiles,
   type CatalogStamp,
   type ItemRow,
 } from './catalogFile';
@@ -14,6 +17,8 @@ import {
 export interface CatalogReader {
   /** Changes with every publish that changed something. Costs one `stat` in between. */
   stamp(): CatalogStamp;
+  /** Costs one `stat` between publishes. */
+  files(): CatalogFiles;
   /** Everything, or what changed after `since` (ISO), from one publish. */
   read(since?: string): CatalogReply;
   /** Every distinct time at which an item was last changed or removed, oldest first. */
@@ -23,20 +28,22 @@ export interface CatalogReader {
 
 /** Undefined while the folder has no published catalog. Never writes to the folder. */
 export function openCatalogReader(dataDir: string): CatalogReader | undefined {
-  const file = catalogPath(dataDir);
-  if (!existsSync(file)) return undefined;
+  if (!existsSync(catalogPath(dataDir))) return undefined;
 
-  let known: { version: string; stamp: CatalogStamp } | undefined;
+  let known: { version: string; stamp: CatalogStamp; files: CatalogFiles } | undefined;
+  function look() {
+    const version = catalogFileVersion(dataDir);
+    if (known?.version !== version) {
+      known = queryCatalog(dataDir, (db) => {
+        const { catalogId, syncedAt } = selectHead(db);
+        return { version, stamp: { catalogId, syncedAt }, files: selectFiles(db) };
+      });
+    }
+    return known;
+  }
   const reader: CatalogReader = {
-    stamp() {
-      const { ino, size, ctimeMs } = statSync(file);
-      const version = `${ino}:${size}:${ctimeMs}`;
-      if (known?.version !== version) {
-        const { catalogId, syncedAt } = queryCatalog(dataDir, selectHead);
-        known = { version, stamp: { catalogId, syncedAt } };
-      }
-      return known.stamp;
-    },
+    stamp: () => look().stamp,
+    files: () => look().files,
     read: (since) => queryCatalog(dataDir, (db) => selectReply(db, since)),
     changeStamps: () => queryCatalog(dataDir, selectChangeStamps),
     close() {

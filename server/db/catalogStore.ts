@@ -6,14 +6,20 @@ import {
   CATALOG_TABLES,
   catalogPath,
   queryCatalog,
+  selectFiles,
   selectHead,
+  selectWithdrawn,
+  type CatalogFiles,
   type CatalogHead,
   type ItemRow,
+  type Withdrawn,
 } from './catalogFile';
 
 /** All that the database holds, removed items included. */
 export interface StoredCatalog extends CatalogHead {
   rows: ItemRow[];
+  files: CatalogFiles;
+  withdrawn: Withdrawn;
 }
 
 export function loadCatalog(dataDir: string): StoredCatalog | undefined {
@@ -23,11 +29,14 @@ export function loadCatalog(dataDir: string): StoredCatalog | undefined {
     rows: db
       .prepare('SELECT kind, id, updatedAt, fields, origin FROM items ORDER BY rowid')
       .all() as ItemRow[],
+    files: selectFiles(db),
+    withdrawn: selectWithdrawn(db),
   }));
 }
 
 /** The bytes of a whole catalog.db, for the publisher to put in the old one's place. */
-export function serializeCatalog({ catalogId, syncedAt, sample, rows }: StoredCatalog): Buffer {
+export function serializeCatalog(catalog: StoredCatalog): Buffer {
+  const { catalogId, syncedAt, sample, rows } = catalog;
   const db = new Database(':memory:');
   try {
     db.pragma(`user_version = ${CATALOG_FORMAT}`);
@@ -37,6 +46,10 @@ export function serializeCatalog({ catalogId, syncedAt, sample, rows }: StoredCa
       'INSERT INTO items VALUES (@kind, @id, @updatedAt, @fields, @origin)',
     );
     db.transaction(() => rows.forEach((row) => insert.run(row)))();
+    for (const table of ['files', 'withdrawn'] as const) {
+      const insertPair = db.prepare(`INSERT INTO ${table} VALUES (?, ?)`);
+      for (const pair of Object.entries(catalog[table])) insertPair.run(pair);
+    }
     return db.serialize();
   } finally {
     db.close();

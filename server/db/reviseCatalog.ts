@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ItemRow } from './catalogFile';
+import type { CatalogFiles, ItemRow } from './catalogFile';
 import type { StoredCatalog } from './catalogStore';
 
 export type WantedItem = Omit<ItemRow, 'updatedAt'>;
@@ -22,6 +22,12 @@ export function droppedRows(previous: StoredCatalog | undefined, wanted: ItemKey
   return previous?.rows.filter((row) => row.fields !== null && !kept.has(keyOf(row))) ?? [];
 }
 
+/** Later than every stamp handed out, even if the clock has been set back. */
+export function nextStamp(previous: StoredCatalog | undefined, now: number): string {
+  const earliest = previous ? Date.parse(previous.syncedAt) + 1 : 0;
+  return new Date(Math.max(now, earliest)).toISOString();
+}
+
 /**
  * The catalog that holds `wanted`, where only what learners can see change gets a new stamp.
  * Removed items stay as rows without fields, so that a sync of any age hears of them.
@@ -29,11 +35,9 @@ export function droppedRows(previous: StoredCatalog | undefined, wanted: ItemKey
 export function reviseCatalog(
   previous: StoredCatalog | undefined,
   wanted: WantedItem[],
-  { sample, now }: { sample: boolean; now: number },
+  { sample, now, files = {} }: { sample: boolean; now: number; files?: CatalogFiles },
 ): Revision {
-  // Later than every stamp handed out, even if the clock has been set back.
-  const earliest = previous ? Date.parse(previous.syncedAt) + 1 : 0;
-  const stamp = new Date(Math.max(now, earliest)).toISOString();
+  const stamp = nextStamp(previous, now);
   const unmatched = new Map(previous?.rows.map((row) => [keyOf(row), row]));
   const counts = { added: 0, updated: 0, removed: 0 };
 
@@ -51,8 +55,6 @@ export function reviseCatalog(
 
   const same = previous?.sample === sample && counts.added + counts.updated + counts.removed === 0;
   const catalogId = previous?.catalogId ?? randomUUID();
-  return {
-    catalog: { catalogId, syncedAt: same ? previous.syncedAt : stamp, sample, rows },
-    ...counts,
-  };
+  const syncedAt = same ? previous.syncedAt : stamp;
+  return { catalog: { catalogId, syncedAt, sample, rows, files, withdrawn: {} }, ...counts };
 }

@@ -13,8 +13,9 @@ import { Identities } from './ids/identities';
 import { MediaPipeline } from './pipeline/mediaPipeline';
 import type { PublishOutput } from './output/output';
 import * as report from './output/report';
-import { clearUnused } from './workspace/clearUnused';
+import { markStartOfPublish, refuseLostCatalog } from './workspace/lostCatalog';
 import { SourceHashes } from './workspace/sourceHashes';
+import { Withdrawal } from './workspace/withdrawal';
 import { Workspace } from './workspace/workspace';
 
 export interface PublishOptions {
@@ -23,6 +24,8 @@ export interface PublishOptions {
   /** Checks the folder and prints its order, without writing anything. */
   dryRun?: boolean;
   allowRemovals?: boolean;
+  /** Deletes withdrawn media now, and not after its days of grace. */
+  purge?: boolean;
   /** Whether books are also read by OCR; true by default. */
   ocr?: boolean;
   /** Marks the catalog as the sample, which any later publish replaces without asking. */
@@ -45,12 +48,13 @@ const OCR_HINT = {
 
 /** Makes the catalog match the folder, or throws and leaves it as it was. */
 export async function publish(options: PublishOptions): Promise<void> {
-  const { dryRun, allowRemovals, ocr = true, sample = false, now = Date.now } = options;
+  const { dryRun, allowRemovals, purge, ocr = true, sample = false, now = Date.now } = options;
   const { output = { line() {} } } = options;
   const print = (lines: string[]) => lines.forEach((line) => output.line(line));
   const folder = path.resolve(options.folder);
   const workspace = new Workspace(path.resolve(options.dataDir));
   await checkFolders(folder, workspace);
+  refuseLostCatalog(workspace);
 
   const findings = new Findings();
   const source = await readSource(folder, findings);
@@ -87,18 +91,21 @@ export async function publish(options: PublishOptions): Promise<void> {
       const advice = 'If that is what you want, publish again with --allow-removals.';
       throw new PublishRefusal([...report.removalLines(heading, removals), advice].join('\n'));
     }
+    await markStartOfPublish(workspace);
     await hashes.save();
     const media = await pipeline.convert();
     findings.refuseIfProblems();
 
     const items = catalogItems(source, ids, media);
     const revision = reviseCatalog(previous, items, { sample, now: now() });
-    await commit(workspace, revision.catalog, stored);
+    const withdrawal = new Withdrawal(workspace, stored, { now: now(), purge });
+    const catalog = await withdrawal.withExpiries(revision.catalog);
+    await commit(workspace, catalog, stored);
 
     // From here on the catalog is the new one, so nothing may be reported as a failure.
-    const usage = { rows: revision.catalog.rows, previousRows: stored?.rows ?? [], now: now() };
-    await clearUnused(workspace, usage).catch((error: Error) =>
-      print([`Unused files could not be cleared: ${error.message}`]),
+    await withdrawal.clear(catalog).then(
+      (urls) => print(report.block('Deleted. Evict these from any cache or CDN:', urls)),
+      (error: Error) => print([`Unused files could not be cleared: ${error.message}`]),
     );
     const withoutOcr = source.books.filter((book) => media.books.get(hashes.of(book))?.lacksOcr);
     print([

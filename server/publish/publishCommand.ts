@@ -3,16 +3,19 @@ import { parseArgs } from 'node:util';
 import { isDiskFull } from './findings';
 import { printable, streamOutput } from './output/output';
 import { publish } from './publish';
+import { GRACE_DAYS } from './workspace/withdrawal';
 
-const USAGE = `Usage: durus publish FOLDER [--data DIR] [--dry-run] [--allow-removals] [--no-ocr]
+const USAGE = `Usage: durus publish FOLDER [--data DIR] [--dry-run] [--allow-removals] [--no-ocr] [--purge]
 
 Makes the catalog match FOLDER, which holds any of:
   tracks/<track>/<section>/<lesson>.mp3   books/<book>.pdf   videos/<clip>.mp4   glossary.csv
 
   --data DIR         Where the catalog is kept (default: DATA_DIR, or ./data)
   --dry-run          Check the folder and print its order, without changing anything
-  --allow-removals   Remove from the catalog what is no longer in the folder
-  --no-ocr           Do not read the pages of books by OCR, which is slow`;
+  --allow-removals   Remove from the catalog what is no longer in the folder, and accept a
+                     recording that has lost more than half of its length
+  --no-ocr           Do not read the pages of books by OCR, which is slow
+  --purge            Delete withdrawn media now, not in ${GRACE_DAYS} days, and print its URLs`;
 
 const DISK_FULL =
   'The disk is full. Free some space and publish again; finished conversions have been kept.';
@@ -26,6 +29,7 @@ function parseArguments(args: string[]) {
       'dry-run': { type: 'boolean' },
       'allow-removals': { type: 'boolean' },
       'no-ocr': { type: 'boolean' },
+      purge: { type: 'boolean' },
       help: { type: 'boolean', short: 'h' },
     },
   });
@@ -39,6 +43,7 @@ function parseArguments(args: string[]) {
     dataDir: values.data,
     dryRun: values['dry-run'],
     allowRemovals: values['allow-removals'],
+    purge: values.purge,
     ocr: !values['no-ocr'],
   };
 }

@@ -87,11 +87,18 @@ test('a publish over a version 1 catalog keeps its ids', async (t) => {
   );
 });
 
+test('a version 2 catalog is read whole, with its own files and its withdrawn media', () => {
+  const { rows, files, withdrawn } = loadCatalog(path.join(__dirname, 'fixtures/v2'))!;
+  assert.deepEqual(rows, loadCatalog(FIXTURE)!.rows);
+  assert.deepEqual(files, { searchUrl: '/media/0123456789abcdef01234567-search' });
+  assert.deepEqual(withdrawn, { '0123456789abcdef0123456789abcdef.mp3': 1_800_000_000_000 });
+});
+
 test('a newer or damaged catalog is reported, and never overwritten', async (t) => {
   const site = new TestSite(t).write(glossary('aa'));
   await site.publish();
   const db = new Database(catalogPath(site.dataDir));
-  db.pragma('user_version = 2');
+  db.pragma('user_version = 3');
   db.close();
   assert.throws(() => loadCatalog(site.dataDir), /newer version of durus/);
 

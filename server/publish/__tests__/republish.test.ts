@@ -6,12 +6,11 @@ import { test } from 'node:test';
 import { blankPdf } from '../../testing/blankPdf';
 import { wav } from '../../testing/recordings';
 import { snapshotOf, TestSite } from '../../testing/testSite';
-import { GRACE_DAYS } from '../workspace/clearUnused';
+import { Workspace } from '../workspace/workspace';
 
 const TWO_LESSONS = { 'tracks/t/s/1 a.wav': wav(1), 'tracks/t/s/2 b.wav': wav(2) };
 const conversions = (printed: string) =>
   [...printed.matchAll(/^\[\d+\/\d+\] (.*)/gm)].map((m) => m[1]);
-const onDay = (day: number) => ({ allowRemovals: true, now: () => day * 86_400_000 });
 
 test('a later publish redoes only what changed, and keeps every id', async (t) => {
   const site = new TestSite(t).write({ ...TWO_LESSONS, 'tracks/t/s/2 b.pdf': blankPdf() });
@@ -105,23 +104,29 @@ test('the first real publish replaces the sample without asking', async (t) => {
   assert.notEqual(real.catalogId, sample.catalogId);
 });
 
-test('unused media outlives the grace period by no more than a publish', async (t) => {
-  const site = new TestSite(t).write({ ...TWO_LESSONS, 'books/b.pdf': blankPdf() });
-  await site.publish(onDay(0));
-  const { lessons, books } = site.catalog();
-  const inData = (folder: string) => fs.readdirSync(path.join(site.dataDir, folder)).sort();
-  fs.writeFileSync(site.media('/media/logo.png'), 'not ours');
-  const everything = inData('media');
-  assert.ok(everything.includes(path.basename(books[0].pagesUrl)));
+test('a lost catalog stops a publish, and an interrupted first publish does not', async (t) => {
+  const site = new TestSite(t).write(TWO_LESSONS);
+  const inData = (name: string) => path.join(site.dataDir, name);
+  const interrupt = async () => {
+    const { mock } = t.mock.method(Workspace.prototype, 'flushFolder', async () => {
+      throw new Error('interrupted');
+    });
+    await assert.rejects(site.publish(), /interrupted/);
+    mock.restore();
+  };
+  await interrupt();
+  assert.deepEqual(conversions(await site.publish()), []);
 
-  // The period runs from the removal, however old the file is.
-  site.remove('tracks/t/s/2 b.wav');
-  site.remove('books');
-  await site.publish(onDay(100));
-  await site.publish(onDay(100 + GRACE_DAYS - 0.1));
-  assert.deepEqual(inData('media'), everything);
+  const advice = /catalog\.db is missing[^]*restore[^]*afresh/;
+  fs.rmSync(inData('catalog.db'));
+  await assert.rejects(site.publish({ allowRemovals: true }), advice);
+  await assert.rejects(site.publish({ dryRun: true }), advice);
 
-  await site.publish(onDay(100 + GRACE_DAYS));
-  assert.deepEqual(inData('media'), [path.basename(lessons[0].audioUrl), 'logo.png']);
-  assert.equal(inData('.publisher/cache').length, 1);
+  fs.rmSync(inData('media'), { recursive: true });
+  await interrupt();
+  await site.publish();
+
+  for (const name of ['catalog.db', '.publisher']) fs.rmSync(inData(name), { recursive: true });
+  await assert.rejects(site.publish(), advice);
+  await assert.rejects(site.publish(), advice);
 });

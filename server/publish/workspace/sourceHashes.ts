@@ -10,7 +10,7 @@ import type { Workspace } from './workspace';
 const SETTLED_AFTER_MS = 2000;
 
 const recordSchema = z.record(z.string(), z.object({ version: z.string(), hash: z.string() }));
-const recordPath = (workspace: Workspace) => path.join(workspace.privateDir, 'hashes.json');
+export const hashesPath = (workspace: Workspace) => path.join(workspace.privateDir, 'hashes.json');
 
 async function look(file: string) {
   const { ino, size, mtimeMs, ctimeMs } = await stat(file);
@@ -29,7 +29,7 @@ export class SourceHashes {
   ) {}
 
   static async load(workspace: Workspace): Promise<SourceHashes> {
-    const earlier = await workspace.readRecord(recordPath(workspace), recordSchema);
+    const earlier = await workspace.readRecord(hashesPath(workspace), recordSchema);
     return new SourceHashes(workspace, earlier ?? {});
   }
 
@@ -57,6 +57,6 @@ export class SourceHashes {
   async save(): Promise<void> {
     const settled = [...this.seen].filter(([, { isSettled }]) => isSettled);
     const record = settled.map(([file, { version, hash }]) => [file, { version, hash }]);
-    await this.workspace.writeRecord(recordPath(this.workspace), Object.fromEntries(record));
+    await this.workspace.writeRecord(hashesPath(this.workspace), Object.fromEntries(record));
   }
 }
