@@ -1,28 +1,55 @@
-import { Collection } from '@/domain/storage/collection';
+import { parseBackup } from '@/domain/backup/format';
+import { collectionOf, KIND_NAMES, kindNamed } from '@/domain/learnerRecords';
 import { World } from '@test/rules/world';
 
-// A phone's whole store, as the first release wrote it. It must open whole in every later one.
+// What 1.0.0's own code wrote on a phone. It must open whole in every later release.
+import BACKUP_V1 from './fixtures/backup-v1.json';
+import MIRROR_V1 from './fixtures/mirror-v1.json';
+import RECORDS_V1 from './fixtures/records-v1.json';
 import STORE_V1 from './fixtures/store-v1.json';
 
-async function openFixture() {
+const MIRRORED_V1 = Object.fromEntries(
+  Object.entries(MIRROR_V1).map(([file, text]) => [file.replaceAll('+', '/'), text]),
+);
+/** Damaged before the fixture was saved. */
+const CUT_SHORT = 'learner/bookmarks/m7';
+
+async function openFixture(fixture: object = STORE_V1, place: 'values' | 'mirrored' = 'values') {
   const world = new World();
-  for (const [key, text] of Object.entries(STORE_V1)) world.disk.values.set(key, text);
+  for (const [key, text] of Object.entries(fixture)) world.disk[place].set(key, text);
   world.server.fault = 'drop';
   return world.launch();
 }
 
-test("every kind of learner's record at version 1 opens with all that it held", async () => {
-  const { records, storage } = await openFixture();
-  expect(storage.health.get().setAside).toBe(0);
-  for (const [kind, opened] of Object.entries(records)) {
-    const saved = Object.entries(STORE_V1)
-      .filter(([key]) => key.startsWith(`learner/${kind}/`))
-      .map(([, text]) => JSON.parse(text).data);
-    expect([kind, saved.length > 0]).toEqual([kind, true]);
-    expect(opened instanceof Collection ? opened.get().values() : [opened.get()]).toMatchObject(
-      saved,
-    );
+/** A field that a migration has renamed or reshaped is put back here as it was stored. */
+const asVersion1 = {};
+const inFirstShape = (name: string, record: object) => asVersion1[name]?.(record) ?? record;
+
+test.each([
+  ['store', STORE_V1, 'values'],
+  ['store with every optional field', RECORDS_V1, 'values'],
+  ['mirror', MIRRORED_V1, 'mirrored'],
+] as const)("each record of 1.0.0's %s opens with all that it held", async (_, fixture, place) => {
+  const { records, storage } = await openFixture(fixture, place);
+  expect(storage.health.get()).toMatchObject({ setAside: 0, later: false });
+  const saved = Object.entries(fixture).filter(
+    ([key]) => /^learner\/(?!aside)/.test(key) && key !== CUT_SHORT,
+  );
+  expect(saved.length).toBeGreaterThan(10);
+  for (const [key, text] of saved) {
+    const [, name, id] = key.split('/');
+    const opened = inFirstShape(name, collectionOf(records, name).find(id));
+    expect({ [key]: opened }).toMatchObject({ [key]: JSON.parse(text).data });
   }
+});
+
+test("1.0.0's backup opens with all that it held", () => {
+  const opened = parseBackup(JSON.stringify(BACKUP_V1));
+  for (const name of KIND_NAMES.filter((name) => name in BACKUP_V1)) {
+    const saved = kindNamed(name).defaults ? [BACKUP_V1[name]] : BACKUP_V1[name];
+    expect(opened[name].map((record) => inFirstShape(name, record))).toMatchObject(saved);
+  }
+  expect(opened).toMatchObject({ setAside: BACKUP_V1.setAside });
 });
 
 test("the catalog's cache at version 1 opens with no server", async () => {

@@ -17,8 +17,7 @@ export async function openFoundation(devices: FoundationDevices) {
   const activity = new ActivityService({ ...devices, records });
   const progress = new ProgressService({ ...devices, records, activity });
 
-  // Home needs no bookmark, and there may be thousands: `storage.catchUp` loads them afterwards.
-  await Promise.all([storage.open([records.bookmarks]), catalog.open()]);
+  await Promise.all([storage.open(), catalog.open()]);
   await connection.open();
   devices.lifecycle.onChange(() => void storage.save());
 

@@ -1,6 +1,6 @@
-import type { z } from 'zod';
-
 import { dailyStatSchema } from './activity/record';
+import type { BackupRule } from './backup/backupRule';
+import * as rules from './backup/rules';
 import { bookmarkSchema } from './bookmarks/record';
 import { certificateSchema } from './certificates/record';
 import { downloadSchema } from './downloads/record';
@@ -9,30 +9,115 @@ import { lessonProgressSchema } from './progress/record';
 import { readingStateSchema } from './reading/record';
 import { DEFAULT_FAJR, fajrSettingsSchema, reminderSchema } from './reminders/record';
 import { DEFAULT_SETTINGS, settingsSchema } from './settings/record';
+import type { Collection } from './storage/collection';
+import type { RecordKind } from './storage/recordFormat';
 import type { RecordStore } from './storage/recordStore';
 import { Single } from './storage/single';
 
-/** Everything that is stored about the learner. The names are part of the stored format. */
-export function learnerRecords(storage: RecordStore) {
-  const kind = <T>(name: string, schema: z.ZodType<T>, mirrored = true) =>
-    storage.collection({ name, schema, mirrored });
-  return {
-    /** By lesson id. */
-    progress: kind('progress', lessonProgressSchema),
-    bookmarks: kind('bookmarks', bookmarkSchema),
-    /** By book id. */
-    reading: kind('reading', readingStateSchema),
-    /** By date. */
-    days: kind('days', dailyStatSchema),
-    /** By item id. Not mirrored, since the server can give them again. */
-    downloads: kind('downloads', downloadSchema, false),
-    certificates: kind('certificates', certificateSchema),
-    reminders: kind('reminders', reminderSchema),
-    listening: new Single(kind('listening', listeningSchema), NOT_LISTENING),
-    settings: new Single(kind('settings', settingsSchema), DEFAULT_SETTINGS),
-    // Not mirrored: iOS backs files up to iCloud, and these hold coordinates.
-    fajr: new Single(kind('fajr', fajrSettingsSchema, false), DEFAULT_FAJR),
-  };
+export interface Declared<T> extends Omit<RecordKind<T>, 'name' | 'mirrored'> {
+  mirrored?: false;
+  /** Null for a kind that stays on the device. */
+  backup: BackupRule<T> | null;
+  /** Makes it a kind of which there is one. */
+  defaults?: T;
 }
 
-export type LearnerRecords = ReturnType<typeof learnerRecords>;
+const many = <T>(kind: Declared<T>) => kind;
+const one = <T>(kind: Declared<T> & { defaults: T }) => kind;
+
+/**
+ * Everything that is stored about the learner. The store, the screens' slices, backup, restore and
+ * erase all learn of a kind from here. The names are part of the stored format, and a kind's
+ * version is one more than the number of its migrations.
+ */
+export const RECORD_KINDS = {
+  progress: many({
+    schema: lessonProgressSchema,
+    migrations: [],
+    backup: rules.progressRule,
+  }),
+  bookmarks: many({
+    schema: bookmarkSchema,
+    migrations: [],
+    backup: rules.bookmarksRule,
+    // Home needs none, and there may be thousands.
+    deferred: true,
+  }),
+  reading: many({
+    schema: readingStateSchema,
+    migrations: [],
+    backup: rules.readingRule,
+  }),
+  days: many({
+    schema: dailyStatSchema,
+    migrations: [],
+    backup: rules.daysRule,
+  }),
+  downloads: many({
+    schema: downloadSchema,
+    migrations: [],
+    // The server can give them again.
+    backup: null,
+    mirrored: false,
+  }),
+  certificates: many({
+    schema: certificateSchema,
+    migrations: [],
+    backup: rules.certificatesRule,
+  }),
+  reminders: many({
+    schema: reminderSchema,
+    migrations: [],
+    backup: rules.remindersRule,
+  }),
+  listening: one({
+    schema: listeningSchema,
+    migrations: [],
+    defaults: NOT_LISTENING,
+    backup: rules.listeningRule,
+  }),
+  settings: one({
+    schema: settingsSchema,
+    migrations: [],
+    defaults: DEFAULT_SETTINGS,
+    backup: rules.settingsRule,
+  }),
+  fajr: one({
+    schema: fajrSettingsSchema,
+    migrations: [],
+    defaults: DEFAULT_FAJR,
+    backup: rules.fajrRule,
+    // iOS backs files up to iCloud, and this holds coordinates.
+    mirrored: false,
+  }),
+};
+
+type Kinds = typeof RECORD_KINDS;
+export type KindName = keyof Kinds;
+export type RecordOf<Name extends KindName> = Kinds[Name] extends Declared<infer T> ? T : never;
+export type LearnerRecords = {
+  [Name in KindName]: Kinds[Name] extends { defaults: object }
+    ? Single<RecordOf<Name> & object>
+    : Collection<RecordOf<Name>>;
+};
+
+export const KIND_NAMES = Object.keys(RECORD_KINDS) as KindName[];
+
+/** For code that treats every kind alike. */
+export function kindNamed(name: KindName): Declared<object> {
+  return RECORD_KINDS[name] as unknown as Declared<object>;
+}
+
+export function collectionOf(records: LearnerRecords, name: KindName): Collection<object> {
+  const held = records[name] as unknown as Collection<object> | Single<object>;
+  return held instanceof Single ? held.collection : held;
+}
+
+export function learnerRecords(storage: RecordStore): LearnerRecords {
+  const opened = KIND_NAMES.map((name) => {
+    const { defaults, mirrored = true, ...kind } = kindNamed(name);
+    const collection = storage.collection({ ...kind, name, mirrored });
+    return [name, defaults ? new Single(collection, defaults) : collection];
+  });
+  return Object.fromEntries(opened) as LearnerRecords;
+}

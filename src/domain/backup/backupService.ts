@@ -2,15 +2,18 @@ import { strings } from '@/core/strings';
 
 import { localDate } from '../activity/dates';
 import type { Foundation } from '../foundation';
+import { collectionOf, type LearnerRecords } from '../learnerRecords';
+import { Single } from '../storage/single';
 import type { Documents, OutgoingDocument, PickedDocument } from './documents';
 import {
+  BACKED_UP,
   BACKUP_LIMIT_BYTES,
+  listsOf,
   parseBackup,
   writeBackup,
   type BackupContent,
   type BackupProblem,
 } from './format';
-import { portable } from './portable';
 import { fajrLacksCoordinates, mergeBackup } from './restore';
 
 type RestoreProblem = BackupProblem | 'too-large' | 'unreadable' | 'unsaved';
@@ -18,29 +21,18 @@ export type RestoreOutcome =
   { problem: RestoreProblem } | { changed: boolean; newBookmarks: number; fajrOff: boolean };
 
 export class BackupService {
-  private erasures = 0;
-
-  constructor(private readonly deps: Foundation & { documents: Documents }) {
-    deps.storage.erasing.subscribe(() => this.erasures++);
-  }
+  constructor(private readonly deps: Foundation & { documents: Documents }) {}
 
   /** Rejects rather than leave out what could not be read from the store. */
   async create(): Promise<OutgoingDocument> {
     const { records, storage, clock } = this.deps;
-    await records.bookmarks.load();
+    await loadAll(records);
     const setAside = (await storage.readSetAside()).map(([key, text]) => ({ key, text }));
-    const content = portable({
-      bookmarks: records.bookmarks.get().values(),
-      progress: records.progress.get().values(),
-      reading: records.reading.get().values(),
-      days: records.days.get().values(),
-      certificates: records.certificates.get().values(),
-      reminders: records.reminders.get().values(),
-      listening: records.listening.get(),
-      settings: records.settings.get(),
-      fajr: records.fajr.get(),
-      setAside,
+    const lists = listsOf((name) => {
+      const held = records[name];
+      return held instanceof Single ? [held.get()] : held.get().values();
     });
+    const content = { ...lists, setAside };
     return {
       name: strings.backup.fileName(localDate(clock.now())),
       mimeType: 'application/json',
@@ -50,20 +42,20 @@ export class BackupService {
 
   /** Nothing changes unless the whole file is sound. Undefined where the learner picked none. */
   async restore(onPicked?: () => void): Promise<RestoreOutcome | undefined> {
-    const { documents, records } = this.deps;
-    const { erasures } = this;
+    const { documents, records, storage } = this.deps;
+    const erased = storage.watchForErasure();
     let backup: BackupContent | RestoreProblem;
     try {
       const file = await documents.pick();
       if (!file) return undefined;
       onPicked?.();
       backup = await read(file);
-      await records.bookmarks.load();
+      await loadAll(records);
     } catch {
       backup = 'unreadable';
     }
     if (typeof backup === 'string') return { problem: backup };
-    return erasures === this.erasures ? this.take(portable(backup)) : undefined;
+    return erased() ? undefined : this.take(backup);
   }
 
   private async take(backup: BackupContent): Promise<RestoreOutcome> {
@@ -89,6 +81,10 @@ export class BackupService {
         () => false,
       );
   }
+}
+
+function loadAll(records: LearnerRecords) {
+  return Promise.all(BACKED_UP.map((name) => collectionOf(records, name).load()));
 }
 
 async function read(file: PickedDocument): Promise<BackupContent | RestoreProblem> {

@@ -13,12 +13,10 @@ export type Undo = () => void;
 export class BookmarkService {
   readonly index: BookmarkIndex;
   private readonly records: Collection<Bookmark>;
-  private erasures = 0;
 
   constructor(private readonly deps: Foundation) {
     this.records = deps.records.bookmarks;
     this.index = new BookmarkIndex(this.records);
-    deps.storage.erasing.subscribe(() => this.erasures++);
     let titled = deps.catalog.current;
     deps.catalog.state.subscribe(({ catalog }) => {
       if (catalog !== titled) this.whenLoaded(() => this.keepTitles(catalog));
@@ -133,8 +131,8 @@ export class BookmarkService {
   }
 
   private unlessErased(undo: Undo): Undo {
-    const { erasures } = this;
-    return () => void (erasures === this.erasures && undo());
+    const erased = this.deps.storage.watchForErasure();
+    return () => void (erased() || undo());
   }
 
   /** A failed load is shown by the storage's own notice. */

@@ -5,6 +5,7 @@ import {
   decodeRecord,
   encodeRecord,
   LEARNER_PREFIX,
+  standInKey,
   type RecordKind,
 } from './recordFormat';
 import { RecordsView } from './recordsView';
@@ -102,13 +103,13 @@ export class Collection<T> implements Observable<RecordsView<T>> {
         key,
         mirrored: this.kind.mirrored,
         plan: (text) => {
-          const readable = text === undefined ? undefined : decodeRecord(this.kind, text);
-          const damaged = text !== undefined && readable === undefined;
-          result = applyAll(changes, damaged ? this.stored.get(id) : readable);
-          return {
-            value: result === undefined ? undefined : encodeRecord(result),
-            aside: damaged ? asideEntry(key, text) : undefined,
-          };
+          const found = text === undefined ? undefined : decodeRecord(this.kind, text);
+          result = applyAll(changes, found?.problem ? this.stored.get(id) : found?.record);
+          const value = result === undefined ? undefined : encodeRecord(this.kind, result);
+          if (text === undefined || !found?.problem) return { value };
+          return found.problem === 'later'
+            ? { value: text, aside: [standInKey(this.kind, key), value] }
+            : { value, aside: asideEntry(key, text) };
         },
         confirm: () => {
           const later = this.pending.get(id)?.slice(changes.length) ?? [];

@@ -2,35 +2,77 @@ import type { z } from 'zod';
 
 import { hashText } from '@/core/text/hash';
 
-import type { Entry } from './ports';
-
-const FORMAT_VERSION = 1;
-
 export const LEARNER_PREFIX = 'learner/';
 export const ASIDE_PREFIX = `${LEARNER_PREFIX}aside/`;
 
-export interface RecordKind<T> {
-  name: string;
+/** Makes a record of the next version out of a stored one, which no schema has checked yet. */
+export type Migration = (old: never) => unknown;
+
+/** For a version that only adds optional fields, which the release before it would drop. */
+export const addsFields: Migration = (old) => old;
+
+export interface RecordFormat<T> {
   schema: z.ZodType<T>;
+  /** The first leads from version 1 to 2. Add to the end, and never change a released one. */
+  migrations: Migration[];
+}
+
+export interface RecordKind<T> extends RecordFormat<T> {
+  name: string;
   /** Whether phones keep a second copy in a file. */
   mirrored: boolean;
+  /** Loaded by `catchUp`, after the first screen is up. */
+  deferred?: boolean;
 }
 
-export function encodeRecord(data: unknown): string {
-  return JSON.stringify({ v: FORMAT_VERSION, data });
+/** `later` is sound, but of a version that only a later release can read. */
+export type Problem = 'damaged' | 'later';
+export type Decoded<T> =
+  { record: T; problem?: undefined } | { record?: undefined; problem: Problem };
+
+export function versionOf({ migrations }: RecordFormat<unknown>): number {
+  return migrations.length + 1;
 }
 
-/** Undefined where the text is damaged, or was written by a later release. */
-export function decodeRecord<T>(kind: RecordKind<T>, text: string): T | undefined {
+export function upgradeRecord<T>(
+  format: RecordFormat<T>,
+  version: unknown,
+  data: unknown,
+): Decoded<T> {
+  const damaged: Decoded<T> = { problem: 'damaged' };
+  if (typeof version !== 'number' || !Number.isInteger(version) || version < 1) return damaged;
+  if (version > versionOf(format)) return { problem: 'later' };
   try {
-    const stored = JSON.parse(text) as { v: unknown; data: unknown };
-    return stored.v === FORMAT_VERSION ? kind.schema.parse(stored.data) : undefined;
+    const steps = format.migrations.slice(version - 1);
+    const upgraded = steps.reduce((old, migrate) => migrate(old as never), data);
+    return { record: format.schema.parse(upgraded) };
   } catch {
-    return undefined;
+    return damaged;
   }
 }
 
+export function encodeRecord<T>(format: RecordFormat<T>, data: T): string {
+  return JSON.stringify({ v: versionOf(format), data });
+}
+
+export function decodeRecord<T>(format: RecordFormat<T>, text: string): Decoded<T> {
+  try {
+    const { v, data } = JSON.parse(text) as { v: unknown; data: unknown };
+    return upgradeRecord(format, v, data);
+  } catch {
+    return { problem: 'damaged' };
+  }
+}
+
+const asideKey = (key: string, name: string | number) =>
+  `${ASIDE_PREFIX}${key.slice(LEARNER_PREFIX.length)}/${name}`;
+
 /** Where an unreadable record is kept. The same damage always gets the same key. */
-export function asideEntry(key: string, text: string): Entry {
-  return [`${ASIDE_PREFIX}${key.slice(LEARNER_PREFIX.length)}/${hashText(text)}`, text];
+export function asideEntry(key: string, text: string): [key: string, text: string] {
+  return [asideKey(key, hashText(text)), text];
+}
+
+/** Where this release keeps its own record, while a later release's holds the key. */
+export function standInKey(format: RecordFormat<unknown>, key: string): string {
+  return asideKey(key, `v${versionOf(format)}`);
 }

@@ -7,8 +7,15 @@ import {
   type OutsideChange,
   type RecordMirror,
 } from './ports';
-import { ASIDE_PREFIX, decodeRecord, LEARNER_PREFIX, type RecordKind } from './recordFormat';
-import { recoverFromMirror, salvageRecord } from './salvage';
+import {
+  ASIDE_PREFIX,
+  asideEntry,
+  decodeRecord,
+  LEARNER_PREFIX,
+  type Problem,
+  type RecordKind,
+} from './recordFormat';
+import { readStandIn, recoverFromMirror, salvageRecord } from './salvage';
 
 export interface StorageHealth {
   /** Changes are waiting because the last save failed. */
@@ -18,6 +25,8 @@ export interface StorageHealth {
   /** Records found unreadable since the learner was last told. */
   setAside: number;
   recovered: boolean;
+  /** Some records are a later release's. They are kept as they are, and not shown. */
+  later: boolean;
 }
 
 interface Deps {
@@ -27,7 +36,13 @@ interface Deps {
   makeRoom(): Promise<void>;
 }
 
-const HEALTHY: StorageHealth = { unsaved: false, unloaded: false, setAside: 0, recovered: false };
+const HEALTHY: StorageHealth = {
+  unsaved: false,
+  unloaded: false,
+  setAside: 0,
+  recovered: false,
+  later: false,
+};
 
 /** The one way to the learner's stored records. Reads and writes run one at a time, in order. */
 export class RecordStore implements CollectionHost {
@@ -36,10 +51,13 @@ export class RecordStore implements CollectionHost {
   readonly erasing = new Signal();
   private readonly collections: Collection<unknown>[] = [];
   private readonly unmirrored = new Map<string, string | undefined>();
+  private readonly laterTexts = new Map<string, string>();
+  private erasures = 0;
   private queue: Promise<unknown> = Promise.resolve();
   private nextSave?: Promise<boolean>;
 
   constructor(private readonly deps: Deps) {
+    this.erasing.subscribe(() => this.erasures++);
     deps.store.onOutsideChange((change) => void this.follow(change).catch(() => undefined));
   }
 
@@ -49,11 +67,11 @@ export class RecordStore implements CollectionHost {
     return collection;
   }
 
-  /** Loads every collection but `later`. Rejects if the store cannot be read. */
-  async open(later: object[] = []): Promise<void> {
+  /** Loads every collection that is not deferred. Rejects if the store cannot be read. */
+  async open(): Promise<void> {
     const { store, mirror } = this.deps;
     if (mirror && (await recoverFromMirror(store, mirror))) this.health.patch({ recovered: true });
-    await Promise.all(this.collections.filter((c) => !later.includes(c)).map((c) => c.load()));
+    await Promise.all(this.collections.filter((c) => !c.kind.deferred).map((c) => c.load()));
   }
 
   /** Loads whatever is not loaded and saves whatever is not saved. `health` tells how it went. */
@@ -91,12 +109,19 @@ export class RecordStore implements CollectionHost {
   }
 
   /** The text of every record that could not be read, by where it is kept. */
-  readSetAside(): Promise<[key: string, text: string][]> {
-    return this.deps.store.readPrefix(ASIDE_PREFIX);
+  async readSetAside(): Promise<[key: string, text: string][]> {
+    const later = [...this.laterTexts].map(([key, text]) => asideEntry(key, text));
+    return [...new Map([...(await this.deps.store.readPrefix(ASIDE_PREFIX)), ...later])];
   }
 
   dismissNotices(): void {
-    this.health.patch({ setAside: 0, recovered: false });
+    this.health.patch({ setAside: 0, recovered: false, later: false });
+  }
+
+  /** Gives a way to ask whether everything has been erased since this call. */
+  watchForErasure(): () => boolean {
+    const { erasures } = this;
+    return () => erasures !== this.erasures;
   }
 
   erase(): Promise<void> {
@@ -137,15 +162,27 @@ export class RecordStore implements CollectionHost {
   private async decode<T>(kind: RecordKind<T>, entries: Entry[]) {
     const records: [string, T | undefined][] = [];
     for (const [key, text] of entries) {
-      let record = text === undefined ? undefined : decodeRecord(kind, text);
-      if (text !== undefined && record === undefined) {
-        const salvaged = await salvageRecord(this.deps, kind, [key, text]);
-        record = salvaged.record;
-        if (salvaged.isNew) this.health.patch({ setAside: this.health.get().setAside + 1 });
+      this.laterTexts.delete(key);
+      if (text === undefined) {
+        records.push([key, undefined]);
+      } else {
+        const { record, problem } = decodeRecord(kind, text);
+        records.push([key, problem ? await this.replacement(kind, [key, text], problem) : record]);
       }
-      records.push([key, record]);
     }
     return records;
+  }
+
+  /** What to show in place of a record that cannot be read. */
+  private async replacement<T>(kind: RecordKind<T>, entry: [string, string], problem: Problem) {
+    if (problem === 'later') {
+      this.laterTexts.set(...entry);
+      this.health.patch({ later: true });
+      return readStandIn(this.deps.store, kind, entry[0]);
+    }
+    const { record, isNew } = await salvageRecord(this.deps, kind, entry);
+    if (isNew) this.health.patch({ setAside: this.health.get().setAside + 1 });
+    return record;
   }
 
   private async follow(change: OutsideChange): Promise<void> {
@@ -167,6 +204,7 @@ export class RecordStore implements CollectionHost {
 
   private forget(): void {
     this.unmirrored.clear();
+    this.laterTexts.clear();
     for (const collection of this.collections) collection.reset();
     this.health.patch(HEALTHY);
   }

@@ -1,5 +1,5 @@
-import type { Entry, KeyValueStore, RecordMirror } from './ports';
-import { asideEntry, decodeRecord, type RecordKind } from './recordFormat';
+import type { KeyValueStore, RecordMirror } from './ports';
+import { asideEntry, decodeRecord, standInKey, type RecordKind } from './recordFormat';
 
 /** Absent only from a store that is new, or that the system has wiped. */
 const INTACT_KEY = 'store/intact';
@@ -25,7 +25,7 @@ export async function salvageRecord<T>(
   kind: RecordKind<T>,
   [key, text]: [string, string],
 ): Promise<{ record: T | undefined; isNew: boolean }> {
-  const aside: Entry = asideEntry(key, text);
+  const aside = asideEntry(key, text);
   let isNew = true;
   await store
     .change([aside[0]], ([kept]) => {
@@ -35,5 +35,11 @@ export async function salvageRecord<T>(
     // The original is still in place, and no save replaces it without first setting it aside.
     .catch(() => undefined);
   const copy = await mirror?.read(key).catch(() => undefined);
-  return { record: copy === undefined ? undefined : decodeRecord(kind, copy), isNew };
+  return { record: copy === undefined ? undefined : decodeRecord(kind, copy).record, isNew };
+}
+
+/** What this release has saved beside a later release's record, which it leaves as it is. */
+export async function readStandIn<T>(store: KeyValueStore, kind: RecordKind<T>, key: string) {
+  const [text] = await store.read([standInKey(kind, key)]);
+  return text === undefined ? undefined : decodeRecord(kind, text).record;
 }

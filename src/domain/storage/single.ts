@@ -1,17 +1,17 @@
 import type { Observable, Unsubscribe } from '../observable';
 import type { Collection } from './collection';
 
-const ID = 'only';
+export const ONLY_ID = 'only';
 
 /** A kind of record of which there is one, such as the settings. */
 export class Single<T extends object> implements Observable<T> {
   constructor(
-    private readonly collection: Collection<T>,
+    readonly collection: Collection<T>,
     readonly defaults: T,
   ) {}
 
   get(): T {
-    return this.collection.find(ID) ?? this.defaults;
+    return this.collection.find(ONLY_ID) ?? this.defaults;
   }
 
   subscribe(listener: (value: T) => void): Unsubscribe {
@@ -19,7 +19,7 @@ export class Single<T extends object> implements Observable<T> {
   }
 
   update(change: (current: T) => T): Promise<boolean> {
-    return this.collection.update(ID, (current) => change(current ?? this.defaults));
+    return this.collection.update(ONLY_ID, (current) => change(current ?? this.defaults));
   }
 
   patch(fields: Partial<T>): Promise<boolean> {

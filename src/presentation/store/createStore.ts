@@ -8,23 +8,14 @@ import { toastSlice } from './toast';
 export function createStore(services: Services) {
   const { catalog, connection, downloads, playback, records, reminders, storage } = services;
   const slices = serviceSlices({
+    ...records,
     catalog: catalog.state,
     connection: connection.state,
     storage: storage.health,
-    settings: records.settings,
-    progress: records.progress,
-    days: records.days,
-    listening: records.listening,
     playback: playback.state,
     sleepTimer: playback.sleepTimer.state,
-    bookmarks: records.bookmarks,
-    reading: records.reading,
-    downloads: records.downloads,
     downloadProgress: downloads.progress,
-    reminders: records.reminders,
-    fajr: records.fajr,
     notifications: reminders.state,
-    certificates: records.certificates,
   });
   const store = configureStore({
     reducer: { ...slices.reducers, toast: toastSlice.reducer },

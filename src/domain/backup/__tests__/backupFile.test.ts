@@ -1,15 +1,18 @@
 import fc from 'fast-check';
 
-import { BACKUP_LIMIT_BYTES, parseBackup } from '../format';
+import { BACKED_UP, BACKUP_LIMIT_BYTES, parseBackup } from '../format';
 import { aDevice, VERSION_1 } from './device';
 
 const saved = JSON.parse(VERSION_1);
+const first = Object.fromEntries(
+  BACKED_UP.filter((name) => name in saved).map((name) => [name, 1]),
+);
 const edited = (fields: object) => JSON.stringify({ ...saved, ...fields });
 
 test('a version 1 backup opens whole, and lasts', async () => {
   const phone = await aDevice();
   expect(await phone.restore(VERSION_1)).toMatchObject({ changed: true, newBookmarks: 3 });
-  const { createdAt, days, ...rest } = saved;
+  const { createdAt, version, days, ...rest } = saved;
   const { origin, ...day } = days[0];
   const again = await (await aDevice(phone.world)).backUp();
   expect(JSON.parse(again)).toMatchObject({ ...rest, days: [day] });
@@ -59,7 +62,10 @@ test.each([
   ['aimed at another key', edited({ setAside: [{ key: 'catalog/x', text: '' }] }), 'damaged'],
   ['past counting', edited({ days: [{ ...saved.days[0], listenSec: 1e308 }] }), 'damaged'],
   ['of no version', edited({ version: '1' }), 'damaged'],
-  ['from a later release', edited({ version: 2, bookmarks: 'other' }), 'newer'],
+  ['from a later release', edited({ version: 3, bookmarks: 'other' }), 'newer'],
+  ['holding a later kind', edited({ version: 2, versions: { ...first, quizzes: 1 } }), 'newer'],
+  ['holding a later version', edited({ version: 2, versions: { ...first, days: 99 } }), 'newer'],
+  ['naming no kinds', edited({ version: 2, versions: {} }), 'damaged'],
 ])('a file that is %s changes nothing, and says why', async (_, text, problem) => {
   const { world, restore, storage } = await aDevice();
   const before = new Map(world.disk.values);

@@ -152,7 +152,7 @@ it('opens a record of format 1 whole', async () => {
   const text =
     '{"v":1,"data":{"bookId":"b1","lastPage":37,"pagesRead":[36,37],"returnTo":{"page":12,"held":true},"printedOffset":-4,"updatedAt":"2027-01-06T12:00:00.000Z"}}';
   const { records } = await launch();
-  expect(decodeRecord(records.reading.kind, text)).toEqual(JSON.parse(text).data);
+  expect(decodeRecord(records.reading.kind, text).record).toMatchObject(JSON.parse(text).data);
 });
 
 describe("a lesson's texts", () => {

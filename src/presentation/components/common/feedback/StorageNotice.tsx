@@ -9,10 +9,11 @@ import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useServices } from '../../../hooks/useServices';
 import { Notice } from './Notice';
 
-function messageFor({ unsaved, unloaded, setAside, recovered }: StorageHealth) {
+function messageFor({ unsaved, unloaded, setAside, recovered, later }: StorageHealth) {
   if (unsaved) return strings.storage.unsaved;
   if (unloaded) return strings.storage.unloaded;
   if (setAside > 0) return strings.storage.setAside(setAside);
+  if (later) return strings.storage.later;
   return recovered ? strings.storage.recovered : undefined;
 }
 

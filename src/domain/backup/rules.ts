@@ -1,0 +1,81 @@
+import { groupBy } from '@/core/groupBy';
+
+import type { DailyStat } from '../activity/record';
+import { absorb, anchorKey } from '../bookmarks/anchor';
+import type { Bookmark } from '../bookmarks/record';
+import type { Certificate } from '../certificates/record';
+import { NOT_LISTENING } from '../playback/record';
+import type { LessonProgress } from '../progress/record';
+import type { ReadingState } from '../reading/record';
+import { DEFAULT_FAJR, type FajrSettings, type Reminder } from '../reminders/record';
+import { DEFAULT_SETTINGS, type Settings } from '../settings/record';
+import { addedIfAbsent, mergedAsOne, mergedById, type BackupRule } from './backupRule';
+import { isSame, mergeChoices, mergeDay, mergeProgress, mergeReading } from './merge';
+
+export const progressRule = mergedById<LessonProgress>(({ lessonId }) => lessonId, mergeProgress);
+
+export const readingRule = mergedById<ReadingState>(({ bookId }) => bookId, mergeReading);
+
+/** A bookmark is known by its place. One that has moved since keeps its id, and both places stay. */
+export const bookmarksRule: BackupRule<Bookmark> = {
+  idOf: ({ id }) => id,
+  restore(incoming, { own, newId }) {
+    const held = own.get().values();
+    const idsByAnchor = new Map(held.map((bookmark) => [anchorKey(bookmark), bookmark.id]));
+    const usedIds = new Set(held.map(({ id }) => id));
+    return [...groupBy(incoming, anchorKey)].map(([at, twins]) => {
+      const other = twins.reduce(absorb);
+      const id = idsByAnchor.get(at) ?? (usedIds.has(other.id) ? newId() : other.id);
+      usedIds.add(id);
+      return [id, (current) => (current ? absorb(current, other) : { ...other, id })];
+    });
+  },
+};
+
+export const daysRule: BackupRule<DailyStat> = {
+  idOf: ({ date }) => date,
+  // Listening is added up across devices, and the sum must stay a number.
+  isBelievable: ({ listenSec, restoredSec = {} }) =>
+    [listenSec, ...Object.values(restoredSec)].every((sec) => sec <= Number.MAX_SAFE_INTEGER),
+  restore: (incoming, { newId }) =>
+    incoming.map((other) => {
+      const unheard = { ...other, origin: newId(), listenSec: 0, restoredSec: undefined };
+      return [other.date, (own = unheard) => mergeDay(own, other)];
+    }),
+};
+
+export const certificatesRule: BackupRule<Certificate> = {
+  ...addedIfAbsent(),
+  portable: (certificate) => ({ ...certificate, filePath: null }),
+};
+
+const reminderKey = ({ kind, time, weekdays, label }: Reminder) =>
+  kind === 'fajr' ? kind : JSON.stringify([time, [...weekdays].sort(), label]);
+
+/** Not those that the learner has already set up again by hand. */
+export const remindersRule: BackupRule<Reminder> = {
+  idOf: ({ id }) => id,
+  portable: (reminder) => ({ ...reminder, notificationIds: [] }),
+  restore(incoming, restoring) {
+    const present = new Set(restoring.own.get().values().map(reminderKey));
+    const absent = incoming.filter((reminder) => !present.has(reminderKey(reminder)));
+    return addedIfAbsent<Reminder>().restore(absent, restoring);
+  },
+};
+
+export const listeningRule = mergedAsOne(NOT_LISTENING, (own, other) =>
+  own.lessonId === null ? other : own,
+);
+
+export const settingsRule: BackupRule<Settings> = {
+  ...mergedAsOne(DEFAULT_SETTINGS, (own, other) => mergeChoices(own, other, DEFAULT_SETTINGS)),
+  portable: (settings) => ({ ...settings, sleepTimer: DEFAULT_SETTINGS.sleepTimer }),
+};
+
+/** The coordinates never leave the device. */
+export const fajrRule: BackupRule<FajrSettings> = {
+  ...mergedAsOne(DEFAULT_FAJR, (own, other) =>
+    isSame(own, DEFAULT_FAJR) ? { ...other, mode: 'manual' as const } : own,
+  ),
+  portable: (fajr) => ({ ...fajr, lat: null, lng: null }),
+};
