@@ -9,6 +9,7 @@ import { inspectPdf } from './inspectPdf';
 import { canReadArabic, recognisePages } from './ocr';
 import { readOutline } from './outline';
 import { drawCover, drawPages } from './pictures';
+import { RECIPE } from './recipe';
 import { readRecord, saveRecord } from './record';
 import { toRuns, type PageRun } from './render';
 import { collectText } from './text';
@@ -69,10 +70,14 @@ async function runBatches(batches: Batch[], { limit, onProgress }: BookJob): Pro
 async function prepare(job: BookJob): Promise<PreparedBook> {
   const { file, contentHash, limit } = job;
   const mediaDir = resolve(job.mediaDir);
-  const cache = resolve(job.cacheDir, contentHash);
+  const cache = resolve(job.cacheDir, contentHash, RECIPE);
   const inMedia = (name: string) => join(mediaDir, name);
   const stem = contentHash.slice(0, 24);
-  const names = { pdf: `${stem}.pdf`, cover: `${stem}-cover.webp`, pages: `${stem}-pages` };
+  const names = {
+    pdf: `${stem}.pdf`,
+    cover: `${stem}-cover-${RECIPE}.webp`,
+    pages: `${stem}-pages-${RECIPE}`,
+  };
   const pdf = inMedia(names.pdf);
   const pagesFolder = inMedia(names.pages);
   const ocrFolder = join(cache, 'ocr');

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { z } from 'zod';
 
 import type { PreparedBook } from '../book';
+import { RECIPE } from '../book/recipe';
 import { hashFile } from '../workspace/hashFile';
 import { mediaNamesIn } from '../workspace/workspace';
 import { CHANGED_MEANWHILE, type Stage, type StageContext } from './stage';
@@ -35,7 +36,7 @@ export function bookStage(
       const { inspectPdf, prepareBook } = await loadBooks();
       const { file } = source;
       const contentHash = hashes.of(source);
-      const record = workspace.recordPath(contentHash, 'pdf');
+      const record = workspace.recordPath(contentHash, `pdf-${RECIPE}`);
       const earlier = await workspace.readRecord(record, recordSchema);
       const { pages } = earlier ?? (await inspectPdf(file));
       const pictureCost = earlier ? 0 : COST_OF_A_PAGE.picture;

@@ -9,6 +9,7 @@ import pLimit from 'p-limit';
 import { bookOutlineSchema, bookTextSchema } from '@/domain/reading/bookFiles';
 
 import { prepareBook, type BookJob } from '../prepareBook';
+import { RECIPE } from '../recipe';
 
 const root = mkdtempSync(join(tmpdir(), 'كتب '));
 after(() => rmSync(root, { recursive: true, force: true }));
@@ -32,7 +33,7 @@ export async function prepare(file: string, options: Partial<BookJob> = {}, data
   return {
     book,
     data,
-    cache: join(folders.cacheDir, contentHash),
+    cache: join(folders.cacheDir, contentHash, RECIPE),
     outline: bookOutlineSchema.parse(json(book.outlineUrl)),
     text: bookTextSchema.parse(json(book.textUrl)),
     picture: (page: number) => readFileSync(join(data, book.pagesUrl, `${page}.webp`)),
