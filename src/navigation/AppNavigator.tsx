@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { strings } from '@/core/strings';
@@ -24,6 +24,7 @@ import { VideoScreen } from '@/presentation/screens/video/VideoScreen';
 import { usePalette, useScheme } from '@/presentation/theme/ThemeScope';
 
 import { linking } from './linking';
+import { shieldedLayout } from './shieldedLayout';
 import { Tabs } from './Tabs';
 import { WithMiniPlayer } from './WithMiniPlayer';
 
@@ -51,9 +52,12 @@ export function AppNavigator() {
   );
 }
 
+const layoutWithMiniPlayer = ({ children }: { children: ReactNode }) =>
+  shieldedLayout({ children: <WithMiniPlayer>{children}</WithMiniPlayer> });
+
 function RootStack() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={shieldedLayout}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen
         name="Player"
@@ -64,7 +68,7 @@ function RootStack() {
       <Stack.Screen name="Night" component={NightScreen} options={{ animation: 'fade' }} />
       <Stack.Screen name="Reader" component={ReaderScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="Video" component={VideoScreen} options={{ animation: 'fade' }} />
-      <Stack.Group screenLayout={({ children }) => <WithMiniPlayer>{children}</WithMiniPlayer>}>
+      <Stack.Group screenLayout={layoutWithMiniPlayer}>
         <Stack.Screen name="Notebook" component={NotebookScreen} />
         <Stack.Screen name="Glossary" component={GlossaryScreen} />
         <Stack.Screen name="Term" component={TermScreen} />

@@ -9,6 +9,7 @@ import { StatsScreen } from '@/presentation/screens/stats/StatsScreen';
 import { TrackListScreen } from '@/presentation/screens/tracks/TrackListScreen';
 import { TrackScreen } from '@/presentation/screens/tracks/TrackScreen';
 
+import { shieldedLayout } from './shieldedLayout';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -16,7 +17,7 @@ const Stack = createNativeStackNavigator<TracksRoutes>();
 
 function TracksStack() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={shieldedLayout}>
       <Stack.Screen name="TrackList" component={TrackListScreen} />
       <Stack.Screen name="Track" component={TrackScreen} />
     </Stack.Navigator>
@@ -28,6 +29,7 @@ export function Tabs() {
     <Tab.Navigator
       backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
+      screenLayout={shieldedLayout}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Home" component={HomeScreen} />

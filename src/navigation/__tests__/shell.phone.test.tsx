@@ -163,3 +163,19 @@ describe('links', () => {
     );
   });
 });
+
+test('what a tap opens or uncovers is shielded from a second tap, for 300 ms', async () => {
+  const shielded = () => screen.queryAllByTestId('tap-shield').length;
+  await launchApp();
+  await pass(300);
+  expect(shielded()).toBe(0);
+  for (const control of ['continue-listening', 'bookmark-add', 'bookmark-save']) {
+    await tap(control);
+    await pass(200);
+    const atSecondTap = shielded();
+    await pass(100);
+    expect([control, atSecondTap - shielded()]).toEqual([control, 1]);
+  }
+  await tap('speed');
+  expect(shielded()).toBe(0);
+});

@@ -6,6 +6,7 @@ import { useDispatch } from 'react-redux';
 import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useServices } from '../../../hooks/useServices';
 import { toastSlice } from '../../../store/toast';
+import { TapShield } from '../controls/TapShield';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
 
@@ -68,6 +69,7 @@ function ToastView() {
           </AppText>
         </Touchable>
       )}
+      {action && <TapShield key={toast.id} />}
     </View>
   );
 }

@@ -6,9 +6,11 @@ import { useDispatch } from 'react-redux';
 
 import { strings } from '@/core/strings';
 
+import { useAppSelector } from '../../../hooks/useAppSelector';
 import { toastSlice } from '../../../store/toast';
 import { ThemeScope, useScheme } from '../../../theme/ThemeScope';
 import { IconButton } from '../controls/IconButton';
+import { TapShield } from '../controls/TapShield';
 import { AppText } from '../display/AppText';
 import { StorageNotice } from '../feedback/StorageNotice';
 import { ToastHost } from '../feedback/ToastHost';
@@ -35,6 +37,7 @@ export function Sheet({ title, onClose, tall, children }: Props) {
   const scheme = useScheme();
   const { top, bottom } = useSafeAreaInsets();
   const layer = use(LayerContext) + 1;
+  const onTop = useAppSelector((state) => state.toast.sheets === layer);
   const dispatch = useDispatch();
   useSheetClosing(onClose);
 
@@ -90,6 +93,7 @@ export function Sheet({ title, onClose, tall, children }: Props) {
             </View>
             <ToastHost layer={layer} />
           </KeyboardAvoidingView>
+          <TapShield covered={!onTop} />
         </ThemeScope>
       </GestureHandlerRootView>
     </Modal>
