@@ -4,13 +4,19 @@ import type { Book, PublishedLesson, Section, Term, Track, Video } from '@/domai
 
 import type { WantedItem } from '../db/reviseCatalog';
 import type { Source, SourceFile } from './folder/source';
+import type { Followed } from './following/following';
 import type { Identities, SourceItem } from './ids/identities';
 import type { ConvertedMedia } from './pipeline/mediaPipeline';
 
 type Fields<Item> = Omit<Item, 'id' | 'updatedAt'>;
 
 /** The source as the catalog's items, in the order in which they are served. */
-export function catalogItems(source: Source, ids: Identities, media: ConvertedMedia): WantedItem[] {
+export function catalogItems(
+  source: Source,
+  ids: Identities,
+  media: ConvertedMedia,
+  followed: Followed,
+): WantedItem[] {
   const items: WantedItem[] = [];
   const idOf = (item: SourceItem) => ids.of(item).id;
   const add = <Item>(item: SourceItem, fields: Fields<Item>) => {
@@ -29,6 +35,9 @@ export function catalogItems(source: Source, ids: Identities, media: ConvertedMe
     add<Term>(entry, { term, normalized: foldArabic(term), definition });
     for (const lesson of lessons) addTo(termIds, lesson, idOf(entry));
   }
+  for (const [lesson, spoken] of followed.spokenTerms) {
+    termIds.set(lesson, [...new Set([...(termIds.get(lesson) ?? []), ...spoken.map(idOf)])]);
+  }
 
   source.tracks.forEach((track, index) => {
     add<Track>(track, { title: track.title, order: index + 1, description: track.description });
@@ -39,6 +48,7 @@ export function catalogItems(source: Source, ids: Identities, media: ConvertedMe
         add<PublishedLesson>(lesson, {
           ...{ sectionId: idOf(section), title: lesson.title, order: index + 1 },
           ...{ durationSec, audioUrl, sizeBytes, waveform, termIds: termIds.get(lesson) ?? [] },
+          ...followed.lessons.get(lesson),
         });
       });
     });
@@ -51,6 +61,7 @@ export function catalogItems(source: Source, ids: Identities, media: ConvertedMe
     const kind = book.lesson ? 'transcript' : 'book';
     add<Book>(book, {
       ...{ title: book.title, order: ++shelved[kind], kind, ...files },
+      ...followed.books.get(book),
       lessonId: book.lesson && idOf(book.lesson),
       sectionId: book.section && idOf(book.section),
     });

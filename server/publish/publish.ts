@@ -9,6 +9,7 @@ import { checkFolders } from './checkFolders';
 import { Findings, PublishRefusal } from './findings';
 import { readSource } from './folder/readSource';
 import { lessonsOf, type Source } from './folder/source';
+import { Following } from './following/following';
 import { Identities } from './ids/identities';
 import { MediaPipeline } from './pipeline/mediaPipeline';
 import type { PublishOutput } from './output/output';
@@ -61,6 +62,8 @@ export async function publish(options: PublishOptions): Promise<void> {
   const hashes = await SourceHashes.load(workspace);
   const pipeline = new MediaPipeline({ workspace, hashes, findings, output, ocr });
   await pipeline.inspect(source);
+  const following = new Following(source, pipeline.context);
+  await following.inspect(findings);
   if (dryRun) print(report.orderLines(source));
   print(report.findingLines('Skipped:', findings.skipped));
   print(report.findingLines('Worth a look:', findings.notes));
@@ -96,7 +99,11 @@ export async function publish(options: PublishOptions): Promise<void> {
     const media = await pipeline.convert();
     findings.refuseIfProblems();
 
-    const items = catalogItems(source, ids, media);
+    const followed = await following.publish({
+      lesson: (file) => media.audio.get(hashes.of(file))!,
+      book: (file) => ({ ...media.books.get(hashes.of(file))!, id: ids.of(file).id }),
+    });
+    const items = catalogItems(source, ids, media, followed);
     const revision = reviseCatalog(previous, items, { sample, now: now() });
     const withdrawal = new Withdrawal(workspace, stored, { now: now(), purge });
     const catalog = await withdrawal.withExpiries(revision.catalog);
@@ -109,6 +116,7 @@ export async function publish(options: PublishOptions): Promise<void> {
     );
     const withoutOcr = source.books.filter((book) => media.books.get(hashes.of(book))?.lacksOcr);
     print([
+      ...followed.summary,
       ...report.removalLines('Removed:', removals),
       ...report.block(
         `These have no OCR text, so search will miss words in them. ${OCR_HINT[ocr ? 'missing' : 'off']}`,

@@ -29,7 +29,7 @@ interface PipelineOptions {
 
 /** Checks, then converts, all the files of a source: on every core, and each content once. */
 export class MediaPipeline {
-  private readonly context: StageContext;
+  readonly context: StageContext;
   private readonly media: ConvertedMedia = { audio: new Map(), video: new Map(), books: new Map() };
   private readonly jobs: (Job<void> & { file: SourceFile })[] = [];
   /** A failure that would strike every file, such as a full disk. */
