@@ -27,11 +27,13 @@ const headSchema = z.object({
   /** Null where part of the cache is missing, so that the next sync fetches everything. */
   syncedAt: z.string().nullable(),
   sample: z.boolean(),
+  /** Which fields the app knew when it stored this. Release 1.0.0 did not say. */
+  schema: z.number().optional(),
   sizes: z.record(z.string(), z.number()),
 });
 
 type Head = z.infer<typeof headSchema>;
-export type CatalogStamp = Pick<Head, 'catalogId' | 'syncedAt' | 'sample'>;
+export type CatalogStamp = Pick<Head, 'catalogId' | 'syncedAt' | 'sample' | 'schema'>;
 
 /** The catalog on the device. What cannot be stored stays in memory until it can. */
 export class CatalogCache {

@@ -4,6 +4,7 @@ import { Catalog } from './catalog';
 import type { CatalogApi } from './catalogApi';
 import type { CatalogCache, CatalogStamp } from './catalogCache';
 import type { CatalogReply, Term } from './schema';
+import { schemaFingerprint } from './schemaFingerprint';
 import { unpackWaveform } from './waveform';
 
 export interface CatalogState {
@@ -68,7 +69,8 @@ export class CatalogService {
   private async fetchChanges(): Promise<void> {
     const { catalogApi } = this.deps;
     const known = this.stamp;
-    if (known?.syncedAt) {
+    // The changes alone would leave out fields that an earlier release of the app dropped.
+    if (known?.syncedAt && known.schema === schemaFingerprint()) {
       const reply = await catalogApi.fetch(known.syncedAt);
       const sameCatalog = reply.catalogId === known.catalogId;
       const ahead = Date.parse(reply.syncedAt) - Date.parse(known.syncedAt);
@@ -89,9 +91,10 @@ export class CatalogService {
 
   private async take(reply: CatalogReply, { replace }: { replace: boolean }): Promise<void> {
     const { catalogId, syncedAt, sample } = reply;
+    const stamp = { catalogId, syncedAt, sample, schema: schemaFingerprint() };
     const changes = tableChanges(reply);
-    await this.deps.cache.apply(changes, { catalogId, syncedAt, sample }, { replace });
-    this.stamp = { catalogId, syncedAt, sample };
+    await this.deps.cache.apply(changes, stamp, { replace });
+    this.stamp = stamp;
     const { catalog, terms } = this.state.get();
     const before = replace ? undefined : catalog?.items;
     const items = {

@@ -62,7 +62,7 @@ export const lessonSchema = z.object({
 
 export const bookSchema = z.object({
   ...orderedItem,
-  kind: z.enum(['book', 'transcript']),
+  kind: z.enum(['book', 'transcript']).catch('book'),
   pdfUrl: mediaPath,
   pages: z.int().positive(),
   sizeBytes: count,
@@ -116,6 +116,8 @@ export const CATALOG_LISTS = {
   term: 'terms',
 } as const;
 
+const CATALOG_KINDS = Object.keys(CATALOG_LISTS) as CatalogKind[];
+
 export const catalogReplySchema = z.object({
   catalogId: id,
   syncedAt: stamp,
@@ -129,9 +131,11 @@ export const catalogReplySchema = z.object({
   books: z.array(bookSchema),
   videos: z.array(videoSchema),
   terms: z.array(termSchema),
-  removed: z.array(
-    z.object({ kind: z.enum(['track', 'section', 'lesson', 'book', 'video', 'term']), id }),
-  ),
+  // A later server may remove kinds that this app has never held.
+  removed: z
+    .array(z.looseObject({ kind: z.string() }))
+    .transform((all) => all.filter(({ kind }) => Object.hasOwn(CATALOG_LISTS, kind)))
+    .pipe(z.array(z.looseObject({ kind: z.enum(CATALOG_KINDS), id }))),
 });
 
 export type CatalogKind = keyof typeof CATALOG_LISTS;

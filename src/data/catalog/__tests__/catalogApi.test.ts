@@ -58,3 +58,19 @@ test.each(['https://elsewhere.example/a.mp3', '//elsewhere.example/a.mp3', '/med
     expect(catalog.current.lesson('n1')).toBeUndefined();
   },
 );
+
+test("a later server's unknown kinds are passed over, and the rest of its reply is taken", async () => {
+  const { world, connection, catalog } = await connect();
+  world.server.publish({
+    books: [{ ...world.server.catalog.books[0], id: 'n1', kind: 'manuscript' }],
+    removed: [
+      { kind: 'quiz', id: 'an id/of another form' },
+      { kind: 'lesson', id: 'l1' },
+    ],
+  });
+  expect(await connection.check()).toBe(true);
+  expect([catalog.current.lesson('l1'), catalog.current.book('n1').kind]).toEqual([
+    undefined,
+    'book',
+  ]);
+});

@@ -166,3 +166,18 @@ test('the server is asked again when the network or the app comes back', async (
   await world.goTo('foreground');
   expect(connection.state.get()).toEqual({ network: 'cellular', online: false });
 });
+
+test('after an upgrade, the app fetches the fields that its earlier release dropped', async () => {
+  const { world } = await synced();
+  const { schema, ...headOfRelease1 } = JSON.parse(world.disk.values.get('catalog/head'));
+  world.server.catalog.sections[0].teacher = 'اسم الشارح';
+  const teacher = async () => (await world.launch()).catalog.current.section('s1').teacher;
+  expect(await teacher()).toBeUndefined();
+
+  for (const head of [headOfRelease1, { ...headOfRelease1, schema: schema + 1 }]) {
+    world.disk.values.set('catalog/head', JSON.stringify(head));
+    world.server.asked.length = 0;
+    expect([await teacher(), await teacher()]).toEqual(['اسم الشارح', 'اسم الشارح']);
+    expect(world.server.asked).toEqual([undefined, PUBLISHED_AT]);
+  }
+});
