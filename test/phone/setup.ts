@@ -26,7 +26,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 axios.defaults.adapter = async (config) => {
   const failure = (code: string) => new AxiosError(code, code, config);
   if (phone.network === 'NONE') throw failure(AxiosError.ERR_NETWORK);
-  const reply = phone.server.respond(config.params?.since);
+  const reply = phone.server.respond(config.params);
   if (phone.server.fault === 'slow') {
     await new Promise((resolve) => setTimeout(resolve, config.timeout));
     throw failure(AxiosError.ECONNABORTED);

@@ -74,15 +74,19 @@ export class World {
       mirror: mirror ? this.disk.mirror : undefined,
       serverUrl: 'http://server.test',
       catalogApi: {
-        fetch: async (since) => {
-          if (this.network === 'none' || this.server.fault) throw new Error('unreachable');
-          return this.server.reply(since);
-        },
+        fetch: (since) => this.ask(() => this.server.reply(since)),
+        fetchBrief: () => this.ask(() => this.server.briefReply()),
+        fetchRest: () => this.ask(() => this.server.reply()),
       },
     });
     await foundation.storage.catchUp();
     if (sync) await foundation.connection.check();
     return foundation;
+  }
+
+  private async ask<T>(reply: () => T): Promise<T> {
+    if (this.network === 'none' || this.server.fault) throw new Error('unreachable');
+    return reply();
   }
 
   async setNetwork(kind: NetworkKind): Promise<void> {

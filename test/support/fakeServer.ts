@@ -40,9 +40,15 @@ export class FakeServer {
     return { ...this.catalog, ...Object.fromEntries(changed), removed };
   }
 
+  briefReply() {
+    const { terms, lessons, ...rest } = this.catalog;
+    return { ...rest, brief: true as const, lessons: lessons.map(({ waveform, ...item }) => item) };
+  }
+
   /** What goes over the wire. Undefined where the connection is dropped or left hanging. */
-  respond(since?: string): { status: number; body: string } | undefined {
-    const body = JSON.stringify(this.reply(since));
+  respond({ since, brief }: { since?: string; brief?: unknown } = {}):
+    { status: number; body: string } | undefined {
+    const body = JSON.stringify(brief ? this.briefReply() : this.reply(since));
     if (this.fault === 'drop' || this.fault === 'slow') return undefined;
     if (this.fault === 'error') return { status: 500, body: '{"error":"boom"}' };
     if (this.fault === 'cut-short') return { status: 200, body: body.slice(0, body.length / 2) };

@@ -3,6 +3,7 @@ import { hashText } from '@/core/text/hash';
 import {
   CATALOG_LISTS,
   type Book,
+  type BriefReply,
   type CatalogReply,
   type Lesson,
   type Section,
@@ -25,6 +26,7 @@ export interface TableItems {
 export type Table = keyof TableItems;
 /** What a reply changes in each table. An item of `undefined` is removed. */
 export type TableChanges = { [S in Table]: Map<string, TableItems[S] | undefined> };
+export type BriefChanges = Omit<TableChanges, 'terms' | 'waveforms'> & Partial<TableChanges>;
 
 export const CATALOG_PREFIX = 'catalog/';
 
@@ -49,15 +51,23 @@ export function tableKeyOf(table: Table, id: string): string {
   return `${CATALOG_PREFIX}${table}/${hashText(id) % KEYS_PER_TABLE[table]}`;
 }
 
+const byId = <T extends { id: string }>(items: T[]) =>
+  new Map<string, T | undefined>(items.map((item) => [item.id, item]));
+
+export function briefChanges(reply: Omit<BriefReply, 'brief'>): BriefChanges {
+  const { tracks, sections, lessons, books, videos } = reply;
+  return {
+    tracks: byId(tracks),
+    sections: byId(sections),
+    lessons: byId(lessons),
+    books: byId(books),
+    videos: byId(videos),
+  };
+}
+
 export function tableChanges(reply: CatalogReply): TableChanges {
-  const byId = <T extends { id: string }>(items: T[]) =>
-    new Map<string, T | undefined>(items.map((item) => [item.id, item]));
   const changes: TableChanges = {
-    tracks: byId(reply.tracks),
-    sections: byId(reply.sections),
-    lessons: byId(reply.lessons.map(({ waveform, ...lesson }) => lesson)),
-    books: byId(reply.books),
-    videos: byId(reply.videos),
+    ...briefChanges({ ...reply, lessons: reply.lessons.map(({ waveform, ...lesson }) => lesson) }),
     terms: byId(reply.terms),
     waveforms: new Map(reply.lessons.map(({ id, waveform }) => [id, packWaveform(waveform)])),
   };

@@ -9,8 +9,8 @@ import {
   tableKeys,
   TABLES,
   withChanges,
+  type BriefChanges,
   type Table,
-  type TableChanges,
   type TableItems,
 } from './cacheTables';
 import type { CatalogItems } from './catalog';
@@ -66,10 +66,11 @@ export class CatalogCache {
   }
 
   /** Rejects, having changed nothing, where a part that the changes touch cannot be read. */
-  async apply(changes: TableChanges, stamp: CatalogStamp, { replace }: { replace: boolean }) {
+  async apply(changes: BriefChanges, stamp: CatalogStamp, { replace }: { replace: boolean }) {
     const written = await Promise.all(
       TABLES.map(async (table) => {
-        const changed: Map<string, unknown> = changes[table];
+        const changed: Map<string, unknown> | undefined = changes[table];
+        if (!changed) return [];
         const byKey = groupBy(changed, ([id]) => tableKeyOf(table, id));
         const keys = replace ? tableKeys(table) : [...byKey.keys()];
         const before = replace ? [] : await this.readKeys(keys);

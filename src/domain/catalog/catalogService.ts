@@ -1,5 +1,11 @@
 import { State } from '../observable';
-import { tableChanges, tableKeyOf, withChanges } from './cacheTables';
+import {
+  briefChanges,
+  tableChanges,
+  tableKeyOf,
+  withChanges,
+  type BriefChanges,
+} from './cacheTables';
 import { Catalog } from './catalog';
 import type { CatalogApi } from './catalogApi';
 import type { CatalogCache, CatalogStamp } from './catalogCache';
@@ -68,6 +74,11 @@ export class CatalogService {
 
   private async fetchChanges(): Promise<void> {
     const { catalogApi } = this.deps;
+    if (!this.current) {
+      const first = await catalogApi.fetchBrief();
+      if (!('brief' in first)) return this.take(first, { replace: true });
+      await this.store(briefChanges(first), { ...first, syncedAt: null }, { replace: true });
+    }
     const known = this.stamp;
     // The changes alone would leave out fields that an earlier release of the app dropped.
     if (known?.syncedAt && known.schema === schemaFingerprint()) {
@@ -78,7 +89,8 @@ export class CatalogService {
       const followsOurs = (reply.changesAfter ?? known.syncedAt) === known.syncedAt;
       if (sameCatalog && ahead > 0 && followsOurs && (await this.merge(reply))) return;
     }
-    await this.take(await catalogApi.fetch(), { replace: true });
+    const everything = known?.syncedAt === null ? catalogApi.fetchRest() : catalogApi.fetch();
+    await this.take(await everything, { replace: true });
   }
 
   /** False where the cache turns out to be damaged. */
@@ -89,10 +101,19 @@ export class CatalogService {
     );
   }
 
-  private async take(reply: CatalogReply, { replace }: { replace: boolean }): Promise<void> {
-    const { catalogId, syncedAt, sample } = reply;
+  private async take(reply: CatalogReply, how: { replace: boolean }): Promise<void> {
+    if (reply.sample && this.current?.isSample === false) {
+      throw new Error('The server has lost its catalog, and offers the sample in its place.');
+    }
+    await this.store(tableChanges(reply), reply, how);
+  }
+
+  private async store(
+    changes: BriefChanges,
+    { catalogId, syncedAt, sample }: CatalogStamp,
+    { replace }: { replace: boolean },
+  ): Promise<void> {
     const stamp = { catalogId, syncedAt, sample, schema: schemaFingerprint() };
-    const changes = tableChanges(reply);
     await this.deps.cache.apply(changes, stamp, { replace });
     this.stamp = stamp;
     const { catalog, terms } = this.state.get();
@@ -106,7 +127,7 @@ export class CatalogService {
     };
     this.state.patch({
       catalog: new Catalog(items, sample),
-      terms: terms && withChanges(replace ? undefined : terms, changes.terms),
+      terms: terms && withChanges(replace ? undefined : terms, changes.terms ?? []),
     });
   }
 }

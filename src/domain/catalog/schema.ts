@@ -138,8 +138,15 @@ export const catalogReplySchema = z.object({
     .pipe(z.array(z.looseObject({ kind: z.enum(CATALOG_KINDS), id }))),
 });
 
+/** The catalog without its glossary and waveforms, which are most of its size. */
+export const briefReplySchema = catalogReplySchema.omit({ terms: true }).extend({
+  brief: z.literal(true),
+  lessons: z.array(lessonSchema.omit({ waveform: true })),
+});
+
 export type CatalogKind = keyof typeof CATALOG_LISTS;
 export type CatalogReply = z.infer<typeof catalogReplySchema>;
+export type BriefReply = z.infer<typeof briefReplySchema>;
 export type Track = z.infer<typeof trackSchema>;
 export type Section = z.infer<typeof sectionSchema>;
 export type PublishedLesson = z.infer<typeof lessonSchema>;

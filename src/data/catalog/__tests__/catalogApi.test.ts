@@ -13,8 +13,8 @@ async function connect(timeout?: number) {
   const headers = [];
   const http = createServer((request, response) => {
     headers.push(...Object.keys(request.headers));
-    const since = new URL(request.url, 'http://fake').searchParams.get('since') ?? undefined;
-    const reply = world.server.respond(since);
+    const { searchParams } = new URL(request.url, 'http://fake');
+    const reply = world.server.respond(Object.fromEntries(searchParams));
     if (reply) response.writeHead(reply.status).end(reply.body);
     else if (world.server.fault === 'drop') request.socket.destroy();
   }).listen(0, '127.0.0.1');

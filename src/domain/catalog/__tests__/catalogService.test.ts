@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { World } from '@test/rules/world';
+import { settle, World } from '@test/rules/world';
 import { aCatalog, aLesson, aTerm, PUBLISHED_AT } from '@test/support/catalogFixture';
 import { FakeServer } from '@test/support/fakeServer';
 
@@ -180,4 +180,56 @@ test('after an upgrade, the app fetches the fields that its earlier release drop
     expect([await teacher(), await teacher()]).toEqual(['اسم الشارح', 'اسم الشارح']);
     expect(world.server.asked).toEqual([undefined, PUBLISHED_AT]);
   }
+});
+
+describe('a first launch', () => {
+  async function launchWithRestHeldUp() {
+    const world = new World();
+    const app = await world.launch({ sync: false });
+    const rest = {} as { arrive(); fail() };
+    app.catalogApi.fetchRest = () =>
+      new Promise((resolve, fail) =>
+        Object.assign(rest, { arrive: () => resolve(world.server.reply()), fail }),
+      );
+    void app.connection.check();
+    await settle();
+    return { world, app, rest };
+  }
+
+  test('lists the lessons before the glossary and waveforms arrive, which those wait for', async () => {
+    const { app, rest } = await launchWithRestHeldUp();
+    expect(lessonIds(app)).toEqual(['l1', 'l2', 'l3']);
+    const waiting = Promise.all([app.catalog.waveformOf('l2'), app.catalog.loadTerms()]);
+    await settle();
+    expect(app.catalog.state.get().terms).toBeUndefined();
+    rest.arrive();
+    expect((await waiting)[0]).toHaveLength(200);
+    expect(app.catalog.state.get().terms.size).toBe(2);
+  });
+
+  test('cut off in between keeps the lessons, and gets the rest at the next launch', async () => {
+    const { world, rest } = await launchWithRestHeldUp();
+    rest.fail();
+    expect(lessonIds(await world.launch({ sync: false }))).toEqual(['l1', 'l2', 'l3']);
+    await world.launch();
+    world.server.fault = 'drop';
+    expect(await (await world.launch()).catalog.waveformOf('l2')).toHaveLength(200);
+  });
+
+  test('takes the whole catalog that a server of release 1.0.0 sends in place of a brief one', async () => {
+    const world = new World();
+    world.server.briefReply = () => world.server.reply();
+    expect(await (await world.launch()).catalog.waveformOf('l2')).toHaveLength(200);
+    expect(world.server.asked).toHaveLength(1);
+  });
+});
+
+test('a real catalog replaces the sample, and the sample never replaces a real one', async () => {
+  const sample = aCatalog({ catalogId: 'sample', sample: true, lessons: [aLesson('n1')] });
+  const { world } = await synced(sample);
+  world.server.catalog = aCatalog();
+  expect(lessonIds(await world.launch())).toEqual(['l1', 'l2', 'l3']);
+  world.server.catalog = sample;
+  const app = await world.launch();
+  expect([lessonIds(app), app.connection.state.get().online]).toEqual([['l1', 'l2', 'l3'], false]);
 });
