@@ -31,6 +31,9 @@ test('reads .srt and .vtt as recognisers and Windows write them', async (t) => {
     .replace(/00:00:/g, '00:')}`;
   assert.deepEqual(await read(t, 'a.srt', SRT), CUES);
   assert.deepEqual(await read(t, 'a.vtt', vtt), CUES);
+  assert.deepEqual(await read(t, 'a.vtt', vtt.replace(/\n/g, '\r')), CUES);
+  const styled = vtt.replace('\n\n', '\n\nSTYLE\n::cue { color: red }\n\n');
+  assert.deepEqual(await read(t, 'a.vtt', styled), CUES);
   const windows = `\uFEFF${SRT.replace(/\n/g, '\r\n')}`;
   assert.deepEqual(await read(t, 'a.srt', windows), CUES);
   assert.deepEqual(await read(t, 'a.srt', Buffer.from(windows, 'utf16le')), CUES);
