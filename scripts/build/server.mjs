@@ -9,6 +9,7 @@ export default async function buildServer(outdir) {
       durus: 'server/cli/main.ts',
       serveWorker: 'server/cli/serveWorker.ts',
       catalogWorker: 'server/api/catalogWorker.ts',
+      searchWorker: 'server/api/searchWorker.ts',
     },
     outdir,
     tsconfig: 'server/tsconfig.json',

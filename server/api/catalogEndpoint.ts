@@ -1,8 +1,9 @@
 import type { FastifyInstance } from 'fastify';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 
-import { CatalogRenderer } from './catalogRenderer';
+import type { RenderJob } from './catalogWorker';
 import { chooseEncoding } from './encoding';
+import { JobThread } from './jobThread';
 import { JsonReplyCache, writeJsonReply } from './jsonReplies';
 import { LiveCatalog, type CatalogVersion } from './liveCatalog';
 import { roundDownSince } from './since';
@@ -12,7 +13,7 @@ const BAD_SINCE = 'since must be an ISO 8601 time with its zone, such as 2026-01
 /** GET /catalog, and GET /health, which says whether /catalog can answer. */
 export class CatalogEndpoint {
   private readonly catalog: LiveCatalog;
-  private readonly renderer = new CatalogRenderer();
+  private readonly renderer = new JobThread<RenderJob, Uint8Array>('catalogWorker');
   private readonly replies = new JsonReplyCache({ 'cache-control': 'no-cache' });
   private usual?: { version: CatalogVersion; names: Map<string, string> };
 
@@ -33,7 +34,8 @@ export class CatalogEndpoint {
         const json = await this.replies.get(
           replyName(version, since),
           chooseEncoding(request),
-          () => this.renderer.render({ dataDir: version.dataDir, since }),
+          async () =>
+            Buffer.from((await this.renderer.run({ dataDir: version.dataDir, since })).buffer),
         );
         writeJsonReply(request.raw, reply.hijack().raw, json);
       },

@@ -1,4 +1,4 @@
-/** The thread that turns a catalog into JSON. See CatalogRenderer. */
+/** The thread that turns a catalog into JSON. Thousands of lessons would hold up every audio stream. */
 import { parentPort } from 'node:worker_threads';
 
 import type { CatalogReply } from '@/domain/catalog/schema';

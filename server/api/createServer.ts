@@ -5,6 +5,7 @@ import path from 'node:path';
 import { CatalogEndpoint } from './catalogEndpoint';
 import { COMMON_HEADERS } from './headers';
 import { mediaRoutes } from './mediaRoutes';
+import { searchRoute } from './searchRoute';
 import { webRoutes } from './webRoutes';
 
 /** Longer than a proxy's usual 60 s, so that it never reuses a connection that is closing. */
@@ -49,6 +50,7 @@ export function createServer({ dataDir, webDir, sampleDir }: ServerFolders): Fas
 
   catalog.addRoutes(app);
   app.register(mediaRoutes, { dataDir, sampleDir });
+  app.register(searchRoute, { dataDir, sampleDir });
   app.register(webRoutes, { root: path.resolve(webDir) });
   return app;
 }

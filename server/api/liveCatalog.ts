@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import { openCatalogReader, type CatalogReader } from '../db/catalogReader';
 
 /** One published state of one data folder. */
@@ -36,6 +38,13 @@ export class LiveCatalog {
     this.checkedThisTurn = true;
     setImmediate(() => (this.checkedThisTurn = false));
     return this.version;
+  }
+
+  /** Undefined where nothing with any text has been published since search had an index. */
+  searchIndexFile(): string | undefined {
+    const { dataDir } = this.current();
+    const url = (this.published ?? this.sample)?.files().searchUrl;
+    return url && path.join(dataDir, url);
   }
 
   close(): void {

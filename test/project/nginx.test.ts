@@ -1,14 +1,20 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
 import { readFileSync, readdirSync, rmSync } from 'node:fs';
+import https from 'node:https';
 import { userInfo } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
+import { json } from 'node:stream/consumers';
 import { brotliDecompressSync } from 'node:zlib';
+
+import { searchReplySchema } from '@/domain/search/hits';
 
 import { day, lessonRows, writeCatalog, writeFiles } from '../../server/api/__tests__/dataFolder';
 import { send } from '../../server/api/__tests__/testServer';
+import { publishTexts } from '../../server/search/__tests__/publishTexts';
 import {
   PROJECT_DIR,
   freePort,
@@ -37,10 +43,10 @@ function makeCertificate(folder: string): Buffer {
 }
 
 /** The shipped file, changed only in where it listens, keeps its files and finds the origin. */
-async function startCache(root: string, name: string, origin: string) {
+async function startCache(root: string, name: string, origin: string, configFile: string) {
   const folder = path.join(root, name);
   const [httpPort, httpsPort] = [await freePort(), await freePort()];
-  const config = readFileSync(path.join(PROJECT_DIR, 'deploy/nginx.conf'), 'utf8')
+  const config = readFileSync(path.join(PROJECT_DIR, configFile), 'utf8')
     .replace('user www-data', `user ${userInfo().username}`)
     .replace('worker_processes auto', 'worker_processes 1')
     .replace('127.0.0.1:8080', new URL(origin).host)
@@ -54,7 +60,7 @@ async function startCache(root: string, name: string, origin: string) {
   return { ...nginx, folder, httpPort, origin: `https://127.0.0.1:${httpsPort}` };
 }
 
-test('two nginx caches in front of one server', async (t) => {
+test('two nginx caches in front of one server, one with the config of 1.0.0', async (t) => {
   const root = makeScratchFolder();
   const dataDir = path.join(root, 'data');
   const lesson = randomBytes(3.5 * MIB);
@@ -68,7 +74,10 @@ test('two nginx caches in front of one server', async (t) => {
     await Promise.all([durus, ...caches].map(({ stop }) => stop()));
     rmSync(root, { recursive: true, force: true });
   });
-  for (const name of ['first', 'second']) caches.push(await startCache(root, name, durus.origin));
+  caches.push(await startCache(root, 'current', durus.origin, 'deploy/nginx.conf'));
+  caches.push(
+    await startCache(root, 'old', durus.origin, 'test/project/fixtures/nginx-1.0.0.conf'),
+  );
 
   const askEach = (target: string, headers = {}) =>
     Promise.all(caches.map(({ origin }) => send(origin, target, headers, { ca })));
@@ -110,6 +119,29 @@ test('two nginx caches in front of one server', async (t) => {
     assert.equal(headers.location, 'https://127.0.0.1/tracks');
   });
 
+  await t.test('pass each search on, though they drop its Content-Type', async () => {
+    await publishTexts(dataDir, { books: { one: ['طلب العلم', 'حفظ الوقت'] } }, Date.parse(day(1)));
+    for (const { origin } of caches) {
+      for (const [page, q] of ['طلب العلم', 'حفظ الوقت'].entries()) {
+        const headers = { 'content-type': 'application/json' };
+        const request = https.request(`${origin}/search`, {
+          method: 'POST',
+          headers,
+          ca,
+          agent: false,
+        });
+        const [response] = await once(request.end(JSON.stringify({ q })), 'response');
+        assert.equal(response.headers['cache-control'], 'no-store');
+        const { hits } = searchReplySchema.parse(await json(response));
+        assert.deepEqual(
+          hits.map((hit) => 'page' in hit && hit.page),
+          [page + 1],
+        );
+      }
+    }
+    writeCatalog(dataDir, lessonRows(1, day(1)));
+  });
+
   await t.test('pick up a publish', async () => {
     const unchanged = `/catalog?since=${day(1)}`;
     assert.equal(await lessonCounts(unchanged), '0,0');
@@ -137,7 +169,7 @@ test('two nginx caches in front of one server', async (t) => {
       const logged = logs.map((name) => readFileSync(path.join(folder, name), 'utf8')).join('');
       assert.match(logged, / 200 STALE /);
       assert.match(logged, / 502 /);
-      assert.doesNotMatch(logged + output(), /127\.0\.0\.1/);
+      assert.doesNotMatch(logged + output(), /127\.0\.0\.1|العلم/);
     }
   });
 });

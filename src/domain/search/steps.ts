@@ -1,0 +1,35 @@
+/** Work that pauses at each `yield`, and so can share a thread with typing. */
+export type Steps<T> = Generator<void, T>;
+
+export interface Pace {
+  now(): number;
+  /** Resolves once input has been handled, and a frame drawn if one is due. */
+  breathe(): Promise<void>;
+}
+
+/** A third of a frame. */
+const SLICE_MS = 5;
+
+export function runAtOnce<T>(steps: Steps<T>): T {
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
+
+/** Lets the screen draw between slices of the work. Rejects once `signal` is aborted. */
+export async function runInSlices<T>(
+  steps: Steps<T>,
+  pace: Pace,
+  signal?: AbortSignal,
+): Promise<T> {
+  for (;;) {
+    await pace.breathe();
+    if (signal?.aborted) throw new Error('The work was no longer wanted.');
+    const until = pace.now() + SLICE_MS;
+    do {
+      const step = steps.next();
+      if (step.done) return step.value;
+    } while (pace.now() < until);
+  }
+}

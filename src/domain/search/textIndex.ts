@@ -1,0 +1,107 @@
+import { groupBy } from '@/core/groupBy';
+import type { Range } from '@/core/text/spelling';
+
+import { gramsIn, gramsOf, likeliestWindows } from './grams';
+import { matchPassage, type Finding } from './hits';
+import type { Matcher } from './matching/matcher';
+import { windowsOf, type Passage } from './passages/passage';
+import type { Steps } from './steps';
+
+/** A window has fewer grams than this many bits can count. */
+const SLOT_BITS = 8;
+const SLOT_MASK = 2 ** SLOT_BITS - 1;
+const NONE = -1;
+const WINDOWS_TRIED = 60;
+const PASSAGES_A_STEP = 16;
+
+interface Window extends Range {
+  passage: Passage;
+  /** For each of its grams, the slot where that gram's bucket was last used before. */
+  earlier: Int32Array;
+}
+
+/** One book or lesson in memory. Its grams are chained as in a compressor, at four bytes a letter. */
+export class TextIndex {
+  private readonly passages: Passage[] = [];
+  private readonly windows: Window[] = [];
+  private readonly latest: Int32Array;
+  private readonly shift: number;
+
+  private constructor(
+    private readonly id: string,
+    letters: number,
+  ) {
+    const bucketBits = Math.min(18, Math.ceil(Math.log2(letters + 2)));
+    this.latest = new Int32Array(2 ** bucketBits).fill(NONE);
+    this.shift = 32 - bucketBits;
+  }
+
+  static *build(id: string, batches: Iterable<Passage[]>): Steps<TextIndex> {
+    const passages: Passage[] = [];
+    for (const batch of batches) {
+      passages.push(...batch);
+      yield;
+    }
+    const index = new TextIndex(
+      id,
+      passages.reduce((sum, { spelled }) => sum + spelled.length, 0),
+    );
+    for (const passage of passages) {
+      index.add(passage);
+      yield;
+    }
+    return index;
+  }
+
+  /** Every passage that has the phrase or its words, and those of the likeliest that come near. */
+  *find(matcher: Matcher): Steps<Finding[]> {
+    const windowsByGram: number[][] = [];
+    for (const gram of gramsOf(matcher.query)) {
+      windowsByGram.push(this.windowsWith(gram));
+      yield;
+    }
+    const likeliest = likeliestWindows(windowsByGram, this.windows.length, WINDOWS_TRIED);
+    const tried = groupBy(
+      likeliest.flatMap((n) => this.windows[n] ?? []),
+      (w) => w.passage,
+    );
+    const findings: Finding[] = [];
+    for (const [n, passage] of this.passages.entries()) {
+      const windows = tried.get(passage);
+      const match = matchPassage(matcher, passage, windows ?? []);
+      if (match) findings.push({ id: this.id, passage, match });
+      if (windows || n % PASSAGES_A_STEP === 0) yield;
+    }
+    return findings;
+  }
+
+  private add(passage: Passage): void {
+    const { latest, shift } = this;
+    this.passages.push(passage);
+    for (const range of windowsOf(passage)) {
+      const grams = gramsIn(passage.spelled.slice(range.start, range.end));
+      const earlier = new Int32Array(grams.length);
+      const first = this.windows.length << SLOT_BITS;
+      for (let n = 0; n < grams.length; n++) {
+        const bucket = bucketOf(grams[n]!, shift);
+        earlier[n] = latest[bucket]!;
+        latest[bucket] = first + n;
+      }
+      this.windows.push({ ...range, passage, earlier });
+    }
+  }
+
+  private windowsWith(gram: number): number[] {
+    const found: number[] = [];
+    let last = NONE;
+    for (let slot = this.latest[bucketOf(gram, this.shift)]!; slot !== NONE;) {
+      const window = slot >> SLOT_BITS;
+      if (window !== last) found.push((last = window));
+      slot = this.windows[window]!.earlier[slot & SLOT_MASK]!;
+    }
+    return found;
+  }
+}
+
+/** Fibonacci hashing. */
+const bucketOf = (gram: number, shift: number) => Math.imul(gram, 0x9e3779b1) >>> shift;
