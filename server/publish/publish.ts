@@ -14,6 +14,7 @@ import { Identities } from './ids/identities';
 import { MediaPipeline } from './pipeline/mediaPipeline';
 import type { PublishOutput } from './output/output';
 import * as report from './output/report';
+import { publishSearchIndex } from './searchStage';
 import { markStartOfPublish, refuseLostCatalog } from './workspace/lostCatalog';
 import { SourceHashes } from './workspace/sourceHashes';
 import { Withdrawal } from './workspace/withdrawal';
@@ -104,7 +105,9 @@ export async function publish(options: PublishOptions): Promise<void> {
       book: (file) => ({ ...media.books.get(hashes.of(file))!, id: ids.of(file).id }),
     });
     const items = catalogItems(source, ids, media, followed);
-    const revision = reviseCatalog(previous, items, { sample, now: now() });
+    const searchUrl = await publishSearchIndex(workspace, items, stored?.files.searchUrl);
+    const files = searchUrl ? { searchUrl } : {};
+    const revision = reviseCatalog(previous, items, { sample, now: now(), files });
     const withdrawal = new Withdrawal(workspace, stored, { now: now(), purge });
     const catalog = await withdrawal.withExpiries(revision.catalog);
     await commit(workspace, catalog, stored);
