@@ -22,7 +22,7 @@ async function openFixture(fixture: object = STORE_V1, place: 'values' | 'mirror
 }
 
 /** A field that a migration has renamed or reshaped is put back here as it was stored. */
-const asVersion1 = {};
+const asVersion1 = { downloads: (download) => ({ ...download, edition: download.wanted }) };
 const inFirstShape = (name: string, record: object) => asVersion1[name]?.(record) ?? record;
 
 test.each([

@@ -3,7 +3,7 @@ import type { BackupRule } from './backup/backupRule';
 import * as rules from './backup/rules';
 import { bookmarkSchema } from './bookmarks/record';
 import { certificateSchema } from './certificates/record';
-import { downloadSchema } from './downloads/record';
+import { downloadFromVersion1, downloadSchema } from './downloads/record';
 import { listeningSchema, NOT_LISTENING } from './playback/record';
 import { lessonProgressSchema } from './progress/record';
 import { readingStateSchema } from './reading/record';
@@ -55,7 +55,7 @@ export const RECORD_KINDS = {
   }),
   downloads: many({
     schema: downloadSchema,
-    migrations: [],
+    migrations: [downloadFromVersion1],
     // The server can give them again.
     backup: null,
     mirrored: false,

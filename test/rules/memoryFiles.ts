@@ -14,8 +14,9 @@ export class MemoryFiles {
     this.media = new FakeMedia(() => world.server);
   }
 
+  /** The files and folders, but not what the folders hold. */
   get names(): string[] {
-    return [...this.stored.keys()].sort();
+    return [...new Set([...this.stored.keys()].map((name) => name.split('/')[0]))].sort();
   }
 
   put(name: string, content: Buffer, size = content.length): void {
@@ -34,7 +35,7 @@ export class MemoryFiles {
         new Promise((resolve, reject) => {
           signal.addEventListener('abort', () => reject(new MediaError('connection')));
           const receive = async () => {
-            for await (const arrived of this.media.get(url)) {
+            for await (const arrived of this.media.get(url, this.stored.get(name)?.size)) {
               await alive();
               if (signal.aborted) return;
               this.put(name, arrived);
@@ -53,7 +54,11 @@ export class MemoryFiles {
       open: async (name) => ({ uri: `memory:${name}`, release: () => {} }),
       readText: async (name) => content(name).toString(),
       readBytes: async (name) => content(name),
-      remove: async (name) => void this.stored.delete(name),
+      remove: async (name) => {
+        if (this.stored.delete(name) || name.includes('.')) return;
+        for (const key of this.stored.keys())
+          if (key.startsWith(`${name}/`)) this.stored.delete(key);
+      },
       clear: async () => this.stored.clear(),
       freeBytes: async () => this.freeBytes,
     };

@@ -6,6 +6,8 @@ type MediaFault = 'error' | 'captive-portal' | 'cut' | 'cut-silently';
 export class FakeMedia {
   /** The path of each request so far. */
   readonly asked: string[] = [];
+  /** The byte that each request for the rest of a file started at. */
+  readonly resumedAt: number[] = [];
   private readonly served = new Map<string, Buffer>();
   private readonly faults = new Map<string, MediaFault>();
   private readonly gates = new Map<string, Promise<void>>();
@@ -34,9 +36,10 @@ export class FakeMedia {
   }
 
   /** Yields all that has arrived so far. Throws `HTTP <status>`, or that the connection is lost. */
-  async *get(url: string): AsyncGenerator<Buffer> {
+  async *get(url: string, heldBytes = 0): AsyncGenerator<Buffer> {
     const path = url.slice(url.indexOf('/media/'));
     this.asked.push(path);
+    if (heldBytes > 0) this.resumedAt.push(heldBytes);
     const fault = this.faults.get(path) ?? this.server().fault;
     if (fault === 'drop' || fault === 'slow') throw new Error('The connection was lost');
     if (fault === 'captive-portal') return yield Buffer.from('<html>Sign in</html>');
@@ -50,12 +53,16 @@ export class FakeMedia {
 
   private contentOf(path: string): Buffer | undefined {
     if (this.served.has(path)) return this.served.get(path);
-    const { lessons, books, videos } = this.server().catalog;
-    const item = [...lessons, ...books, ...videos].find((i) => Object.values(i).includes(path));
+    const { sections, lessons, books, videos } = this.server().catalog;
+    const folder = path.slice(0, path.lastIndexOf('/'));
+    const item = [...books, ...videos, ...sections, ...lessons].find((i) =>
+      Object.values(i).some((value) => value === path || value === folder),
+    );
     if (!item) return undefined;
     if (path.endsWith('.webp')) return Buffer.from('RIFF....WEBP');
     if (path.endsWith('.jpg')) return Buffer.from([0xff, 0xd8, 0xff, 0xd9]);
-    if (!('pages' in item) || !path.endsWith('.json')) return Buffer.alloc(item.sizeBytes);
+    if (!path.endsWith('.json')) return Buffer.alloc(item.sizeBytes);
+    if (!('pages' in item)) return Buffer.from('{}');
     const each = <T>(value: T) => Array.from({ length: item.pages }, () => value);
     const outline = { v: 1, chapters: [], labels: null, aspects: each(0.7) };
     const text = { v: 1, ocr: false, pages: each({ layer: '', ocr: '' }) };

@@ -4,43 +4,17 @@ import { MediaError, type FileStore } from '@/domain/downloads/ports';
 
 import { network } from '../system/network';
 import { limitWait } from './limitWait';
-
-/** The library gives the cause only in the message. */
-function toMediaError(error: unknown): MediaError {
-  const message = String(error);
-  if (/HTTP \d{3}/.test(message)) return new MediaError('server', error);
-  const full = /ENOSPC|no space left|enough space/i.test(message);
-  return new MediaError(full ? 'no-space' : 'connection', error);
-}
+import { PhoneTasks } from './phoneTasks';
 
 export function createPhoneFileStore(): FileStore {
   const folder = new Directory(Paths.document, 'media');
   const fileAt = (name: string) => new File(folder, name);
+  const tasks = new PhoneTasks();
 
-  async function remove(name: string): Promise<void> {
-    const file = fileAt(name);
-    if (file.exists) file.delete();
+  function deleteNow(name: string): void {
+    const entry = [fileAt(name), new Directory(folder, name)].find(({ exists }) => exists);
+    entry?.delete();
   }
-
-  const download = (url: string, name: string, signal: AbortSignal, onBytes: (n: number) => void) =>
-    new Promise<void>((resolve, reject) => {
-      folder.create({ idempotent: true });
-      const task = File.createDownloadTask(url, fileAt(name), {
-        signal,
-        onProgress: ({ bytesWritten }) => onBytes(bytesWritten),
-      });
-      // On Android a cancelled task may never settle.
-      signal.addEventListener('abort', () => reject(new MediaError('connection')));
-      task
-        .downloadAsync()
-        .then(
-          () => resolve(),
-          (error: unknown) => reject(toMediaError(error)),
-        )
-        // One that does settle may have written its file after the cancel.
-        .then(() => (signal.aborted ? remove(name) : undefined))
-        .catch(() => undefined);
-    });
 
   return {
     list: async () => (folder.exists ? folder.list().map(({ name }) => name) : []),
@@ -48,24 +22,36 @@ export function createPhoneFileStore(): FileStore {
       const file = fileAt(name);
       return file.exists ? { size: file.size, storedAt: file.lastModified ?? 0 } : undefined;
     },
-    async fetch(url, name, { signal, onBytes }) {
+    async fetch(url, name, { signal, onBytes, resumable }) {
       // iOS would wait for a network, for days, and say nothing.
       if ((await network.current()) === 'none' || signal.aborted)
         throw new MediaError('connection');
+      folder.create({ idempotent: true });
       const stop = new AbortController();
       signal.addEventListener('abort', () => stop.abort());
       const answered = limitWait(() => stop.abort());
-      await download(url, name, stop.signal, (written) => {
+      const onAnswer = (written: number) => {
         answered();
         onBytes(written);
-      }).finally(answered);
+      };
+      await tasks
+        .download(url, fileAt(name), { signal: stop.signal, onBytes: onAnswer, resumable })
+        .finally(answered);
     },
-    rename: (from, to) => fileAt(from).move(fileAt(to), { overwrite: true }),
+    async rename(from, to) {
+      const target = fileAt(to);
+      if (to.includes('/')) target.parentDirectory.create({ idempotent: true });
+      await fileAt(from).move(target, { overwrite: true });
+    },
     open: async (name) => ({ uri: fileAt(name).uri, release: () => undefined }),
     readText: (name) => fileAt(name).text(),
     readBytes: (name) => fileAt(name).bytes(),
-    remove,
+    async remove(name) {
+      tasks.forget(name, () => deleteNow(name));
+      deleteNow(name);
+    },
     async clear() {
+      for (const name of tasks.names) tasks.forget(name, () => deleteNow(name));
       if (folder.exists) folder.delete();
     },
     freeBytes: async () => Paths.availableDiskSpace ?? undefined,

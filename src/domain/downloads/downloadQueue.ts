@@ -1,12 +1,14 @@
 import type { Foundation } from '../foundation';
 import { State } from '../observable';
-import { pathsOf, sameEdition } from './edition';
+import { sameCopy } from './copy';
+import { fetchCopy } from './fetchCopy';
 import type { MediaFiles } from './mediaFiles';
 import { MediaError, type DownloadDevices, type DownloadProgress } from './ports';
 import type { Download, Failure } from './record';
-import { inQueueOrder, isPending, MAX_RUNNING, obstacleTo, withState } from './rules';
+import { Retries } from './retries';
+import { copiesOf, inQueueOrder, isPending, MAX_RUNNING, obstacleTo, withState } from './rules';
 
-type Deps = Pick<Foundation, 'records' | 'storage' | 'connection'> &
+type Deps = Pick<Foundation, 'records' | 'storage' | 'connection' | 'clock' | 'lifecycle'> &
   DownloadDevices & { mediaFiles: MediaFiles };
 
 interface Run {
@@ -20,9 +22,13 @@ export class DownloadQueue {
   private readonly runs = new Map<string, Run>();
   private turn: 'none' | 'awaited' | { end(): void } = 'none';
   private halted = false;
+  private readonly retries: Retries;
 
   constructor(private readonly deps: Deps) {
     const { records, connection, otherTabs } = deps;
+    this.retries = new Retries(deps);
+    this.retries.due.subscribe(() => this.advance());
+    this.retries.linkReturned.subscribe(() => this.requeueCutOff());
     records.downloads.subscribe(({ size }) => {
       if (size === 0) this.halted = false;
       this.advance();
@@ -31,6 +37,7 @@ export class DownloadQueue {
     connection.state.subscribe(() => this.advance());
     otherTabs?.onProgress((progress) => this.progress.patch(progress));
     void this.takeTurn();
+    this.requeueCutOff();
   }
 
   /** For erasing: nothing runs or is written until the records are gone, or `resume`. */
@@ -47,8 +54,8 @@ export class DownloadQueue {
     const { downloads } = this.deps.records;
     for (const [id, { download, stop }] of this.runs) {
       const current = downloads.find(id);
-      const wanted = current && sameEdition(current.edition, download.edition);
-      if (!wanted || this.obstacleTo(current) === 'wifi') stop.abort();
+      const stillWanted = current && sameCopy(current.wanted, download.wanted);
+      if (!stillWanted || this.obstacleTo(current) === 'wifi') stop.abort();
     }
     if (this.turn === 'awaited' || this.runs.size >= MAX_RUNNING) return;
     const next = this.halted ? [] : this.startable().slice(0, MAX_RUNNING - this.runs.size);
@@ -66,7 +73,8 @@ export class DownloadQueue {
   }
 
   private startable(): Download[] {
-    const waiting = (d: Download) => isPending(d) && !this.runs.has(d.itemId);
+    const waiting = (d: Download) =>
+      isPending(d) && !this.runs.has(d.itemId) && !this.retries.isResting(d.itemId);
     const downloads = this.deps.records.downloads.get().values();
     return inQueueOrder(downloads.filter((d) => waiting(d) && !this.obstacleTo(d)));
   }
@@ -92,42 +100,47 @@ export class DownloadQueue {
   }
 
   private async run({ download, stop }: Run): Promise<void> {
-    const { mediaFiles, connection, records } = this.deps;
-    const { itemId, edition } = download;
-    const fetched: string[] = [];
+    const { mediaFiles, records } = this.deps;
+    const { itemId, wanted } = download;
     try {
       await this.settle(download, 'downloading');
       // Another tab may have finished it, unknown to this one until that write.
       if (records.downloads.find(itemId)?.state !== 'downloading') return;
       const onProgress = (share: number) => this.report(itemId, Math.floor(share * 100));
-      // The small files come first, so that their failure does not waste the large one.
-      for (const file of [...edition.extras.map((path) => ({ path })), edition]) {
-        const watcher = { signal: stop.signal, onProgress };
-        if (await mediaFiles.obtain(file, watcher)) fetched.push(file.path);
-      }
-      await this.settle(download, 'done');
-      await mediaFiles.discard([...fetched, ...pathsOf(download.previous)]).catch(() => undefined);
+      const totalBytes = await fetchCopy(this.deps, wanted, { signal: stop.signal, onProgress });
+      await this.settle({ ...download, wanted: { ...wanted, totalBytes } }, 'done');
     } catch (error) {
       const failure = error instanceof MediaError ? error.failure : 'storage';
-      const stopped = stop.signal.aborted;
-      await (stopped ? this.settle(download, 'queued') : this.settle(download, 'failed', failure));
-      await mediaFiles.discard(fetched).catch(() => undefined);
-      // If the server is gone, the rest of the queue waits for it instead of failing too.
-      if (!stopped) await connection.check();
+      const percent = this.progress.get()[itemId] ?? 0;
+      const again = stop.signal.aborted || (await this.retries.allow(itemId, failure, percent));
+      await (again ? this.settle(download, 'queued') : this.settle(download, 'failed', failure));
     } finally {
+      await mediaFiles.discard(copiesOf(download)).catch(() => undefined);
       this.runs.delete(itemId);
       this.report(itemId, undefined);
       this.advance();
     }
   }
 
-  /** Changes nothing if the download has since been deleted, finished or given a new edition. */
-  private async settle({ itemId, edition }: Download, state: Download['state'], error?: Failure) {
+  /** Those that a bad link made fail get another chance with each new link, and each launch. */
+  private requeueCutOff(): void {
+    const { downloads } = this.deps.records;
+    const requeue = (d?: Download) => (d?.error === 'connection' ? withState(d, 'queued') : d);
+    const cutOff = downloads
+      .get()
+      .values()
+      .filter(({ error }) => error === 'connection');
+    if (this.halted || cutOff.length === 0) return;
+    void downloads.updateMany(cutOff.map(({ itemId }) => [itemId, requeue]));
+  }
+
+  /** Changes nothing if the download has since been deleted, finished or given a new copy. */
+  private async settle({ itemId, wanted }: Download, state: Download['state'], error?: Failure) {
     const { downloads } = this.deps.records;
     if (this.halted || !downloads.find(itemId)) return;
     await downloads.update(itemId, (current) =>
-      current && isPending(current) && sameEdition(current.edition, edition)
-        ? withState(current, state, error)
+      current && isPending(current) && sameCopy(current.wanted, wanted)
+        ? withState({ ...current, wanted }, state, error)
         : current,
     );
   }

@@ -1,19 +1,21 @@
 import type { Foundation } from '../foundation';
 import type { Change } from '../storage/collection';
+import { copyOfItem, fileNameOf, findItem, pathsOf, sameCopy, typeOf, type Item } from './copy';
 import { DownloadQueue } from './downloadQueue';
-import { editionOfItem, fileNameOf, findItem, pathsOf, sameEdition } from './edition';
 import type { MediaFiles } from './mediaFiles';
 import type { DownloadDevices } from './ports';
-import type { Download, Edition, ItemType } from './record';
+import type { Download, ItemType } from './record';
 import {
+  bytesToDownload,
   canQueue,
+  copiesOf,
   copyOf,
   isPending,
+  lacksPictures,
   leavesRoom,
-  totalBytes,
-  withEdition,
   withoutCopy,
   withState,
+  withWanted,
 } from './rules';
 
 type Deps = Foundation & DownloadDevices & { mediaFiles: MediaFiles };
@@ -35,33 +37,34 @@ export class DownloadService {
     return this.queue.progress;
   }
 
+  add(itemType: ItemType, ids: string[], options?: { anyNetwork?: boolean }) {
+    const items = ids.flatMap((id) => findItem(this.deps.catalog.current, itemType, id) ?? []);
+    return this.addItems(items, options);
+  }
+
   /** Queues those that are neither on the device nor on their way, all of them or none. */
-  async add(
-    itemType: ItemType,
-    ids: string[],
-    { anyNetwork = false } = {},
-  ): Promise<'queued' | 'no-space'> {
-    const { catalog, files, mediaFiles, records } = this.deps;
-    const erased = mediaFiles.watchForErasure();
+  async addItems(asked: Item[], { anyNetwork = false } = {}): Promise<'queued' | 'no-space'> {
+    const { catalog, files, records, storage } = this.deps;
+    const erased = storage.watchForErasure();
     const freeBytes = await files.freeBytes();
-    const items = ids
-      .filter((id) => canQueue(records.downloads.find(id)))
-      .flatMap((id) => findItem(catalog.current, itemType, id) ?? []);
+    const items = asked.filter(({ id }) => canQueue(records.downloads.find(id)));
     if (items.length === 0 || erased()) return 'queued';
-    if (!leavesRoom(freeBytes, totalBytes(items))) return 'no-space';
+    if (!leavesRoom(freeBytes, bytesToDownload(items))) return 'no-space';
 
     const first = this.nextOrder();
     this.queue.resume();
     await records.downloads.updateMany(
       items.map((item, i) => {
         const { id: itemId, title } = item;
-        const fields = { itemId, itemType, title, order: first + i, anyNetwork };
-        const edition = editionOfItem(item);
+        const fields = { itemId, itemType: typeOf(item), title, order: first + i, anyNetwork };
+        const wanted = copyOfItem(item, catalog.current);
         const change: Change<Download> = (old) =>
-          canQueue(old) ? withState({ ...fields, edition, previous: copyOf(old) }, 'queued') : old;
+          canQueue(old) ? withState({ ...fields, wanted, previous: copyOf(old) }, 'queued') : old;
         return [itemId, change];
       }),
     );
+    // The catalog may have changed since the items were taken from it.
+    this.followCatalog();
     return 'queued';
   }
 
@@ -85,7 +88,7 @@ export class DownloadService {
   cancel(ids: string[]): Promise<void> {
     return this.changeAndDiscard(ids, (download) => {
       const copy = copyOf(download);
-      return copy && withState({ ...download, edition: copy }, 'done');
+      return copy && withState({ ...download, wanted: copy }, 'done');
     });
   }
 
@@ -96,7 +99,7 @@ export class DownloadService {
 
   /** Frees all the space that it can: the cache goes too. */
   async removeAll(): Promise<void> {
-    await this.change(this.allIds(), () => undefined);
+    await this.remove(this.allIds());
     await this.deps.mediaFiles.emptyCache().catch(() => undefined);
   }
 
@@ -105,8 +108,8 @@ export class DownloadService {
     await Promise.all([this.eraseFiles(), this.change(this.allIds(), () => undefined)]);
   }
 
-  markLost(itemId: string, copy: Edition): Promise<void> {
-    return this.change([itemId], (download) => withoutCopy(download, copy));
+  markLost(itemId: string, path: string): Promise<void> {
+    return this.change([itemId], (download) => withoutCopy(download, path));
   }
 
   private eraseFiles(): Promise<void> {
@@ -115,15 +118,22 @@ export class DownloadService {
   }
 
   private followCatalog(): void {
-    const { catalog, records } = this.deps;
+    const { catalog, records, streamsPdf } = this.deps;
+    const changes = new Map<string, (old: Download) => Download>();
     for (const download of records.downloads.get().values()) {
       const item = findItem(catalog.current, download.itemType, download.itemId);
       if (!item) continue;
       const { id, title } = item;
-      const edition = editionOfItem(item);
-      if (title === download.title && sameEdition(edition, download.edition)) continue;
-      void this.changeAndDiscard([id], (current) => withEdition({ ...current, title }, edition));
+      const wanted = copyOfItem(item, catalog.current);
+      if (title === download.title && sameCopy(wanted, download.wanted)) continue;
+      changes.set(id, (old) => {
+        // A browser may have no PDF viewer, so there such a book is unreadable offline until then.
+        const anyNetwork = old.anyNetwork || (streamsPdf && lacksPictures(old));
+        return withWanted({ ...old, title, anyNetwork }, wanted);
+      });
     }
+    if (changes.size === 0) return;
+    void this.changeAndDiscard([...changes.keys()], (old) => changes.get(old.itemId)?.(old));
   }
 
   private async findLostFiles(): Promise<void> {
@@ -134,20 +144,17 @@ export class DownloadService {
     if (!names) return;
     const present = new Set(names);
     for (const download of downloads) {
-      const copy = copyOf(download);
-      const whole = pathsOf(copy).every((path) => present.has(fileNameOf(path)));
-      if (copy && !whole) void this.markLost(download.itemId, copy);
+      const lost = pathsOf(copyOf(download)).find((path) => !present.has(fileNameOf(path)));
+      if (lost) void this.markLost(download.itemId, lost);
     }
   }
 
   private async changeAndDiscard(ids: string[], change: (old: Download) => Download | undefined) {
     const { records, mediaFiles } = this.deps;
-    const paths = ids
-      .map((id) => records.downloads.find(id))
-      .flatMap((download) => [download?.edition, download?.previous].flatMap(pathsOf));
+    const copies = ids.flatMap((id) => records.downloads.find(id) ?? []).flatMap(copiesOf);
     await this.change(ids, change);
     // What cannot be deleted now is tidied away at the next launch.
-    await mediaFiles.discard(paths).catch(() => undefined);
+    await mediaFiles.discard(copies).catch(() => undefined);
   }
 
   /** Never brings back a record that is gone. */

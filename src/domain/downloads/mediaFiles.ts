@@ -1,15 +1,22 @@
 import type { Foundation } from '../foundation';
-import { fileNameOf, pathsOf, type MediaFile } from './edition';
+import { Claims } from './claims';
+import { fileNameOf, pathsOf, type MediaFile } from './copy';
 import type { DownloadDevices } from './ports';
-import { CACHE_LIMIT, copyOf, isPending } from './rules';
-import { PART, stoppedError, Transfers, type Watcher } from './transfers';
+import type { Copy } from './record';
+import { CACHE_LIMIT } from './rules';
+import { PART, partOf, stoppedError, Transfers, type Watcher } from './transfers';
 
 /** Nothing else is fetched by being opened. */
 const CACHEABLE = /\.(pdf|json)$/;
+/** Each launch looks at every cached file, so their number is limited as well as their size. */
+const CACHE_FILES = 400;
+/** Reading opens a small file every few pages, which is too often to trim the cache. */
+const OPENINGS_BETWEEN_TRIMS = 100;
 /** Another tab fetches a book's JSON without waiting for its turn at the queue. */
 const JSON_PART_LIFE_MS = 10 * 60_000;
 
-type Deps = Pick<Foundation, 'records' | 'clock' | 'serverUrl' | 'newId'> & DownloadDevices;
+type Deps = Pick<Foundation, 'records' | 'storage' | 'clock' | 'serverUrl' | 'newId'> &
+  DownloadDevices;
 
 /**
  * The files on the device. Those that a download claims are kept, and the rest are the cache.
@@ -21,49 +28,50 @@ export class MediaFiles {
   /** Deleted while in use: they go when they are let go. */
   private readonly doomed = new Set<string>();
   private readonly usedAt = new Map<string, number>();
-  private erasures = 0;
+  private readonly claims: Claims;
+  private openings = 0;
 
   constructor(private readonly deps: Deps) {
-    this.transfers = new Transfers(deps);
+    this.claims = new Claims(deps.records);
+    this.transfers = new Transfers({ ...deps, keepsPart: (part) => this.claims.has(part) });
   }
 
-  async has({ path, sizeBytes }: MediaFile): Promise<boolean> {
-    const found = await this.deps.files.stat(fileNameOf(path));
-    return found !== undefined && (sizeBytes === undefined || found.size === sizeBytes);
+  nameOf(path: string): string {
+    return this.claims.nameOf(path);
   }
 
-  /** Tells whether everything has been erased since this call. */
-  watchForErasure(): () => boolean {
-    const { erasures } = this;
-    return () => erasures !== this.erasures;
+  /** Undefined unless the file is whole on the device. */
+  async sizeOf({ path, sizeBytes }: MediaFile): Promise<number | undefined> {
+    const size = (await this.deps.files.stat(this.nameOf(path)))?.size;
+    return sizeBytes === undefined || size === sizeBytes ? size : undefined;
   }
 
-  /** Resolves true if it had to be fetched. */
-  async obtain(file: MediaFile, watcher: Watcher = {}): Promise<boolean> {
-    const erased = this.watchForErasure();
-    if (await this.has(file)) return false;
+  async has(file: MediaFile): Promise<boolean> {
+    return (await this.sizeOf(file)) !== undefined;
+  }
+
+  /** Fetches the file unless it is there, and resolves with its size. */
+  async obtain(file: MediaFile, watcher: Watcher = {}): Promise<number> {
+    const erased = this.deps.storage.watchForErasure();
+    const size = await this.sizeOf(file);
+    if (size !== undefined) return size;
     if (erased()) throw stoppedError();
-    await this.transfers.fetch(file, watcher);
-    return true;
+    return this.transfers.fetch({ ...file, name: this.nameOf(file.path) }, watcher);
   }
 
-  /** Keeps the files from deletion until the returned function is called. */
+  /** Keeps the files and folders from deletion until the returned function is called. */
   hold(paths: string[]): () => void {
     const names = paths.map(fileNameOf);
     this.holds.add(names);
     return () => {
-      if (!this.holds.delete(names)) return;
-      for (const name of names) this.usedAt.set(name, this.deps.clock.now());
-      const doomed = names.filter((name) => this.doomed.delete(name));
-      void this.discardNames(doomed)
-        .then(() => (names.some((name) => CACHEABLE.test(name)) ? this.trimCache() : undefined))
-        .catch(() => undefined);
+      if (this.holds.delete(names)) void this.afterUse(names).catch(() => undefined);
     };
   }
 
-  /** Deletes those that no download claims. */
-  discard(paths: string[]): Promise<void> {
-    return this.discardNames(paths.map(fileNameOf));
+  /** Deletes what no download claims of these copies. */
+  discard(copies: Copy[]): Promise<void> {
+    const parts = copies.map(({ path }) => partOf(fileNameOf(path)));
+    return this.discardNames([...copies.flatMap(pathsOf).map(fileNameOf), ...parts]);
   }
 
   async emptyCache(): Promise<void> {
@@ -75,7 +83,7 @@ export class MediaFiles {
     const { files, clock } = this.deps;
     const leftovers: string[] = [];
     for (const name of await files.list()) {
-      if (CACHEABLE.test(name) || this.transfers.isWriting(name)) continue;
+      if (CACHEABLE.test(name) || this.claims.has(name)) continue;
       const json = name.includes('.json.') ? await files.stat(name) : undefined;
       if (!json || clock.now() - json.storedAt > JSON_PART_LIFE_MS) leftovers.push(name);
     }
@@ -84,26 +92,33 @@ export class MediaFiles {
   }
 
   async erase(): Promise<void> {
-    this.erasures++;
     this.doomed.clear();
     await this.transfers.stopAll();
     await this.deps.files.clear();
   }
 
+  private async afterUse(names: string[]): Promise<void> {
+    const cached = names.filter((name) => CACHEABLE.test(name) && !this.claims.has(name));
+    for (const name of cached) this.usedAt.set(name, this.deps.clock.now());
+    await this.discardNames(names.filter((name) => this.doomed.delete(name)));
+    const isDue = (name: string) =>
+      name.endsWith('.pdf') || ++this.openings % OPENINGS_BETWEEN_TRIMS === 0;
+    if (cached.some(isDue)) await this.trimCache();
+  }
+
   private async trimCache(): Promise<void> {
     const { files } = this.deps;
-    const claimed = this.claimedNames();
     const cached = [];
     for (const name of await files.list()) {
-      const found = CACHEABLE.test(name) && !claimed.has(name) && (await files.stat(name));
+      const found = CACHEABLE.test(name) && !this.claims.has(name) && (await files.stat(name));
       if (!found) continue;
       cached.push({ name, size: found.size, usedAt: this.usedAt.get(name) ?? found.storedAt });
     }
     let total = 0;
     const excess = cached
       .sort((a, b) => b.usedAt - a.usedAt)
-      .filter(({ name, size }) => {
-        const fits = total + size <= CACHE_LIMIT || this.isHeld(name);
+      .filter(({ name, size }, rank) => {
+        const fits = (rank < CACHE_FILES && total + size <= CACHE_LIMIT) || this.isHeld(name);
         if (fits) total += size;
         return !fits;
       });
@@ -111,29 +126,15 @@ export class MediaFiles {
   }
 
   private async discardNames(names: string[]): Promise<void> {
-    const { files, records } = this.deps;
-    let seen;
-    let claimed;
     for (const name of names) {
-      // A download may claim a file while the others are being deleted.
-      if (seen !== records.downloads.get()) claimed = this.claimedNames();
-      seen = records.downloads.get();
-      if (claimed?.has(name)) continue;
+      // Asked each time, since a download may claim a file while the others are being deleted.
+      if (this.claims.has(name) || this.transfers.isWriting(name)) continue;
       if (this.isHeld(name)) this.doomed.add(name);
-      else await files.remove(name);
+      else await this.deps.files.remove(name);
     }
   }
 
   private isHeld(name: string): boolean {
     return [...this.holds].some((names) => names.includes(name));
-  }
-
-  private claimedNames(): Set<string> {
-    const downloads = this.deps.records.downloads.get().values();
-    const editions = [
-      ...downloads.map(copyOf),
-      ...downloads.filter(isPending).map((d) => d.edition),
-    ];
-    return new Set(editions.flatMap(pathsOf).map(fileNameOf));
   }
 }

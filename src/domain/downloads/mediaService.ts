@@ -1,19 +1,21 @@
 import type { Book, Lesson, Video } from '../catalog/schema';
 import type { Foundation } from '../foundation';
 import type { DownloadService } from './downloadService';
-import { editionOfItem, fileNameOf, pathsOf, sameEdition, type MediaFile } from './edition';
+import { fileNameOf, mainFileOf, type MediaFile } from './copy';
 import type { MediaFiles } from './mediaFiles';
 import { MediaError, type DownloadDevices, type OpenFile } from './ports';
-import type { Edition } from './record';
+import type { Copy } from './record';
 import { canOpen, copyOf } from './rules';
 import { parseJson, stoppedError, type Watcher } from './transfers';
 
 /** Call `release` when done with it: until then a local file outlives its deletion. */
 export interface MediaSource extends OpenFile {
   local: boolean;
+  /** The media path of what was opened, which for an older download is not the catalog's. */
+  path: string;
 }
 
-type Deps = Pick<Foundation, 'records' | 'connection' | 'serverUrl'> &
+type Deps = Pick<Foundation, 'records' | 'storage' | 'connection' | 'serverUrl'> &
   DownloadDevices & { mediaFiles: MediaFiles; downloads: DownloadService };
 
 /** Where a lesson, clip or book is to be had: on the device if possible, else from the server. */
@@ -27,28 +29,28 @@ export class MediaService {
   /** Never rejects. */
   async sourceOf(item: Lesson | Video): Promise<MediaSource> {
     const copy = this.copyOf(item.id);
-    return (copy && (await this.openEdition(item.id, copy))) ?? this.remote(editionOfItem(item));
+    return (copy && (await this.openMain(item.id, copy))) ?? this.remote(mainFileOf(item));
   }
 
-  /** A cover or thumbnail. Never rejects. */
+  /** A cover, a thumbnail or the picture of a page. Never rejects. */
   async pictureOf(path: string): Promise<MediaSource> {
-    return (await this.openLocal({ path }, [path]).catch(() => undefined)) ?? this.remote({ path });
+    return (await this.openLocal({ path }).catch(() => undefined)) ?? this.remote({ path });
   }
 
   hasPdf(book: Book): Promise<boolean> {
-    return this.deps.mediaFiles.has(editionOfItem(book)).catch(() => false);
+    return this.deps.mediaFiles.has(mainFileOf(book)).catch(() => false);
   }
 
   /** Rejects with a `MediaError`, or with an `AbortError` once `signal` is aborted. */
   async openPdf(book: Book, watcher: Watcher = {}): Promise<MediaSource> {
-    const edition = editionOfItem(book);
-    const erased = this.deps.mediaFiles.watchForErasure();
-    const onDevice = await this.openEdition(book.id, edition);
+    const pdf = mainFileOf(book);
+    const erased = this.deps.storage.watchForErasure();
+    const onDevice = await this.openMain(book.id, pdf);
     if (onDevice) return onDevice;
     if (erased()) throw stoppedError();
-    if (this.deps.streamsPdf) return this.remote(edition);
-    return this.withFile(edition, watcher, async () => {
-      const fetched = await this.openEdition(book.id, edition);
+    if (this.deps.streamsPdf) return this.remote(pdf);
+    return this.withFile(pdf, watcher, async () => {
+      const fetched = await this.openMain(book.id, pdf);
       if (!fetched) throw new MediaError('storage');
       return fetched;
     });
@@ -57,20 +59,20 @@ export class MediaService {
   /** For a PDF that would not open. A download is given up only where it can be fetched again. */
   async forgetCached(book: Book): Promise<void> {
     const { connection, downloads, files } = this.deps;
-    const edition = editionOfItem(book);
-    const downloaded = this.copyOf(book.id)?.path === edition.path;
+    const pdf = mainFileOf(book);
+    const downloaded = this.copyOf(book.id)?.path === pdf.path;
     if (downloaded && !(await connection.check())) return;
-    await files.remove(fileNameOf(edition.path)).catch(() => undefined);
+    await files.remove(fileNameOf(pdf.path)).catch(() => undefined);
     if (!downloaded) return;
-    await downloads.markLost(book.id, edition);
+    await downloads.markLost(book.id, pdf.path);
     await downloads.retry([book.id]);
   }
 
   /** Rejects with a `MediaError`. */
   readJson(path: string): Promise<unknown> {
     const { files, mediaFiles } = this.deps;
-    const name = fileNameOf(path);
     return this.withFile({ path }, {}, async () => {
+      const name = mediaFiles.nameOf(path);
       const json = parseJson(await files.readText(name));
       if (json !== undefined) return json;
       // It was checked when it arrived, so it was damaged here.
@@ -94,11 +96,11 @@ export class MediaService {
     }
   }
 
-  private async openEdition(itemId: string, edition: Edition): Promise<MediaSource | undefined> {
-    const downloaded = sameEdition(this.copyOf(itemId), edition);
+  private async openMain(itemId: string, file: MediaFile): Promise<MediaSource | undefined> {
+    const downloaded = this.copyOf(itemId)?.path === file.path;
     try {
-      const source = await this.openLocal(edition, pathsOf(edition));
-      if (!source && downloaded) void this.deps.downloads.markLost(itemId, edition);
+      const source = await this.openLocal(file);
+      if (!source && downloaded) void this.deps.downloads.markLost(itemId, file.path);
       return source;
     } catch {
       // A store that cannot be read just now has not lost the file.
@@ -106,11 +108,11 @@ export class MediaService {
     }
   }
 
-  private async openLocal(file: MediaFile, held: string[]): Promise<MediaSource | undefined> {
+  private async openLocal(file: MediaFile): Promise<MediaSource | undefined> {
     const { files, mediaFiles } = this.deps;
     if (!(await mediaFiles.has(file))) return undefined;
-    const letGo = mediaFiles.hold(held);
-    const opened = await files.open(fileNameOf(file.path)).catch((error: unknown) => {
+    const letGo = mediaFiles.hold([file.path]);
+    const opened = await files.open(mediaFiles.nameOf(file.path)).catch((error: unknown) => {
       letGo();
       throw error;
     });
@@ -118,14 +120,14 @@ export class MediaService {
       opened.release();
       letGo();
     };
-    return { uri: opened.uri, local: true, release };
+    return { uri: opened.uri, local: true, path: file.path, release };
   }
 
   private remote({ path }: MediaFile): MediaSource {
-    return { uri: this.deps.serverUrl + path, local: false, release: () => undefined };
+    return { uri: this.deps.serverUrl + path, local: false, path, release: () => undefined };
   }
 
-  private copyOf(itemId: string): Edition | undefined {
+  private copyOf(itemId: string): Copy | undefined {
     return copyOf(this.deps.records.downloads.find(itemId));
   }
 }

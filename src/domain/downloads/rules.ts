@@ -1,7 +1,7 @@
-import type { Book } from '../catalog/schema';
+import type { Book, Lesson } from '../catalog/schema';
 import type { ConnectionState } from '../connection/connectionService';
-import { editionOfItem, fileNameOf, sameEdition } from './edition';
-import type { Download, Edition, Failure } from './record';
+import { copyOfItem, downloadBytesOf, fileNameOf, pathsOf, sameCopy, type Item } from './copy';
+import type { Copy, Download, Failure, LessonFiles } from './record';
 
 export const MAX_RUNNING = 2;
 const FREE_SPACE_FLOOR = 200e6;
@@ -11,9 +11,9 @@ export function leavesRoom(freeBytes: number | undefined, neededBytes: number): 
   return freeBytes === undefined || freeBytes - neededBytes >= FREE_SPACE_FLOOR;
 }
 
-/** The edition that is whole on the device, if any. */
-export function copyOf(download: Download | undefined): Edition | undefined {
-  return download?.state === 'done' ? download.edition : download?.previous;
+/** The copy that is whole on the device, and so in use. */
+export function copyOf(download: Download | undefined): Copy | undefined {
+  return download?.state === 'done' ? download.wanted : download?.previous;
 }
 
 /** Whether an item is on the device, or can be had from the server. */
@@ -21,10 +21,37 @@ export function canOpen(download: Download | undefined, { online }: ConnectionSt
   return online || copyOf(download) !== undefined;
 }
 
-/** The downloaded edition, for as long as the catalog's is not whole on the device. */
-export function bookToRead(book: Book, download: Download | undefined): Book {
+/** A book that 1.0.0 downloaded: until its pictures have come, only its PDF opens offline. */
+export function lacksPictures(download: Download | undefined): boolean {
   const copy = copyOf(download);
-  return copy?.book && !sameEdition(copy, editionOfItem(book)) ? copy.book : book;
+  return copy?.book !== undefined && copy.folders.length === 0;
+}
+
+/** It is usable as it is, and waits only for small files that go with the same audio or PDF. */
+export function isBeingCompleted({ wanted, previous }: Download): boolean {
+  return previous?.path === wanted.path;
+}
+
+/** The book as it was downloaded, for as long as the catalog's is not whole on the device. */
+export function bookToRead(book: Book, download: Download | undefined, online: boolean): Book {
+  const copy = copyOf(download);
+  // The pictures that such a copy names may no longer be served.
+  if (!copy?.book || (online && lacksPictures(download))) return book;
+  return sameCopy(copy, copyOfItem(book, undefined)) ? book : copy.book;
+}
+
+/** The lesson's map, words and sound file: those on the device, and else the catalog's. */
+export function lessonFiles(lesson: Lesson, download: Download | undefined): LessonFiles {
+  const held = copyOf(download)?.lessonFiles;
+  return {
+    mapUrl: held?.mapUrl ?? lesson.mapUrl,
+    wordsUrl: held?.wordsUrl ?? lesson.wordsUrl,
+    soundUrl: held?.soundUrl ?? lesson.soundUrl,
+  };
+}
+
+export function copiesOf({ wanted, previous }: Download): Copy[] {
+  return previous ? [wanted, previous] : [wanted];
 }
 
 export function isPending({ state }: Download): boolean {
@@ -52,30 +79,31 @@ export function withState(
   error: Failure | null = null,
 ): Download {
   const done = state === 'done';
-  const copy = done ? download.edition : download.previous;
+  const copy = done ? download.wanted : download.previous;
   return {
     ...download,
     state,
     error,
     progress: done ? 1 : 0,
     localPath: copy ? fileNameOf(copy.path) : null,
-    sizeBytes: download.edition.sizeBytes,
+    sizeBytes: download.wanted.totalBytes,
     anyNetwork: download.anyNetwork && !done,
     previous: done ? undefined : download.previous,
   };
 }
 
 /** After the publisher has replaced the item. */
-export function withEdition(download: Download, edition: Edition): Download {
-  if (sameEdition(download.edition, edition)) return download;
+export function withWanted(download: Download, wanted: Copy): Download {
+  if (sameCopy(download.wanted, wanted)) return download;
   const previous = copyOf(download);
-  const state = sameEdition(previous, edition) ? 'done' : 'queued';
-  return withState({ ...download, edition, previous }, state);
+  return previous && sameCopy(previous, wanted)
+    ? withState({ ...download, wanted: previous }, 'done')
+    : withState({ ...download, wanted, previous }, 'queued');
 }
 
-/** After a file of `lost` turned out to be gone. */
-export function withoutCopy(download: Download, lost: Edition): Download {
-  if (!sameEdition(copyOf(download), lost)) return download;
+/** After the file or folder at `lostPath` turned out to be gone. */
+export function withoutCopy(download: Download, lostPath: string): Download {
+  if (!pathsOf(copyOf(download)).includes(lostPath)) return download;
   const rest = { ...download, previous: undefined };
   return download.state === 'done'
     ? withState(rest, 'failed', 'missing')
@@ -90,13 +118,13 @@ export function statusOf(download: Download, connection: ConnectionState, wifiOn
   return obstacle ?? download.state;
 }
 
-/** What the whole copies take up, by the catalog's sizes. */
+/** What the whole copies take up. */
 export function bytesOnDevice(downloads: Download[]): number {
-  return totalBytes(downloads.flatMap((download) => copyOf(download) ?? []));
+  return downloads.reduce((sum, download) => sum + (copyOf(download)?.totalBytes ?? 0), 0);
 }
 
-export function totalBytes(items: readonly { sizeBytes: number }[]): number {
-  return items.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+export function bytesToDownload(items: readonly Item[]): number {
+  return items.reduce((sum, item) => sum + downloadBytesOf(item), 0);
 }
 
 /** Whether asking for it would start a download. */

@@ -1,4 +1,4 @@
-import { fileNameOf, type MediaFile } from './edition';
+import { fileNameOf, type MediaFile } from './copy';
 import { MediaError, type FileStore } from './ports';
 import { leavesRoom } from './rules';
 
@@ -12,18 +12,26 @@ export interface Watcher {
   onProgress?(share: number): void;
 }
 
+/** A file, and its name on the device. */
+export type NamedFile = MediaFile & { name: string };
+
 interface Transfer {
   part: string;
   watchers: Set<Watcher>;
   stop: AbortController;
-  finished: Promise<void>;
+  finished: Promise<number>;
 }
 
 interface Deps {
   files: FileStore;
   serverUrl: string;
   newId(): string;
+  /** Whether a download will come back for this part. */
+  keepsPart(name: string): boolean;
 }
+
+/** Where the bytes of an unfinished audio, PDF or video wait for the rest. */
+export const partOf = (name: string) => name + PART;
 
 export const stoppedError = () => Object.assign(new Error('Stopped'), { name: 'AbortError' });
 
@@ -38,11 +46,14 @@ export class Transfers {
     return [...this.running].some(({ part }) => part === name);
   }
 
-  /** Those who ask for the same file share one transfer, which stops when the last has left. */
-  fetch(file: MediaFile, { signal, onProgress }: Watcher): Promise<void> {
+  /**
+   * Resolves with the file's size. Those who ask for the same file share one transfer, which stops
+   * when the last has left.
+   */
+  fetch(file: NamedFile, { signal, onProgress }: Watcher): Promise<number> {
     if (signal?.aborted) return Promise.reject(stoppedError());
-    const known = this.joinable.get(file.path);
-    const transfer = known && !known.stop.signal.aborted ? known : this.start(file);
+    const known = this.joinable.get(file.name);
+    const transfer = known && !known.stop.signal.aborted ? known : this.start(file, known);
     const watcher = { onProgress };
     transfer.watchers.add(watcher);
     return new Promise((resolve, reject) => {
@@ -65,49 +76,63 @@ export class Transfers {
     await Promise.allSettled(transfers.map(({ finished }) => finished));
   }
 
-  private start(file: MediaFile): Transfer {
-    // A part of its own: a cancelled task on Android may write on for a moment.
-    const part = `${fileNameOf(file.path)}.${this.deps.newId()}${PART}`;
+  private start(file: NamedFile, stopping: Transfer | undefined): Transfer {
+    const { name, path, sizeBytes } = file;
+    // Two tabs may fetch the same small file at once, so each has a part of its own.
+    const part = partOf(
+      sizeBytes === undefined ? `${fileNameOf(path)}.${this.deps.newId()}` : name,
+    );
     const started = { part, watchers: new Set<Watcher>(), stop: new AbortController() };
-    const finished = this.run(file, started).finally(() => {
-      this.running.delete(transfer);
-      if (this.joinable.get(file.path) === transfer) this.joinable.delete(file.path);
-    });
+    const finished = Promise.allSettled([stopping?.finished])
+      .then(() => this.run(file, started))
+      .finally(() => {
+        this.running.delete(transfer);
+        if (this.joinable.get(name) === transfer) this.joinable.delete(name);
+      });
     const transfer: Transfer = { ...started, finished };
     this.running.add(transfer);
-    this.joinable.set(file.path, transfer);
+    this.joinable.set(name, transfer);
     return transfer;
   }
 
-  private async run(file: MediaFile, { part, watchers, stop }: Omit<Transfer, 'finished'>) {
-    const { files, serverUrl } = this.deps;
-    const { path, sizeBytes } = file;
+  private async run(file: NamedFile, { part, watchers, stop }: Omit<Transfer, 'finished'>) {
+    const { files, serverUrl, keepsPart } = this.deps;
+    const { name, path, sizeBytes } = file;
     const { signal } = stop;
+    const resumable = sizeBytes !== undefined;
     const onBytes = (written: number) => {
       if (!sizeBytes) return;
       for (const watcher of watchers) watcher.onProgress?.(Math.min(written / sizeBytes, 1));
     };
     try {
-      const fits = sizeBytes === undefined || leavesRoom(await files.freeBytes(), sizeBytes);
-      if (!fits) throw new MediaError('no-space');
-      if (!signal.aborted) await files.fetch(serverUrl + path, part, { signal, onBytes });
-      if (!(await this.isSound(file, part))) throw new MediaError('wrong-file');
+      const lacking = resumable ? sizeBytes - ((await files.stat(part))?.size ?? 0) : Infinity;
+      if (resumable && !leavesRoom(await files.freeBytes(), lacking))
+        throw new MediaError('no-space');
+      if (lacking > 0 && !signal.aborted)
+        await files.fetch(serverUrl + path, part, { signal, onBytes, resumable });
+      const size = await this.checkedSize(file, part);
       if (signal.aborted) throw stoppedError();
-      await files.rename(part, fileNameOf(path));
+      await files.rename(part, name);
+      return size;
     } catch (error) {
-      await files.remove(part).catch(() => undefined);
-      if (signal.aborted) throw stoppedError();
-      throw error instanceof MediaError ? error : new MediaError('storage', error);
+      const failure = error instanceof MediaError ? error : new MediaError('storage', error);
+      const cut = signal.aborted || ['connection', 'server'].includes(failure.failure);
+      if (!cut || !keepsPart(part)) await files.remove(part).catch(() => undefined);
+      throw signal.aborted ? stoppedError() : failure;
     }
   }
 
   /** A captive portal answers every address with its own page, and with status 200. */
-  private async isSound({ path, sizeBytes }: MediaFile, name: string): Promise<boolean> {
+  private async checkedSize({ path, sizeBytes }: MediaFile, part: string): Promise<number> {
     const { files } = this.deps;
-    if (sizeBytes !== undefined) return (await files.stat(name))?.size === sizeBytes;
-    if (path.endsWith('.json')) return parseJson(await files.readText(name)) !== undefined;
-    const [first = 0] = await files.readBytes(name);
-    return PICTURE_STARTS.includes(first);
+    const size = (await files.stat(part))?.size;
+    const isRight = async () => {
+      if (sizeBytes !== undefined) return size === sizeBytes;
+      if (path.endsWith('.json')) return parseJson(await files.readText(part)) !== undefined;
+      return PICTURE_STARTS.includes((await files.readBytes(part))[0] ?? 0);
+    };
+    if (size === undefined || !(await isRight())) throw new MediaError('wrong-file');
+    return size;
   }
 }
 

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { folderOf, pathsOf } from '@/domain/downloads/copy';
 import { copyOf, statusOf } from '@/domain/downloads/rules';
 
 import type { RootState } from './createStore';
@@ -14,8 +15,13 @@ export function selectDownloadPercent(state: RootState, itemId: string): number 
   return state.downloadProgress[itemId] ?? 0;
 }
 
-/** The paths of the covers, thumbnails and other small files that came with the downloads. */
-export const selectDownloadedExtras = createSelector(
+const selectDownloadedPaths = createSelector(
   [(state: RootState) => state.downloads],
-  (downloads) => new Set(downloads.values().flatMap((download) => copyOf(download)?.extras ?? [])),
+  (downloads) => new Set(downloads.values().map(copyOf).flatMap(pathsOf)),
 );
+
+/** Whether a whole copy on the device holds this media file. */
+export function selectIsDownloaded(state: RootState, mediaPath: string): boolean {
+  const paths = selectDownloadedPaths(state);
+  return paths.has(mediaPath) || paths.has(folderOf(mediaPath));
+}

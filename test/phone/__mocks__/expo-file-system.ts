@@ -33,12 +33,19 @@ class Entry {
     return this.path.slice(this.path.lastIndexOf('/') + 1);
   }
 
+  get parentDirectory() {
+    return new Directory(parentOf(this.path));
+  }
+
   get exists() {
-    return phoneFiles.has(this.path);
+    return this instanceof File
+      ? Boolean(phoneFiles.get(this.path))
+      : phoneFiles.get(this.path) === null;
   }
 
   delete() {
     if (!this.exists) throw new Error(`Nothing at ${this.path}`);
+    if (this instanceof File) return void phoneFiles.delete(this.path);
     for (const uri of [...phoneFiles.keys()]) {
       if (uri === this.path || uri.startsWith(`${this.path}/`)) phoneFiles.delete(uri);
     }
@@ -165,40 +172,87 @@ let processId = 0;
 phone.onKill(() => processId++);
 
 /**
- * Saves any 200 reply, and names another status only in its message. Android writes straight into
- * the destination and never settles once cancelled; iOS moves the file in when it is complete,
- * and waits without a word for a server that it cannot reach.
+ * Saves any 200 reply, and names another status only in its message.
+ * Android writes straight into the destination, and resumes from the offset that it is given.
+ * iOS moves the file in when it is complete, and resumes only from what a pause gave. It may
+ * wait without a word for a server that it cannot reach.
  */
 export class DownloadTask {
+  state = 'idle';
+  private resumeData?: string;
+  private received = 0;
+  private onPause?: () => void;
+
   constructor(
     private readonly url: string,
     private readonly destination: File,
-    private readonly options: { signal?: AbortSignal; onProgress?(progress: object): void } = {},
+    private readonly options: { sessionType?: string; onProgress?(progress: object): void } = {},
   ) {}
 
-  downloadAsync(): Promise<File> {
-    const { signal } = this.options;
-    const startedIn = processId;
-    const dead = () => signal?.aborted || startedIn !== processId;
-    return new Promise((resolve, reject) => {
-      signal?.addEventListener('abort', () => {
-        if (Platform.OS === 'ios') reject(new Error('The operation was aborted.'));
-      });
-      this.receive(dead).then(resolve, ({ message }) => {
-        if (!dead()) reject(new Error(`Unable to download a file: ${message}`));
-      });
-    });
+  static fromSavable({ url, fileUri, resumeData }, options) {
+    const task = new DownloadTask(url, new File(fileUri), options);
+    return Object.assign(task, { resumeData, state: 'paused' });
   }
 
-  private async receive(dead: () => boolean): Promise<File> {
+  downloadAsync() {
+    this.expectState('idle');
+    return this.run(0);
+  }
+
+  async resumeAsync() {
+    this.expectState('paused');
+    const offset = Number(
+      (Platform.OS === 'ios' ? /^opaque:(\d+)$/ : /^(\d+)$/).exec(this.resumeData)?.[1],
+    );
+    if (Number.isNaN(offset)) throw new Error('Invalid resume data provided');
+    return this.run(offset);
+  }
+
+  pause() {
+    this.expectState('active');
+    const opaque = this.received > 0 ? `opaque:${this.received}` : undefined;
+    this.resumeData = Platform.OS === 'ios' ? opaque : String(this.received);
+    this.onPause();
+  }
+
+  savable() {
+    this.expectState('paused');
+    return { url: this.url, fileUri: this.destination.uri, resumeData: this.resumeData };
+  }
+
+  release() {}
+
+  private expectState(state: string) {
+    if (this.state !== state) throw new Error(`Not allowed in state "${this.state}"`);
+  }
+
+  private async run(offset: number): Promise<File | null> {
+    const startedIn = processId;
+    let paused = false;
+    const dead = () => paused || startedIn !== processId;
+    this.state = 'active';
+    const file = await new Promise<File | null>((resolve, reject) => {
+      this.onPause = () => ((paused = true), resolve(null));
+      this.receive(offset, dead).then(resolve, ({ message }) => {
+        if (dead()) return;
+        this.state = 'error';
+        reject(new Error(`Unable to download a file: ${message}`));
+      });
+    });
+    this.state = file ? 'completed' : 'paused';
+    return file;
+  }
+
+  private async receive(offset: number, dead: () => boolean): Promise<File> {
     let content: Buffer;
     const unreachable = phone.network === 'NONE' || ['drop', 'slow'].includes(phone.server.fault);
     if (unreachable && Platform.OS === 'ios') return never;
     if (unreachable) throw new Error('The connection was lost');
-    for await (content of phoneMedia.get(this.url)) {
+    for await (content of phoneMedia.get(this.url, offset)) {
       if (dead()) return never;
       if (phone.network === 'NONE') throw new Error('The connection was lost');
       if (Platform.OS === 'android') this.destination.write(content);
+      this.received = content.length;
       this.options.onProgress?.({ bytesWritten: content.length, totalBytes: -1 });
     }
     if (dead()) return never;

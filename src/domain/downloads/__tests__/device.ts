@@ -34,6 +34,11 @@ export class Device extends World {
     };
   }
 
+  /** Lets time pass a second at a time, and all that each one sets off. */
+  async wait(seconds: number) {
+    for (let second = 0; second < seconds; second++) await after(this.clock.advance(1000));
+  }
+
   private otherTabs(): OtherTabs {
     let mine;
     return {

@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import { strings } from '@/core/strings';
 import type { ColorToken } from '@/core/theme/tokens';
-import { findItem } from '@/domain/downloads/edition';
+import { findItem } from '@/domain/downloads/copy';
 import type { ItemType } from '@/domain/downloads/record';
-import type { DownloadStatus } from '@/domain/downloads/rules';
+import { isBeingCompleted, type DownloadStatus } from '@/domain/downloads/rules';
 
 import { useDownloadState } from '../../hooks/downloads/useDownloadState';
 import { useStartDownloads } from '../../hooks/downloads/useStartDownloads';
@@ -29,7 +29,7 @@ const FACES: Record<
 
 /** A tap starts the download. After that it shows the state, and opens what can be done. */
 export function DownloadButton({ type, id }: { type: ItemType; id: string }) {
-  const title = findItem(useCatalog(), type, id)?.title ?? '';
+  const item = findItem(useCatalog(), type, id);
   const online = useAppSelector((state) => state.connection.online);
   const state = useDownloadState(id);
   const start = useStartDownloads();
@@ -40,9 +40,9 @@ export function DownloadButton({ type, id }: { type: ItemType; id: string }) {
     <>
       <Touchable
         testID={useFocusedTestID(`download-${id}`)}
-        aria-label={`${state?.label ?? strings.downloads.download}: ${title}`}
+        aria-label={`${state?.label ?? strings.downloads.download}: ${item?.title ?? ''}`}
         disabled={!state && !online}
-        onPress={() => (state ? setOpenFor(id) : void start(type, [id]))}
+        onPress={() => (state ? setOpenFor(id) : item && void start([item]))}
         className="h-[44px] w-[44px] items-center justify-center rounded-xl"
       >
         {!state ? (
@@ -50,7 +50,7 @@ export function DownloadButton({ type, id }: { type: ItemType; id: string }) {
         ) : state.status === 'downloading' ? (
           <ProgressRing percent={state.percent} />
         ) : (
-          <Icon {...FACES[state.status]} size={20} />
+          <Icon {...FACES[isBeingCompleted(state.download) ? 'done' : state.status]} size={20} />
         )}
       </Touchable>
       {state && openFor && <DownloadSheet state={state} onClose={() => setOpenFor(undefined)} />}

@@ -13,7 +13,7 @@ const text = strings.downloads;
 
 export function DownloadSheet({ state, onClose }: { state: DownloadState; onClose(): void }) {
   const { downloads } = useServices();
-  const { download, status } = state;
+  const { download, status, withdrawn } = state;
   const action = (name: 'downloadNow' | 'retry' | 'cancel' | 'remove') => () => {
     onClose();
     void downloads[name]([download.itemId]);
@@ -22,7 +22,7 @@ export function DownloadSheet({ state, onClose }: { state: DownloadState; onClos
     <Sheet title={download.title} onClose={onClose}>
       <View className="px-1">
         <DownloadDetails state={state} />
-        {status === 'done' && <AppText tone="secondary">{text.removeHint}</AppText>}
+        {status === 'done' && !withdrawn && <AppText tone="secondary">{text.removeHint}</AppText>}
       </View>
       {status === 'wifi' && (
         <Button icon="download" label={text.downloadNow} onPress={action('downloadNow')} />

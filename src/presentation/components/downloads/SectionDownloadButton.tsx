@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { formatSize } from '@/core/format/size';
 import { strings } from '@/core/strings';
-import { canQueue, totalBytes } from '@/domain/downloads/rules';
+import { itemsOfSection } from '@/domain/downloads/copy';
+import { bytesToDownload, canQueue } from '@/domain/downloads/rules';
 
 import { useStartDownloads } from '../../hooks/downloads/useStartDownloads';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -16,24 +17,27 @@ import { Sheet } from '../common/sheets/Sheet';
 
 const text = strings.downloads;
 
-/** Shows the size of what the section still lacks, and queues it in one tap. */
+/** Shows the size of what the section still lacks, its texts included, and queues it in one tap. */
 export function SectionDownloadButton({ sectionId }: { sectionId: string }) {
   const catalog = useCatalog();
   const records = useAppSelector((state) => state.downloads);
   const online = useAppSelector((state) => state.connection.online);
   const start = useStartDownloads();
   const [openFor, setOpenFor] = useState<string>();
-  const lessons = catalog?.lessonsOf(sectionId) ?? [];
-  const lacking = lessons.filter(({ id }) => canQueue(records.get(id)));
-  const unfinished = lessons.map(({ id }) => id).filter((id) => records.get(id)?.state !== 'done');
+  const items = useMemo(
+    () => (catalog ? itemsOfSection(catalog, sectionId) : []),
+    [catalog, sectionId],
+  );
+  const lacking = items.filter(({ id }) => canQueue(records.get(id)));
+  const unfinished = items.map(({ id }) => id).filter((id) => records.get(id)?.state !== 'done');
   const allQueued = lacking.length === 0;
   if (openFor && (openFor !== sectionId || unfinished.length === 0)) setOpenFor(undefined);
-  if (lessons.length === 0) return null;
+  if (items.length === 0) return null;
   if (unfinished.length === 0) return <Pill icon="arrow-circle-down" label={text.status.done} />;
 
-  const offer = lacking.length < lessons.length ? text.section.downloadRest : text.section.download;
-  const arrived = text.section.arrived(lessons.length - unfinished.length, lessons.length);
-  const label = allQueued ? arrived : offer(formatSize(totalBytes(lacking)));
+  const offer = lacking.length < items.length ? text.section.downloadRest : text.section.download;
+  const arrived = text.section.arrived(items.length - unfinished.length, items.length);
+  const label = allQueued ? arrived : offer(formatSize(bytesToDownload(lacking)));
   const disabled = !online && !allQueued;
   return (
     <>
@@ -41,7 +45,7 @@ export function SectionDownloadButton({ sectionId }: { sectionId: string }) {
         testID={`section-download-${sectionId}`}
         aria-label={`${label}: ${catalog?.section(sectionId)?.title}`}
         disabled={disabled}
-        onPress={() => (allQueued ? setOpenFor(sectionId) : void start('lesson', unfinished))}
+        onPress={() => (allQueued ? setOpenFor(sectionId) : void start(lacking))}
         className="min-h-[44px] max-w-[62%] justify-center rounded-full"
       >
         <Pill

@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 
-import { selectDownloadedExtras } from '../../store/downloads';
+import { selectIsDownloaded } from '../../store/downloads';
 import { useAppSelector } from '../useAppSelector';
 import { useServices } from '../useServices';
 import { useMediaSource } from './useMediaSource';
 
-/** Where to load a cover or thumbnail from: the device if it was downloaded, else the server. */
+/** Where to load a cover, thumbnail or page from: the device if it was downloaded, else the server. */
 export function usePictureUri(mediaPath: string): string | undefined {
   const { media, serverUrl } = useServices();
-  const downloaded = useAppSelector((state) => selectDownloadedExtras(state).has(mediaPath));
+  const downloaded = useAppSelector((state) => selectIsDownloaded(state, mediaPath));
   const source = useMediaSource(
     useMemo(
       () => (downloaded ? () => media.pictureOf(mediaPath) : undefined),

@@ -2,9 +2,9 @@ import type { Book } from '@/domain/catalog/schema';
 import { chapterAt } from '@/domain/reading/chapters';
 
 import { useOutline } from './useBookFiles';
-import { useEdition } from './useEdition';
+import { useBookToRead } from '../downloads/useBookToRead';
 
 export function useChapterTitle(book: Book, page: number): string | undefined {
-  const outline = useOutline(useEdition(book)).data;
+  const outline = useOutline(useBookToRead(book)).data;
   return outline && chapterAt(outline.chapters, page)?.title;
 }

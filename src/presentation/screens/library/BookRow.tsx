@@ -6,6 +6,7 @@ import { formatSize } from '@/core/format/size';
 import { strings } from '@/core/strings';
 import { nouns } from '@/core/strings/nouns';
 import type { Book } from '@/domain/catalog/schema';
+import { downloadBytesOf } from '@/domain/downloads/copy';
 import { shareRead } from '@/domain/library/shelf';
 
 import { ProgressBar } from '../../components/common/display/ProgressBar';
@@ -27,7 +28,7 @@ export const BookRow = memo(function BookRow({ book }: { book: Book }) {
   const located = useCatalog()?.locate(book.lessonId ?? '');
   const facts = [
     counted(book.pages, nouns.page),
-    canOpen ? formatSize(book.sizeBytes) : strings.requiresConnection,
+    canOpen ? formatSize(downloadBytesOf(book)) : strings.requiresConnection,
     ...(percent > 0 ? [strings.library.shareRead(strings.percent(percent))] : []),
   ].join(' · ');
   return (

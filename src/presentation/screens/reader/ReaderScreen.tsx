@@ -3,7 +3,7 @@ import type { Book } from '@/domain/catalog/schema';
 import { CatalogGate } from '../../components/common/feedback/CatalogGate';
 import { NotFoundView } from '../../components/common/feedback/NotFoundView';
 import { Screen } from '../../components/common/layout/Screen';
-import { useEdition } from '../../hooks/reader/useEdition';
+import { useBookToRead } from '../../hooks/downloads/useBookToRead';
 import { useCatalog } from '../../hooks/useCatalog';
 import type { ScreenProps } from '../../routes';
 import { BookReader } from './BookReader';
@@ -19,6 +19,6 @@ export function ReaderScreen({ route: { params } }: ScreenProps<'Reader'>) {
 }
 
 function Edition({ book, linkedPage }: { book: Book; linkedPage: number | undefined }) {
-  const edition = useEdition(book);
+  const edition = useBookToRead(book);
   return <BookReader key={`${book.id} ${edition.pdfUrl}`} book={edition} linkedPage={linkedPage} />;
 }
