@@ -21,14 +21,18 @@ export const lessonMapSchema = z.object({
   books: z.record(z.string(), z.string()).optional(),
 });
 
-export type LessonMap = z.infer<typeof lessonMapSchema>;
-export type Turn = LessonMap['turns'][number];
+type PublishedMap = z.infer<typeof lessonMapSchema>;
+
+/** `lacking` marks a page that the learner's copy of the book does not have. */
+export type Turn = PublishedMap['turns'][number] & { lacking?: boolean };
+export type LessonMap = Omit<PublishedMap, 'turns'> & { turns: Turn[] };
 export type LessonChapter = LessonMap['chapters'][number];
 export type ReadLine = LessonMap['lines'][number];
 export type PageRange = NonNullable<Lesson['pageRanges']>[number];
 
 export function turnAt(map: Pick<LessonMap, 'turns'>, second: number): Turn | undefined {
-  return entryAt(map.turns, second);
+  const turn = entryAt(map.turns, second);
+  return turn?.lacking ? undefined : turn;
 }
 
 /** A line's time is estimated, so it stays marked a little while its neighbour is. */
