@@ -89,8 +89,8 @@ test('the sheet lists 500 bookmarks a screenful at a time, each once', async ({ 
   // A sheet becomes the dialog, and takes Escape, once it has faded in.
   await expect(page.getByRole('dialog', { name: 'تعديل العلامة' })).toBeVisible();
   await page.getByTestId('bookmark-nudge-forward-5').click();
-  await expect(page.getByTestId('toast')).toContainText('دُمجت');
   await page.keyboard.press('Escape');
+  await expect(page.getByTestId('toast')).toContainText('دُمجت');
   await expect(page.getByRole('dialog', { name: 'علاماتي (499)' })).toBeVisible();
 });
 

@@ -1,7 +1,8 @@
 import { dailyStatSchema } from './activity/record';
 import type { BackupRule } from './backup/backupRule';
 import * as rules from './backup/rules';
-import { bookmarkSchema } from './bookmarks/record';
+import { bookmarksRule } from './bookmarks/backupRule';
+import { bookmarkSchema, deletedMarkSchema } from './bookmarks/record';
 import { certificateSchema } from './certificates/record';
 import { downloadFromVersion1, downloadSchema } from './downloads/record';
 import { listeningSchema, NOT_LISTENING } from './playback/record';
@@ -10,7 +11,7 @@ import { readingStateSchema } from './reading/record';
 import { DEFAULT_FAJR, fajrSettingsSchema, reminderSchema } from './reminders/record';
 import { DEFAULT_SETTINGS, settingsSchema } from './settings/record';
 import type { Collection } from './storage/collection';
-import type { RecordKind } from './storage/recordFormat';
+import { addsFields, type RecordKind } from './storage/recordFormat';
 import type { RecordStore } from './storage/recordStore';
 import { Single } from './storage/single';
 
@@ -38,9 +39,16 @@ export const RECORD_KINDS = {
   }),
   bookmarks: many({
     schema: bookmarkSchema,
-    migrations: [],
-    backup: rules.bookmarksRule,
+    migrations: [addsFields],
+    backup: bookmarksRule,
     // Home needs none, and there may be thousands.
+    deferred: true,
+  }),
+  deletedMarks: many({
+    schema: deletedMarkSchema,
+    migrations: [],
+    // What the learner has deleted must not leave the device.
+    backup: null,
     deferred: true,
   }),
   reading: many({

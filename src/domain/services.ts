@@ -2,6 +2,7 @@ import { BackupService } from './backup/backupService';
 import type { Documents } from './backup/documents';
 import { eraseEverything } from './backup/erase';
 import { BookmarkService } from './bookmarks/bookmarkService';
+import { PageMoment } from './bookmarks/pageMoment';
 import { CertificateService, type CertificatePress } from './certificates/certificateService';
 import { createDownloadServices, type DownloadDevices } from './downloads';
 import { openFoundation } from './foundation';
@@ -33,6 +34,7 @@ export async function startServices(devices: Devices) {
   };
   return {
     ...studying,
+    pageMoment: new PageMoment(studying),
     backup: new BackupService(studying),
     eraseEverything: () => eraseEverything(studying),
   };

@@ -22,7 +22,8 @@ export type RootRoutes = {
   /** `page` is a page to jump to. The screen applies it once, then clears it. */
   Reader: { id: string; page?: number };
   Video: { id: string };
-  Notebook: undefined;
+  /** Opens filtered to a series, a lesson or a book. */
+  Notebook: { sectionId?: string; lessonId?: string; bookId?: string } | undefined;
   Glossary: undefined;
   Term: { id: string };
   Downloads: undefined;

@@ -30,6 +30,7 @@ export const bookmarks = {
     link: 'اربطها',
     unlink: 'فكّ الربط',
     merged: 'دُمجت مع علامة في الموضع نفسه',
+    overwritten: 'حُفظ تعديل الفائدة',
     deleted: 'حُذفت العلامة',
   },
   notebook: {

@@ -1,9 +1,11 @@
+import type { Catalog } from '../catalog/catalog';
 import type { Change, Collection } from '../storage/collection';
 import { ONLY_ID } from '../storage/single';
 
 export interface Restoring<T> {
   /** The device's own records of this kind, loaded. */
   own: Collection<T>;
+  catalog: Catalog | undefined;
   newId: () => string;
 }
 

@@ -4,7 +4,7 @@ import { FAJR_ID, isWanted, switchedTo } from '../reminders/record';
 import type { BackupContent } from './format';
 import { isSame } from './merge';
 
-type Deps = Pick<Foundation, 'records' | 'newId'>;
+type Deps = Pick<Foundation, 'records' | 'catalog' | 'newId'>;
 
 /**
  * Merges a backup into the records, all in one write, and deletes nothing.
@@ -39,10 +39,11 @@ function fajrToTake(deps: Deps, backup: BackupContent): Partial<BackupContent> {
   };
 }
 
-function mergeKind({ records, newId }: Deps, name: KindName, incoming: object[]): number {
+function mergeKind({ records, catalog, newId }: Deps, name: KindName, incoming: object[]): number {
   const { backup, defaults } = kindNamed(name);
   const own = collectionOf(records, name);
-  const needed = (backup?.restore(incoming, { own, newId }) ?? []).filter(([id, change]) => {
+  const changes = backup?.restore(incoming, { own, catalog: catalog.current, newId }) ?? [];
+  const needed = changes.filter(([id, change]) => {
     const held = own.find(id) ?? defaults;
     return held === undefined || !isSame(held, change(held));
   });

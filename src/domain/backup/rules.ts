@@ -1,8 +1,4 @@
-import { groupBy } from '@/core/groupBy';
-
 import type { DailyStat } from '../activity/record';
-import { absorb, anchorKey } from '../bookmarks/anchor';
-import type { Bookmark } from '../bookmarks/record';
 import type { Certificate } from '../certificates/record';
 import { NOT_LISTENING } from '../playback/record';
 import type { LessonProgress } from '../progress/record';
@@ -15,22 +11,6 @@ import { isSame, mergeChoices, mergeDay, mergeProgress, mergeReading } from './m
 export const progressRule = mergedById<LessonProgress>(({ lessonId }) => lessonId, mergeProgress);
 
 export const readingRule = mergedById<ReadingState>(({ bookId }) => bookId, mergeReading);
-
-/** A bookmark is known by its place. One that has moved since keeps its id, and both places stay. */
-export const bookmarksRule: BackupRule<Bookmark> = {
-  idOf: ({ id }) => id,
-  restore(incoming, { own, newId }) {
-    const held = own.get().values();
-    const idsByAnchor = new Map(held.map((bookmark) => [anchorKey(bookmark), bookmark.id]));
-    const usedIds = new Set(held.map(({ id }) => id));
-    return [...groupBy(incoming, anchorKey)].map(([at, twins]) => {
-      const other = twins.reduce(absorb);
-      const id = idsByAnchor.get(at) ?? (usedIds.has(other.id) ? newId() : other.id);
-      usedIds.add(id);
-      return [id, (current) => (current ? absorb(current, other) : { ...other, id })];
-    });
-  },
-};
 
 export const daysRule: BackupRule<DailyStat> = {
   idOf: ({ date }) => date,

@@ -1,34 +1,53 @@
+import { clamp } from '@/core/numbers';
+
 import type { Catalog } from '../catalog/catalog';
-import type { Moment } from '../moment';
-import { joinNotes } from './note';
-import type { Bookmark, BookmarkAnchor } from './record';
+import type { Bookmark, BookmarkAnchor, MarkedMoment, MarkedPage } from './record';
 
-export type AnchorFields = Pick<Bookmark, 'lessonId' | 'timeSec' | 'bookId' | 'page'>;
+export const SHORTEST_PASSAGE_SEC = 1;
 
-export function anchorOf({ lessonId, timeSec, bookId, page }: AnchorFields): BookmarkAnchor {
+export const toTenth = (sec: number) => Math.round(sec * 10) / 10;
+
+export type AnchorFields = MomentFields & PageFields;
+type MomentFields = Pick<Bookmark, 'lessonId' | 'timeSec' | 'endSec' | 'lessonVersion'>;
+type PageFields = Pick<Bookmark, 'bookId' | 'page' | 'area' | 'bookVersion'>;
+
+export function anchorOf(fields: AnchorFields): BookmarkAnchor {
+  const { lessonId, timeSec, endSec, lessonVersion, bookId, page, area, bookVersion } = fields;
   return {
-    moment: lessonId === null || timeSec === null ? undefined : { lessonId, timeSec },
-    page: bookId === null || page === null ? undefined : { bookId, page },
+    moment:
+      lessonId === null || timeSec === null
+        ? undefined
+        : { lessonId, timeSec, endSec, version: lessonVersion },
+    page:
+      bookId === null || page === null ? undefined : { bookId, page, area, version: bookVersion },
   };
 }
 
-export function anchorFields({ moment, page }: BookmarkAnchor): AnchorFields {
+export function momentFields(moment: MarkedMoment | undefined): MomentFields {
   return {
     lessonId: moment?.lessonId ?? null,
     timeSec: moment?.timeSec ?? null,
-    bookId: page?.bookId ?? null,
-    page: page?.page ?? null,
+    endSec: moment?.endSec,
+    lessonVersion: moment?.version,
   };
 }
 
-/** Two bookmarks are the same only if lesson, second, book and page all match. */
-export function anchorKey({ lessonId, timeSec, bookId, page }: AnchorFields): string {
-  return JSON.stringify([lessonId, timeSec, bookId, page]);
+export function pageFields(page: MarkedPage | undefined): PageFields {
+  return {
+    bookId: page?.bookId ?? null,
+    page: page?.page ?? null,
+    area: page?.area?.length ? page.area : undefined,
+    bookVersion: page?.version,
+  };
 }
 
-/** The whole second that the clock shows, no later than `lastSec`. */
-export function wholeMoment({ lessonId, timeSec }: Moment, lastSec = Infinity): Moment {
-  return { lessonId, timeSec: Math.min(Math.max(0, Math.floor(timeSec) || 0), lastSec) };
+/** A plain mark takes the whole second that the clock shows. Nothing lies past `lastSec`. */
+export function fitMoment(moment: MarkedMoment, lastSec = Number.MAX_SAFE_INTEGER): MarkedMoment {
+  const within = (sec: number) => clamp(toTenth(sec) || 0, 0, lastSec);
+  const [timeSec, endSec] = [within(moment.timeSec), within(moment.endSec ?? 0)];
+  return toTenth(endSec - timeSec) >= SHORTEST_PASSAGE_SEC
+    ? { ...moment, timeSec, endSec }
+    : { ...moment, timeSec: within(Math.floor(moment.timeSec)), endSec: undefined };
 }
 
 /** The catalog's titles for a place, or those kept where it no longer has the lesson or book. */
@@ -42,19 +61,9 @@ export function titlesOf(
     ...(lessonId !== null && {
       track: found?.track.title ?? kept.track,
       section: found?.section.title ?? kept.section,
+      teacher: found ? found.section.teacher : kept.teacher,
       lesson: found?.lesson.title ?? kept.lesson,
     }),
     ...(bookId !== null && { book: catalog?.book(bookId)?.title ?? kept.book }),
-  };
-}
-
-/** One bookmark out of two at the same place. */
-export function absorb(kept: Bookmark, other: Bookmark): Bookmark {
-  return {
-    ...kept,
-    note: joinNotes(kept.note, other.note),
-    titles: { ...other.titles, ...kept.titles },
-    createdAt: kept.createdAt < other.createdAt ? kept.createdAt : other.createdAt,
-    updatedAt: kept.updatedAt > other.updatedAt ? kept.updatedAt : other.updatedAt,
   };
 }

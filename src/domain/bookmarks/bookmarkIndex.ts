@@ -1,66 +1,139 @@
-import type { Collection } from '../storage/collection';
-import { anchorKey, type AnchorFields } from './anchor';
+import { currentVersion } from '../catalog/versions';
+import { copyOf } from '../downloads/rules';
+import type { Foundation } from '../foundation';
+import { Signal, type Observable, type Unsubscribe } from '../observable';
+import { markOf, placeKey, type Mark, type VersionInUse } from './mark';
 import type { Bookmark } from './record';
 
-const NONE: readonly Bookmark[] = [];
+const NONE: readonly Mark[] = [];
 
-const bySecond = (a: Bookmark, b: Bookmark) => (a.timeSec ?? -1) - (b.timeSec ?? -1);
-const byPage = (a: Bookmark, b: Bookmark) => (a.page ?? 0) - (b.page ?? 0);
+const bySecond = (a: Mark, b: Mark) => (a.timeSec ?? -1) - (b.timeSec ?? -1);
+const byPage = (a: Mark, b: Mark) =>
+  (a.page ?? 0) - (b.page ?? 0) || (a.area?.[0]?.y ?? 0) - (b.area?.[0]?.y ?? 0);
 
-/** Bookmarks by their lesson or book. A list keeps its identity until one of its own changes. */
+/** Marks by their lesson or book. A list keeps its identity until one of its own changes. */
 class Lists {
-  private readonly lists = new Map<string, { members: Set<Bookmark>; sorted?: Bookmark[] }>();
+  private readonly lists = new Map<string, { members: Set<Mark>; sorted?: Mark[] }>();
 
   constructor(
     private readonly owner: 'lessonId' | 'bookId',
-    private readonly order: (a: Bookmark, b: Bookmark) => number,
+    private readonly order: (a: Mark, b: Mark) => number,
   ) {}
 
   ids(): string[] {
     return [...this.lists.keys()];
   }
 
-  of(ownerId: string): readonly Bookmark[] {
+  of(ownerId: string): readonly Mark[] {
     const list = this.lists.get(ownerId);
     return list ? (list.sorted ??= [...list.members].sort(this.order)) : NONE;
   }
 
-  change(bookmark: Bookmark, action: 'add' | 'delete'): void {
-    const ownerId = bookmark[this.owner];
+  change(mark: Mark, action: 'add' | 'delete'): void {
+    const ownerId = mark[this.owner];
     if (ownerId === null) return;
     const members = this.lists.get(ownerId)?.members ?? new Set();
-    members[action](bookmark);
+    members[action](mark);
     if (members.size > 0) this.lists.set(ownerId, { members });
     else this.lists.delete(ownerId);
   }
 }
 
-/** Follows the records, so that a change costs the same however many bookmarks there are. */
-export class BookmarkIndex {
+/** The marks as screens see them. Each change makes a new view over the same lists. */
+export interface MarksView {
+  loaded: boolean;
+  byId: ReadonlyMap<string, Mark>;
+  /** By time. */
+  lessons: Pick<Lists, 'ids' | 'of'>;
+  /** By page, then from the top of the page. */
+  books: Pick<Lists, 'ids' | 'of'>;
+}
+
+type Deps = Pick<Foundation, 'records' | 'catalog'>;
+
+/**
+ * Keeps every bookmark mapped to the versions in use, and listed by lesson and book. A change
+ * costs the same however many there are.
+ */
+export class BookmarkIndex implements Observable<MarksView> {
   readonly lessons = new Lists('lessonId', (a, b) => bySecond(a, b) || byPage(a, b));
   readonly books = new Lists('bookId', (a, b) => byPage(a, b) || bySecond(a, b));
-  private readonly indexed = new Map<string, Bookmark>();
+  private readonly byId = new Map<string, Mark>();
+  private readonly changed = new Signal<MarksView>();
+  private view: MarksView;
 
-  constructor(records: Collection<Bookmark>) {
-    for (const bookmark of records.get().values()) this.replace(bookmark.id, bookmark);
-    records.touched.subscribe((ids) => ids.forEach((id) => this.replace(id, records.find(id))));
+  constructor(private readonly deps: Deps) {
+    const { records, catalog } = deps;
+    for (const { id } of records.bookmarks.get().values()) this.remap(id);
+    this.view = this.newView();
+    records.bookmarks.touched.subscribe((ids) => this.refresh(ids));
+    records.downloads.touched.subscribe((itemIds) => this.followItems(itemIds));
+    let mapped = catalog.current;
+    catalog.state.subscribe(() => {
+      const before = mapped;
+      mapped = catalog.current;
+      this.followItems([
+        ...this.lessons.ids().filter((id) => before?.lesson(id) !== mapped?.lesson(id)),
+        ...this.books.ids().filter((id) => before?.book(id) !== mapped?.book(id)),
+      ]);
+    });
   }
 
-  at(fields: AnchorFields): Bookmark[] {
-    const { lessonId, bookId, timeSec } = fields;
+  /** A downloaded copy plays and opens in place of a newer version, until it is replaced. */
+  readonly versionInUse: VersionInUse = (item) =>
+    copyOf(this.deps.records.downloads.find(item.id))?.path ?? currentVersion(item);
+
+  get(): MarksView {
+    return this.view;
+  }
+
+  subscribe(listener: (view: MarksView) => void): Unsubscribe {
+    return this.changed.subscribe(listener);
+  }
+
+  find(id: string): Mark | undefined {
+    return this.byId.get(id);
+  }
+
+  markOf(bookmark: Bookmark): Mark {
+    return markOf(bookmark, this.deps.catalog.current, this.versionInUse);
+  }
+
+  /** The others at this mark's place. */
+  twinsOf(mark: Mark): Mark[] {
+    const { id, lessonId, bookId, timeSec } = mark;
     const near = lessonId === null ? this.books.of(bookId ?? '') : this.lessons.of(lessonId);
-    const key = anchorKey(fields);
-    return near.filter((other) => other.timeSec === timeSec && anchorKey(other) === key);
+    const key = placeKey(mark);
+    return near.filter(
+      (other) => other.timeSec === timeSec && other.id !== id && placeKey(other) === key,
+    );
   }
 
-  private replace(id: string, next: Bookmark | undefined): void {
-    const before = this.indexed.get(id);
+  private followItems(itemIds: string[]): void {
+    const marks = itemIds.flatMap((id) => [...this.lessons.of(id), ...this.books.of(id)]);
+    if (marks.length > 0) this.refresh(marks.map(({ id }) => id));
+  }
+
+  private refresh(ids: string[]): void {
+    for (const id of ids) this.remap(id);
+    this.view = this.newView();
+    this.changed.emit(this.view);
+  }
+
+  private remap(id: string): void {
+    const bookmark = this.deps.records.bookmarks.find(id);
+    const [before, next] = [this.byId.get(id), bookmark && this.markOf(bookmark)];
     if (before === next) return;
     for (const lists of [this.lessons, this.books]) {
       if (before) lists.change(before, 'delete');
       if (next) lists.change(next, 'add');
     }
-    if (next) this.indexed.set(id, next);
-    else this.indexed.delete(id);
+    if (next) this.byId.set(id, next);
+    else this.byId.delete(id);
+  }
+
+  private newView(): MarksView {
+    const { byId, lessons, books } = this;
+    return { loaded: this.deps.records.bookmarks.get().loaded, byId, lessons, books };
   }
 }

@@ -1,104 +1,161 @@
-import type { Catalog } from '../catalog/catalog';
+import { lengthOf } from '../catalog/versions';
 import type { Foundation } from '../foundation';
-import type { Moment } from '../moment';
 import type { Change, Collection } from '../storage/collection';
-import { absorb, anchorOf, anchorKey, anchorFields, titlesOf, wholeMoment } from './anchor';
+import { anchorOf, fitMoment, momentFields, pageFields, titlesOf } from './anchor';
 import { BookmarkIndex } from './bookmarkIndex';
+import { DeletedMarks } from './deletedMarks';
+import { keepTitles } from './keptTitles';
+import { absorb } from './merge';
 import { fitNote } from './note';
-import type { Bookmark, BookmarkAnchor } from './record';
+import type { Bookmark, BookmarkAnchor, MarkedMoment, MarkedPage, MarkKind } from './record';
 
 export type Undo = () => void;
 
-/** Every change is stored at once. A move onto another bookmark merges the two, with an undo. */
+/** What closing a mark's editor did that the learner may want to take back. */
+export interface Finished {
+  outcome: 'merged' | 'overwritten';
+  undo: Undo;
+}
+
+/**
+ * Every change is stored at once. A mark may pass over others while it is being moved: it merges
+ * only with those where `finishEditing` leaves it. Seconds and pages are of the versions in use.
+ */
 export class BookmarkService {
   readonly index: BookmarkIndex;
   private readonly records: Collection<Bookmark>;
+  private readonly deleted: DeletedMarks;
+  /** Each mark that is being edited, as it was before. */
+  private readonly unedited = new Map<string, Bookmark>();
 
   constructor(private readonly deps: Foundation) {
     this.records = deps.records.bookmarks;
-    this.index = new BookmarkIndex(this.records);
-    let titled = deps.catalog.current;
-    deps.catalog.state.subscribe(({ catalog }) => {
-      if (catalog !== titled) this.whenLoaded(() => this.keepTitles(catalog));
-      titled = catalog;
-    });
+    this.index = new BookmarkIndex(deps);
+    this.deleted = new DeletedMarks(deps);
+    keepTitles(deps);
+    deps.storage.erasing.subscribe(() => this.unedited.clear());
   }
 
   /** Where there is one already, gives that one. `saved` resolves true once it is stored. */
   add({ moment, page }: BookmarkAnchor): { id: string; isNew: boolean; saved: Promise<boolean> } {
     const { haptics, newId, catalog, storage } = this.deps;
     haptics.light();
-    const fields = anchorFields({ moment: moment && this.within(moment), page });
-    const [existing] = this.index.at(fields);
+    const fields = { ...this.momentFields(moment), ...this.pageFields(page) };
+    const titles = titlesOf(fields, catalog.current);
+    const [id, now] = [newId(), this.stamp()];
+    const bookmark = { id, ...fields, note: '', titles, createdAt: now, updatedAt: now };
+    const [existing] = this.index.twinsOf(this.index.markOf(bookmark));
     if (existing) return { id: existing.id, isNew: false, saved: storage.save() };
 
-    const id = newId();
-    const now = this.stamp();
-    const titles = titlesOf(fields, catalog.current);
-    const bookmark = { id, ...fields, note: '', titles, createdAt: now, updatedAt: now };
     const saved = this.records.put(id, bookmark);
-    if (!this.records.get().loaded) this.whenLoaded(() => this.mergeTwins(id));
+    if (!this.records.get().loaded) this.records.whenLoaded(() => this.mergeTwins(id));
     return { id, isNew: true, saved };
   }
 
-  /** Stores as much of an edit as fits. */
+  /** Stores as much of an edit as fits, and keeps the text that it overwrites. */
   setNote(id: string, edited: string): Promise<boolean> {
-    const note = fitNote(this.records.find(id)?.note ?? '', edited);
-    return this.edit(id, { note });
+    const current = this.records.find(id);
+    const note = fitNote(current?.note ?? '', edited);
+    const before = this.unedited.get(id) ?? current;
+    const overwrites = before && !note.includes(before.note.trim());
+    return this.edit(id, { note, previousNote: overwrites ? before.note : before?.previousNote });
   }
 
-  nudge(id: string, bySec: number): Undo | undefined {
-    const bookmark = this.records.find(id);
-    const { moment, page } = bookmark ? anchorOf(bookmark) : ({} as BookmarkAnchor);
-    if (!moment) return undefined;
-    const moved = this.within({ ...moment, timeSec: moment.timeSec + bySec }, moment.timeSec);
-    return this.move(id, { moment: moved, page });
+  /** Swaps the note and the text that it overwrote, so that this too can be taken back. */
+  swapNotes(id: string): void {
+    const { note, previousNote } = this.records.find(id) ?? {};
+    if (previousNote === undefined) return;
+    void this.edit(id, { note: previousNote, previousNote: note?.trim() ? note : undefined });
+    const before = this.unedited.get(id);
+    if (before) this.unedited.set(id, { ...before, note: previousNote, previousNote: note });
   }
 
-  /** Joins a page's bookmark to a moment, or with none parts it from the one that it has. */
-  setMoment(id: string, moment: Moment | undefined): Undo | undefined {
-    const bookmark = this.records.find(id);
-    const page = bookmark && anchorOf(bookmark).page;
-    return page && this.move(id, { moment: moment && this.within(moment), page });
+  setKind(id: string, kind: MarkKind): void {
+    void this.edit(id, { kind });
   }
 
+  setAnswered(id: string, answered: boolean): void {
+    void this.edit(id, { answered });
+  }
+
+  /** For a passage, moves its start. */
+  nudge(id: string, bySec: number): void {
+    const mark = this.index.find(id);
+    const moment = mark && anchorOf(mark).moment;
+    if (moment) this.setMoment(id, { ...moment, timeSec: moment.timeSec + bySec });
+  }
+
+  /** Moves its moment, or gives it one. With none, parts a page's mark from the one that it has. */
+  setMoment(id: string, moment: MarkedMoment | undefined): void {
+    const mark = this.index.find(id);
+    if (!mark || (!moment && mark.bookId === null)) return;
+    const fields = this.momentFields(moment, mark.timeSec ?? 0);
+    const titles = titlesOf({ ...mark, ...fields }, this.deps.catalog.current, mark.titles);
+    void this.edit(id, { ...fields, titles });
+  }
+
+  /** `confirmed` says that the learner chose to save, which gives up the overwritten text. */
+  finishEditing(id: string, { confirmed = false } = {}): Finished | undefined {
+    const [before, edited] = [this.unedited.get(id), this.records.find(id)];
+    if (confirmed && edited?.previousNote) void this.edit(id, { previousNote: undefined });
+    this.unedited.delete(id);
+    if (!before || !edited) return undefined;
+
+    const absorbed = this.mergeTwins(id);
+    if (absorbed.length > 0)
+      return { outcome: 'merged', undo: this.parting(before, edited, absorbed) };
+    if (confirmed || edited.previousNote !== before.note) return undefined;
+    const undo = () => {
+      this.swapNotes(id);
+      this.unedited.delete(id);
+    };
+    return { outcome: 'overwritten', undo };
+  }
+
+  /** It stays among the deleted marks for 30 days. */
   remove(id: string): Undo {
     const bookmark = this.records.find(id);
+    this.unedited.delete(id);
+    if (bookmark) this.deleted.keep(bookmark);
     void this.records.remove(id);
-    return this.unlessErased(() => bookmark && this.putBack(bookmark));
+    return () => this.putBack(id);
   }
 
-  private move(id: string, anchor: BookmarkAnchor): Undo | undefined {
-    const before = this.records.find(id);
-    const fields = anchorFields(anchor);
-    if (!before || anchorKey(before) === anchorKey(fields)) return undefined;
-    const titles = titlesOf(fields, this.deps.catalog.current, before.titles);
-    void this.edit(id, { ...fields, titles });
-    const absorbed = this.mergeTwins(id);
-    if (absorbed.length === 0) return undefined;
+  putBack(id: string): void {
+    const bookmark = this.deleted.take(id);
+    if (!bookmark) return;
+    void this.records.update(id, (again) => (again ? absorb(bookmark, again) : bookmark));
+    this.mergeTwins(id);
+  }
 
-    const mergedNote = this.records.find(id)?.note;
-    return this.unlessErased(() => {
-      // What was typed since the merge stays.
-      const parted: Change<Bookmark> = (current) =>
-        current && { ...before, note: current.note === mergedNote ? before.note : current.note };
+  /** The undo of a merge: the moved mark goes back to where its move began. */
+  private parting(before: Bookmark, edited: Bookmark, absorbed: Bookmark[]): Undo {
+    const erased = this.deps.storage.watchForErasure();
+    const mergedNote = this.records.find(before.id)?.note;
+    const parted: Change<Bookmark> = (current) =>
+      current && {
+        ...edited,
+        ...momentFields(anchorOf(before).moment),
+        titles: before.titles,
+        // What was typed since the merge stays.
+        note: current.note === mergedNote ? edited.note : current.note,
+      };
+    return () => {
+      if (erased()) return;
       void this.records.updateMany([
-        ...absorbed.map((twin): [string, Change<Bookmark>] => [twin.id, () => twin]),
-        [id, parted],
+        ...absorbed.map((twin): [string, Change<Bookmark>] => [twin.id, (again = twin) => again]),
+        [before.id, parted],
       ]);
-      for (const bookmark of [...absorbed, before]) this.mergeTwins(bookmark.id);
-    });
-  }
-
-  private putBack(bookmark: Bookmark): void {
-    void this.records.update(bookmark.id, (again) => (again ? absorb(again, bookmark) : bookmark));
-    this.mergeTwins(bookmark.id);
+      for (const { id } of [...absorbed, before]) this.mergeTwins(id);
+    };
   }
 
   /** This one takes in the others at its place, and gives them as they were. */
   private mergeTwins(id: string): Bookmark[] {
-    const bookmark = this.records.find(id);
-    const twins = bookmark ? this.index.at(bookmark).filter((twin) => twin.id !== id) : [];
+    const [bookmark, mark] = [this.records.find(id), this.index.find(id)];
+    const twins = (mark ? this.index.twinsOf(mark) : []).flatMap(
+      (twin) => this.records.find(twin.id) ?? [],
+    );
     if (twins.length === 0) return twins;
     void this.records.updateMany([
       [id, (current = bookmark) => current && twins.reduce(absorb, current)],
@@ -107,37 +164,27 @@ export class BookmarkService {
     return twins;
   }
 
-  /** So that a lesson renamed and later removed is remembered by its last name. */
-  private keepTitles(catalog: Catalog | undefined): void {
-    const changes: [string, Change<Bookmark>][] = [];
-    for (const bookmark of this.records.get().values()) {
-      const retitled = (current: Bookmark) => titlesOf(current, catalog, current.titles);
-      const names = Object.entries(retitled(bookmark)) as [keyof Bookmark['titles'], string][];
-      if (names.every(([name, title]) => bookmark.titles[name] === title)) continue;
-      changes.push([bookmark.id, (now) => now && { ...now, titles: retitled(now) }]);
-    }
-    if (changes.length > 0) void this.records.updateMany(changes);
-  }
-
   private edit(id: string, fields: Partial<Bookmark>): Promise<boolean> {
+    const before = this.unedited.get(id) ?? this.records.find(id);
+    if (before) this.unedited.set(id, before);
     const updatedAt = this.stamp();
     return this.records.update(id, (current) => current && { ...current, ...fields, updatedAt });
   }
 
   /** `storedSec` may lie past the end of a lesson that has since become shorter. */
-  private within(moment: Moment, storedSec = 0): Moment {
-    const lesson = this.deps.catalog.current?.lesson(moment.lessonId);
-    return wholeMoment(moment, lesson && Math.max(lesson.durationSec, storedSec));
+  private momentFields(moment: MarkedMoment | undefined, storedSec = 0) {
+    const lesson = moment && this.deps.catalog.current?.lesson(moment.lessonId);
+    if (!lesson) return momentFields(moment && fitMoment(moment));
+    const version = moment.version ?? this.index.versionInUse(lesson);
+    const lastSec = Math.max(lengthOf(lesson, version), storedSec);
+    return momentFields(fitMoment({ ...moment, version }, lastSec));
   }
 
-  private unlessErased(undo: Undo): Undo {
-    const erased = this.deps.storage.watchForErasure();
-    return () => void (erased() || undo());
-  }
-
-  /** A failed load is shown by the storage's own notice. */
-  private whenLoaded(run: () => void): void {
-    this.records.load().then(run, () => undefined);
+  private pageFields(page: MarkedPage | undefined) {
+    const book = page && this.deps.catalog.current?.book(page.bookId);
+    return pageFields(
+      page && { ...page, version: page.version ?? (book && this.index.versionInUse(book)) },
+    );
   }
 
   private stamp(): string {

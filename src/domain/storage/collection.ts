@@ -66,6 +66,11 @@ export class Collection<T> implements Observable<RecordsView<T>> {
     return this.loading;
   }
 
+  /** Never runs if the load fails, which the storage's own notice shows. */
+  whenLoaded(run: () => void): void {
+    this.load().then(run, () => undefined);
+  }
+
   /**
    * Shows the change at once, and resolves true once it is stored. On false the change is kept,
    * the learner is told, and it is tried again with the next save.

@@ -9,6 +9,7 @@ export function createStore(services: Services) {
   const { catalog, connection, downloads, playback, records, reminders, storage } = services;
   const slices = serviceSlices({
     ...records,
+    marks: services.bookmarks.index,
     catalog: catalog.state,
     connection: connection.state,
     storage: storage.health,

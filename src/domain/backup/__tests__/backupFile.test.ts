@@ -19,7 +19,7 @@ test('a version 1 backup opens whole, and lasts', async () => {
   expect(await phone.restore(VERSION_1)).toMatchObject({ changed: false, newBookmarks: 0 });
 });
 
-test('it holds every kind of record but downloads, and nothing of the device', async () => {
+test('it holds every kind of record but downloads and deleted marks, and nothing of the device', async () => {
   const { records, restore, backup } = await aDevice();
   await restore(VERSION_1);
   await records.reminders.update('r1', (r) => ({ ...r, notificationIds: ['device-only'] }));
@@ -29,7 +29,10 @@ test('it holds every kind of record but downloads, and nothing of the device', a
   expect(name).toBe('durus-backup-2027-01-06.json');
   expect(content).not.toMatch(/device-only|"endOfLesson":true/);
   const held = JSON.parse(content as string);
-  expect(Object.keys(records).filter((kind) => !(kind in held))).toEqual(['downloads']);
+  expect(Object.keys(records).filter((kind) => !(kind in held))).toEqual([
+    'deletedMarks',
+    'downloads',
+  ]);
 });
 
 test('a record that was set aside as unreadable is in the backup', async () => {

@@ -3,10 +3,11 @@ import fc from 'fast-check';
 import { settle, World } from '@test/rules/world';
 import { aLesson } from '@test/support/catalogFixture';
 
-import { anchorKey } from '../anchor';
 import { BookmarkService } from '../bookmarkService';
+import { placeKey } from '../mark';
 
 const moment = (timeSec: number, lessonId = 'l1') => ({ lessonId, timeSec });
+const LINE = { x: 0.1, y: 0.2, width: 0.8, height: 0.05 };
 const PAGE = { bookId: 'b1', page: 37 };
 
 async function launch(world = new World()) {
@@ -16,10 +17,15 @@ async function launch(world = new World()) {
   const add = (anchor, note = '') => {
     const { id } = bookmarks.add(anchor);
     void bookmarks.setNote(id, note);
+    bookmarks.finishEditing(id);
     return id;
   };
   const notesBySecond = () => bookmarks.index.lessons.of('l1').map((b) => [b.timeSec, b.note]);
-  return { ...app, world, bookmarks, all, add, notesBySecond };
+  const move = (id: string, bySec: number) => {
+    bookmarks.nudge(id, bySec);
+    return bookmarks.finishEditing(id)?.undo;
+  };
+  return { ...app, move, world, bookmarks, all, add, notesBySecond };
 }
 
 test('a tap is stored at once with a haptic, and typing later does not move it', async () => {
@@ -43,7 +49,7 @@ test.each([
   expect(all()[0].timeSec).toBe(kept);
 });
 
-test('two are the same only if lesson, second, book and page all match', async () => {
+test('two are the same only if lesson, second, end, book, page and area all match', async () => {
   const { bookmarks, add, all } = await launch();
   const id = add({ moment: moment(10) }, 'فائدة');
   expect(bookmarks.add({ moment: moment(10.7) })).toMatchObject({ id, isNew: false });
@@ -53,7 +59,9 @@ test('two are the same only if lesson, second, book and page all match', async (
   add({ moment: moment(10), page: { ...PAGE, bookId: 'b2' } });
   add({ page: PAGE });
   add({ page: PAGE });
-  expect(all()).toHaveLength(6);
+  for (const endSec of [20.4, 20.4, 30]) add({ moment: { ...moment(10), endSec } });
+  for (const y of [0.2, 0.2, 0.3]) add({ page: { ...PAGE, area: [{ ...LINE, y }] } });
+  expect(all()).toHaveLength(10);
   expect(all()[0].note).toBe('فائدة');
 });
 
@@ -72,12 +80,12 @@ test('one added before the rest have loaded joins its twin once they have', asyn
 });
 
 test('a nudge onto another keeps both full notes, and can be undone', async () => {
-  const { world, bookmarks, add, notesBySecond } = await launch();
+  const { world, move, add, notesBySecond } = await launch();
   const [first, second] = ['ب'.repeat(200), 'ت'.repeat(200)];
   add({ moment: moment(10) }, first);
-  const undo = bookmarks.nudge(add({ moment: moment(15) }, second), -5);
+  const undo = move(add({ moment: moment(15) }, second), -5);
   await settle();
-  expect((await launch(world)).notesBySecond()).toEqual([[10, `${first}\n—\n${second}`]]);
+  expect((await launch(world)).notesBySecond()).toEqual([[10, `${second}\n—\n${first}`]]);
   undo();
   expect(notesBySecond()).toEqual([
     [10, first],
@@ -85,11 +93,64 @@ test('a nudge onto another keeps both full notes, and can be undone', async () =
   ]);
 });
 
-test('undoing a merge keeps what was typed after it', async () => {
+test('a mark that passes over another leaves it alone', async () => {
   const { bookmarks, add, notesBySecond } = await launch();
+  const id = add({ moment: moment(200) }, 'أ');
+  add({ moment: moment(205) }, 'ب');
+  bookmarks.nudge(id, 5);
+  bookmarks.nudge(id, 5);
+  expect(bookmarks.finishEditing(id)).toBeUndefined();
+  expect(notesBySecond()).toEqual([
+    [205, 'ب'],
+    [210, 'أ'],
+  ]);
+});
+
+test('a merge keeps a kind, and an open question above any other', async () => {
+  const { bookmarks, add, move, all } = await launch();
+  bookmarks.setKind(add({ moment: moment(10) }), 'evidence');
+  move(add({ moment: moment(11) }), -1);
+  expect(all()).toMatchObject([{ kind: 'evidence' }]);
+  bookmarks.setKind(add({ moment: moment(11) }), 'question');
+  move(all()[0].id, 1);
+  expect(all()).toMatchObject([{ kind: 'question' }]);
+});
+
+test('an overwritten note comes back by undo or after a kill, until the edit is confirmed', async () => {
+  const { world, bookmarks, add, all } = await launch();
+  const id = add({ moment: moment(10) }, 'الأصل');
+  for (const typed of ['', 'خ', 'خطأ']) await bookmarks.setNote(id, typed);
+  expect((await launch(world)).all()).toMatchObject([{ note: 'خطأ', previousNote: 'الأصل' }]);
+  bookmarks.finishEditing(id).undo();
+  expect(all()[0].note).toBe('الأصل');
+
+  await bookmarks.setNote(id, 'الأصل وزيادة');
+  expect(bookmarks.finishEditing(id)).toBeUndefined();
+  await bookmarks.setNote(id, 'غيره');
+  expect(bookmarks.finishEditing(id, { confirmed: true })).toBeUndefined();
+  expect(all()[0].previousNote).toBeUndefined();
+});
+
+test('every deleted mark can be put back for 30 days, after a restart too', async () => {
+  const { world, bookmarks, add } = await launch();
+  const ids = ['أ', 'ب', 'ج'].map((note, second) => add({ moment: moment(second) }, note));
+  for (const id of ids) bookmarks.remove(id);
+  await settle();
+  world.clock.advance(29.9 * 86_400_000);
+  const later = await launch(world);
+  later.bookmarks.putBack(ids[0]);
+  expect(later.notesBySecond()).toEqual([[0, 'أ']]);
+  expect(later.records.deletedMarks.get().size).toBe(2);
+  world.clock.advance(0.2 * 86_400_000);
+  await world.goTo('foreground');
+  expect([...world.disk.values.keys()].filter((key) => key.includes('deletedMarks'))).toEqual([]);
+});
+
+test('undoing a merge keeps what was typed after it', async () => {
+  const { bookmarks, move, add, notesBySecond } = await launch();
   add({ moment: moment(10) }, 'أ');
   const id = add({ moment: moment(11) }, 'ب');
-  const undo = bookmarks.nudge(id, -1);
+  const undo = move(id, -1);
   void bookmarks.setNote(id, 'زيادة');
   undo();
   expect(notesBySecond()).toEqual([
@@ -116,6 +177,7 @@ test('an offered moment is linked and unlinked, and unlinking onto a page merges
   expect(all()).toMatchObject([{ ...PAGE, ...moment(70, 'l4'), titles: { lesson: 'حياة القلب' } }]);
   add({ page: PAGE }, 'ب');
   bookmarks.setMoment(id, undefined);
+  bookmarks.finishEditing(id);
   expect(all()).toMatchObject([{ ...PAGE, lessonId: null, timeSec: null, note: 'أ\n—\nب' }]);
   expect(all()[0].titles).toEqual({ book: 'كتاب التوكل' });
 });
@@ -190,18 +252,19 @@ test('no run of nudges, links and undos drops a note or leaves twins, through fa
         if (action === 'add') {
           const added = bookmarks.add({ moment: moment(second), page: onPage ? PAGE : undefined });
           if (added.isNew) void bookmarks.setNote(added.id, written[written.push(`<${n}>`) - 1]);
-        } else if (action === 'nudge') undo = bookmarks.nudge(id, second) ?? undo;
-        else if (action === 'link') undo = bookmarks.setMoment(id, moment(second)) ?? undo;
-        else if (action === 'unlink') undo = bookmarks.setMoment(id, undefined) ?? undo;
+        } else if (action === 'nudge') bookmarks.nudge(id, second);
+        else if (action === 'link') bookmarks.setMoment(id, moment(second));
+        else if (action === 'unlink') bookmarks.setMoment(id, undefined);
         else if (action === 'delete') bookmarks.remove(id)();
         else [undo] = [void undo?.()];
+        for (const mark of all()) undo = bookmarks.finishEditing(mark.id)?.undo ?? undo;
         await settle();
       }
       world.disk.failWrites = false;
       await storage.save();
       const kept = (await launch(world)).all();
       for (const note of written) expect(kept.map((b) => b.note).join()).toContain(note);
-      expect(new Set(kept.map(anchorKey)).size).toBe(kept.length);
+      expect(new Set(kept.map(placeKey)).size).toBe(kept.length);
     }),
     { numRuns: 150 },
   );

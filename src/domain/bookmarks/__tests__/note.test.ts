@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { fitNote, joinNotes, NOTE_LIMIT, noteLength } from '../note';
+import { caretAfterCut, fitNote, joinNotes, NOTE_LIMIT, noteLength } from '../note';
 
 const FAMILY = '👨‍👩‍👧';
 const CHARACTERS = ['ب', 'بَّ', 'لٌ', ' ', '\n', 'a', FAMILY, '👍🏽', '❤️'];
@@ -48,21 +48,37 @@ test('a merged note over the limit can be corrected and shortened, but not lengt
 
 test.each([
   ['', 'فائدة', 'فائدة'],
-  ['تعريف', 'تعريف التوكل', 'تعريف التوكل'],
-  ['يجوز', 'لا يجوز', 'لا يجوز\n—\nيجوز'],
-])('«%s» and «%s» merge without loss or repetition', (a, b, merged) => {
+  ['فائدة', 'فائدة ', 'فائدة'],
+  ['حديث 1', 'حديث 12', 'حديث 1\n—\nحديث 12'],
+  ['حديث 12', 'حديث 1', 'حديث 12\n—\nحديث 1'],
+  ['يجوز', 'لا يجوز', 'يجوز\n—\nلا يجوز'],
+  ['ثانيًا\n—\nأولًا', 'أولًا\n—\nآخرًا', 'ثانيًا\n—\nأولًا\n—\nآخرًا'],
+])('«%s» and «%s» merge without loss, repetition or reordering', (a, b, merged) => {
   expect(joinNotes(a, b)).toBe(merged);
 });
 
-test('merging drops no note, and neither order nor repetition changes the result', () => {
+test('each merged note is a whole part of the result, in order, however often it is merged', () => {
   const note = characters(5).map((parts) => parts.join(''));
   fc.assert(
-    fc.property(note, note, note, (a, b, c) => {
-      const all = joinNotes(joinNotes(a, b), c);
-      for (const one of [a, b, c]) expect(all).toContain(one.trim());
-      expect(joinNotes(joinNotes(c, a), b)).toBe(all);
-      expect(joinNotes(all, b)).toBe(all);
+    fc.property(fc.array(note, { minLength: 1, maxLength: 5 }), (notes) => {
+      const all = notes.reduce(joinNotes);
+      const distinct = [...new Set(notes.map((one) => one.trim()))].filter(Boolean);
+      expect(all.trim()).toBe(distinct.join('\n—\n'));
+      expect(notes.reduce(joinNotes, all)).toBe(all);
     }),
     { numRuns: 500 },
   );
+});
+
+test.each([
+  ['another letter', 'ت', 50, 50],
+  ['another letter, with the caret unknown', 'ت', 200, 50],
+  ['the same letter', 'ب', 50, 50],
+])('typing %s in the middle of a full note leaves the caret there', (_, typed, known, caret) => {
+  const full = 'ب'.repeat(200);
+  expect(caretAfterCut(full, full.slice(0, 50) + typed + full.slice(50), known)).toBe(caret);
+});
+
+test('after a paste that was cut, the caret follows what fitted', () => {
+  expect(caretAfterCut('أول آخر', `أول ${'س'.repeat(500)}آخر`, 4)).toBe(197);
 });

@@ -10,7 +10,7 @@ import { NoteSheet } from './NoteSheet';
  */
 export function BookmarkEditorProvider({ children }: { children: ReactNode }) {
   const [editing, setEditing] = useState<Editing>();
-  const bookmark = useAppSelector((state) => editing && state.bookmarks.get(editing.id));
+  const bookmark = useAppSelector((state) => editing && state.marks.byId.get(editing.id));
   // It was deleted or erased, perhaps in another tab.
   if (editing && !bookmark) setEditing(undefined);
   return (

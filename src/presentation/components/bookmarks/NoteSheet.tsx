@@ -38,13 +38,19 @@ export function NoteSheet({ id, bookmark, isNew, offeredMoment, onClose }: Props
   const offerUndo = (message: string, undo: Undo | undefined) =>
     undo && toast({ message, action: { label: strings.undo, onPress: undo } });
 
+  function finish(confirmed: boolean) {
+    const finished = bookmarks.finishEditing(id, { confirmed });
+    if (finished) offerUndo(words[finished.outcome], finished.undo);
+    onClose();
+  }
+
   function write(edited: string) {
     setOverflowed(fitNote(note, edited) !== edited);
     void bookmarks.setNote(id, edited);
   }
 
   return (
-    <Sheet title={isNew ? words.added : words.editing} onClose={onClose}>
+    <Sheet title={isNew ? words.added : words.editing} onClose={() => finish(false)}>
       <AppText variant="caption" tone="secondary" numberOfLines={1} className="-mt-1 px-1">
         {where.filter(Boolean).join(' · ')}
       </AppText>
@@ -64,7 +70,7 @@ export function NoteSheet({ id, bookmark, isNew, offeredMoment, onClose }: Props
         <MomentLink
           bookmark={bookmark}
           offered={offeredMoment}
-          onChange={(linked) => offerUndo(words.merged, bookmarks.setMoment(id, linked))}
+          onChange={(linked) => bookmarks.setMoment(id, linked)}
         />
       )}
       <View className="flex-row gap-3">
@@ -72,7 +78,7 @@ export function NoteSheet({ id, bookmark, isNew, offeredMoment, onClose }: Props
           testID="bookmark-save"
           className="flex-1"
           label={strings.save}
-          onPress={() => void storage.save().then(onClose)}
+          onPress={() => void storage.save().then(() => finish(true))}
         />
         <Button
           testID="bookmark-delete"
@@ -83,12 +89,7 @@ export function NoteSheet({ id, bookmark, isNew, offeredMoment, onClose }: Props
         />
       </View>
       {/* Last, so that the note and its buttons fit above a small phone's keyboard. */}
-      {moment && (
-        <NudgeBar
-          moment={moment}
-          onNudge={(bySec) => offerUndo(words.merged, bookmarks.nudge(id, bySec))}
-        />
-      )}
+      {moment && <NudgeBar moment={moment} onNudge={(bySec) => bookmarks.nudge(id, bySec)} />}
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import { createContext, use, useCallback } from 'react';
 
-import type { BookmarkAnchor } from '@/domain/bookmarks/record';
+import type { BookmarkAnchor, MarkedPage } from '@/domain/bookmarks/record';
+import type { Book } from '@/domain/catalog/schema';
 import type { Moment } from '@/domain/moment';
 
 import { useServices } from '../useServices';
@@ -8,7 +9,7 @@ import { useServices } from '../useServices';
 export interface Editing {
   id: string;
   isNew?: boolean;
-  /** The moment of a lesson that has nothing to do with the book: the learner may link it. */
+  /** A moment that the page was not tied to. The learner may link it. */
   offeredMoment?: Moment;
 }
 
@@ -26,6 +27,19 @@ export function useAddBookmark() {
       open({ id, isNew, ...options });
     },
     [bookmarks, open],
+  );
+}
+
+/** Marks a page, or some of its lines, with the lesson's moment if the teacher is explaining it. */
+export function useAddPageBookmark() {
+  const { pageMoment } = useServices();
+  const add = useAddBookmark();
+  return useCallback(
+    (book: Book, page: number, area?: MarkedPage['area']): void => {
+      const { tied, offered } = pageMoment.of(book);
+      add({ page: { bookId: book.id, page, area }, moment: tied }, { offeredMoment: offered });
+    },
+    [add, pageMoment],
   );
 }
 

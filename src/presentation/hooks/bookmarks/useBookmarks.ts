@@ -1,18 +1,13 @@
-import type { Bookmark } from '@/domain/bookmarks/record';
+import type { Mark } from '@/domain/bookmarks/mark';
 
 import { useAppSelector } from '../useAppSelector';
-import { useServices } from '../useServices';
 
-// The index is brought up to date before the store hears of a change.
-
-/** By time. The list keeps its identity until one of them changes. */
-export function useLessonBookmarks(lessonId: string): readonly Bookmark[] {
-  const { index } = useServices().bookmarks;
-  return useAppSelector(() => index.lessons.of(lessonId));
+/** By time, in the seconds of the recording in use. The list changes only when one of them does. */
+export function useLessonBookmarks(lessonId: string): readonly Mark[] {
+  return useAppSelector((state) => state.marks.lessons.of(lessonId));
 }
 
-/** By page, then time. The list keeps its identity until one of them changes. */
-export function useBookBookmarks(bookId: string): readonly Bookmark[] {
-  const { index } = useServices().bookmarks;
-  return useAppSelector(() => index.books.of(bookId));
+/** By page, in the pages of the PDF in use. The list changes only when one of them does. */
+export function useBookBookmarks(bookId: string): readonly Mark[] {
+  return useAppSelector((state) => state.marks.books.of(bookId));
 }

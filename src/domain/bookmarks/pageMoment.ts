@@ -1,0 +1,35 @@
+import type { Book } from '../catalog/schema';
+import type { Foundation } from '../foundation';
+import type { Moment } from '../moment';
+import type { PlaybackService } from '../playback/playbackService';
+import { isTextOf } from '../reading/margin';
+
+/** Long enough to pause the teacher, find the line and mark it. */
+export const JUST_PAUSED_MS = 2 * 60_000;
+
+type Deps = Pick<Foundation, 'catalog' | 'clock'> & {
+  playback: Pick<PlaybackService, 'state' | 'positionSec'>;
+};
+
+/** Decides whether a page's mark takes the moment of the lesson in the player. */
+export class PageMoment {
+  private played?: { lessonId: string | null; untilMs: number };
+
+  constructor(private readonly deps: Deps) {
+    deps.playback.state.subscribe(({ lessonId, playing }) => {
+      if (playing) this.played = { lessonId, untilMs: Infinity };
+      else if (this.played?.untilMs === Infinity) this.played.untilMs = deps.clock.now();
+    });
+  }
+
+  /** Tied only while a lesson about this book plays or has just been paused. Otherwise offered. */
+  of(book: Book): { tied?: Moment; offered?: Moment } {
+    const { playback, catalog, clock } = this.deps;
+    const lesson = catalog.current?.lesson(playback.state.get().lessonId ?? '');
+    if (!lesson) return {};
+    const moment = { lessonId: lesson.id, timeSec: playback.positionSec() };
+    const isFresh =
+      this.played?.lessonId === lesson.id && clock.now() - this.played.untilMs <= JUST_PAUSED_MS;
+    return isFresh && isTextOf(lesson, book) ? { tied: moment } : { offered: moment };
+  }
+}
