@@ -1,9 +1,8 @@
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
-import http from 'node:http';
 import path from 'node:path';
 
-import { CatalogEndpoint } from './catalogEndpoint';
-import { COMMON_HEADERS } from './headers';
+import { catalogRoutes } from './catalogRoutes';
+import { LiveCatalog } from './liveCatalog';
 import { mediaRoutes } from './mediaRoutes';
 import { searchRoute } from './searchRoute';
 import { webRoutes } from './webRoutes';
@@ -22,16 +21,12 @@ export interface ServerFolders {
 
 /** The whole HTTP interface. It only reads, and keeps no log of requests. */
 export function createServer({ dataDir, webDir, sampleDir }: ServerFolders): FastifyInstance {
-  const catalog = new CatalogEndpoint(dataDir, sampleDir);
-  const app = Fastify({
-    serverFactory: (route) =>
-      http.createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, (request, response) => {
-        if (!catalog.answerAtOnce(request, response)) route(request, response);
-      }),
-  });
+  const app = Fastify({ keepAliveTimeout: KEEP_ALIVE_MS });
+  const catalog = new LiveCatalog(dataDir, sampleDir);
+  app.addHook('onClose', async () => catalog.close());
 
   app.addHook('onRequest', (_request, reply, done) => {
-    reply.headers(COMMON_HEADERS);
+    reply.header('x-content-type-options', 'nosniff');
     done();
   });
   app.setNotFoundHandler((_request, reply) =>
@@ -48,9 +43,9 @@ export function createServer({ dataDir, webDir, sampleDir }: ServerFolders): Fas
     return reply.code(status).send({ error: 'The server cannot answer now' });
   });
 
-  catalog.addRoutes(app);
+  app.register(catalogRoutes, { catalog });
   app.register(mediaRoutes, { dataDir, sampleDir });
-  app.register(searchRoute, { dataDir, sampleDir });
+  app.register(searchRoute, { catalog });
   app.register(webRoutes, { root: path.resolve(webDir) });
   return app;
 }

@@ -1,7 +1,5 @@
 import type { IncomingMessage } from 'node:http';
 
-export const COMMON_HEADERS = { 'x-content-type-options': 'nosniff' };
-
 export const CACHE_FOR_EVER = 'public, max-age=31536000, immutable';
 
 /** Whether the client's If-None-Match names this ETag, also after a proxy has weakened it. */

@@ -1,14 +1,14 @@
 import path from 'node:path';
 
+import type { CatalogStamp } from '../db/catalogFile';
 import { openCatalogReader, type CatalogReader } from '../db/catalogReader';
+import { hasLostCatalog } from '../publish/workspace/lostCatalog';
 
 /** One published state of one data folder. */
 export interface CatalogVersion {
   /** Never used twice, even if a restore brings an earlier state back. */
   serial: number;
   dataDir: string;
-  catalogId: string;
-  syncedAt: string;
   /** When its items last changed, in ascending order. */
   changeStamps: string[];
 }
@@ -19,8 +19,7 @@ const NOTICE_EVERY_MS = 1000;
 export class LiveCatalog {
   private published?: CatalogReader;
   private sample?: CatalogReader;
-  private version?: CatalogVersion;
-  private checkedThisTurn = false;
+  private known?: { stamp: CatalogStamp; version: CatalogVersion };
   private readonly noticing = setInterval(() => this.notice(), NOTICE_EVERY_MS).unref();
 
   constructor(
@@ -32,18 +31,21 @@ export class LiveCatalog {
 
   /** Throws if there is no catalog that can be read. */
   current(): CatalogVersion {
-    // Requests that arrive together share one look at the disk.
-    if (this.version && this.checkedThisTurn) return this.version;
-    this.version = this.look();
-    this.checkedThisTurn = true;
-    setImmediate(() => (this.checkedThisTurn = false));
-    return this.version;
+    const reader = this.reader();
+    // A new object whenever the file has changed, also by damage that leaves its values alone.
+    const stamp = reader.stamp();
+    if (this.known?.stamp !== stamp) {
+      const serial = (this.known?.version.serial ?? 0) + 1;
+      const dataDir = this.published ? this.dataDir : this.sampleDir;
+      this.known = { stamp, version: { serial, dataDir, changeStamps: reader.changeStamps() } };
+    }
+    return this.known.version;
   }
 
   /** Undefined where nothing with any text has been published since search had an index. */
   searchIndexFile(): string | undefined {
     const { dataDir } = this.current();
-    const url = (this.published ?? this.sample)?.files().searchUrl;
+    const url = this.reader().files().searchUrl;
     return url && path.join(dataDir, url);
   }
 
@@ -62,24 +64,15 @@ export class LiveCatalog {
     }
   }
 
-  private look(): CatalogVersion {
-    // A catalog that goes missing, as in the middle of a restore, is an error. Falling back to the
-    // sample would replace it on every learner's device.
+  /** A catalog that goes missing, as in the middle of a restore, is never replaced by the sample. */
+  private reader(): CatalogReader {
     this.published ??= openCatalogReader(this.dataDir);
-    const reader = this.published ?? (this.sample ??= openCatalogReader(this.sampleDir));
-    if (!reader) throw new Error(`${this.dataDir} has no catalog. Run "durus publish" first.`);
-
-    const dataDir = this.published ? this.dataDir : this.sampleDir;
-    const { catalogId, syncedAt } = reader.stamp();
-    const known = this.version;
-    if (
-      known?.dataDir === dataDir &&
-      known.catalogId === catalogId &&
-      known.syncedAt === syncedAt
-    ) {
-      return known;
+    if (this.published) return this.published;
+    if (hasLostCatalog(this.dataDir)) {
+      throw new Error(`${this.dataDir} has media but no catalog.db. Restore it from a backup.`);
     }
-    const serial = (known?.serial ?? 0) + 1;
-    return { serial, dataDir, catalogId, syncedAt, changeStamps: reader.changeStamps() };
+    this.sample ??= openCatalogReader(this.sampleDir);
+    if (!this.sample) throw new Error(`${this.dataDir} has no catalog. Run "durus publish" first.`);
+    return this.sample;
   }
 }

@@ -1,14 +1,13 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { mediaPath } from '../db/catalogFile';
 import { createExpiryCheck } from '../db/withdrawnMedia';
-import { chooseEncoding } from './encoding';
 import { CACHE_FOR_EVER, holdsCurrentCopy } from './headers';
-import { JsonReplyCache, writeJsonReply } from './jsonReplies';
+import { JsonReplyCache } from './jsonReplies';
 
 /** Plain names only: no dot files, no way up, nothing that Windows reads as a drive or stream. */
 const MEDIA_NAME = /^([\w-]{1,128}\/){0,4}[\w-]{1,128}(\.\w{1,8}){1,2}$/;
@@ -38,13 +37,19 @@ export async function mediaRoutes(
     setHeaders: (reply) =>
       reply.headers({ 'cache-control': CACHE_FOR_EVER, etag: etagOf(nameIn(reply.request)) }),
   });
-  const jsonFiles = new JsonReplyCache({ 'cache-control': CACHE_FOR_EVER });
+  const jsonFiles = new JsonReplyCache(CACHE_FOR_EVER);
+  const find = (name: string) => roots.map((root) => path.join(root, name)).find(existsSync);
 
-  async function sendJson(request: FastifyRequest, reply: FastifyReply, name: string) {
-    const file = roots.map((root) => path.join(root, name)).find(existsSync);
-    if (!file) return reply.callNotFound();
-    const json = await jsonFiles.get(name, chooseEncoding(request), () => readFile(file));
-    writeJsonReply(request.raw, reply.hijack().raw, json);
+  function sendJson(reply: FastifyReply, name: string) {
+    const file = find(name);
+    return file ? jsonFiles.send(reply, name, () => readFile(file)) : reply.callNotFound();
+  }
+
+  /** @fastify/static refuses "the last N bytes" of a shorter file, which should give all of it. */
+  function fitSuffixRange({ headers }: FastifyRequest, name: string) {
+    const suffix = /^bytes=-(\d+)$/.exec(headers.range ?? '')?.[1];
+    const file = suffix && find(name);
+    if (file && Number(suffix) > statSync(file).size) headers.range = 'bytes=0-';
   }
 
   app.route({
@@ -53,7 +58,7 @@ export async function mediaRoutes(
     handler(request, reply) {
       const name = nameIn(request);
       if (!MEDIA_NAME.test(name) || hasExpired(name)) return reply.callNotFound();
-      if (name.endsWith('.json')) return sendJson(request, reply, name);
+      if (name.endsWith('.json')) return sendJson(reply, name);
       const etag = etagOf(name);
       if (holdsCurrentCopy(request.raw, etag)) {
         return reply.code(304).headers({ 'cache-control': CACHE_FOR_EVER, etag }).send();
@@ -62,6 +67,7 @@ export async function mediaRoutes(
       for (const condition of ['if-range', 'if-match']) {
         if (request.headers[condition] === etag) delete request.headers[condition];
       }
+      fitSuffixRange(request, name);
       return reply.sendFile(name, SEND_OPTIONS);
     },
   });

@@ -7,7 +7,7 @@ import { MAX_QUERY_LENGTH } from '@/domain/search/matching/matcher';
 import { NOT_INDEXED } from '../search/searchIndex';
 import type { SearchJob } from './searchWorker';
 import { JobThread } from './jobThread';
-import { LiveCatalog } from './liveCatalog';
+import type { LiveCatalog } from './liveCatalog';
 
 /** In each process. The last of them waits well under a second. */
 export const MOST_SEARCHES_AT_ONCE = 16;
@@ -26,13 +26,9 @@ function queryIn(body: unknown): string | undefined {
 }
 
 /** POST /search. The work is on a thread of its own, so that it never holds up an audio stream. */
-export async function searchRoute(
-  app: FastifyInstance,
-  { dataDir, sampleDir }: { dataDir: string; sampleDir: string },
-) {
-  const catalog = new LiveCatalog(dataDir, sampleDir);
+export async function searchRoute(app: FastifyInstance, { catalog }: { catalog: LiveCatalog }) {
   const thread = new JobThread<SearchJob, SearchReply>('searchWorker');
-  app.addHook('onClose', () => thread.close().finally(() => catalog.close()));
+  app.addHook('onClose', () => thread.close());
   // The documented nginx config passes no Content-Type on, so the body is JSON whatever it is called.
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'string' }, (_request, body, done) => done(null, body));

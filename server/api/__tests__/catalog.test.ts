@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
-import { copyFileSync, existsSync, rmSync, writeFileSync } from 'node:fs';
+import { copyFileSync, existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 
-import { catalogReplySchema } from '@/domain/catalog/schema';
+import { briefReplySchema, catalogReplySchema } from '@/domain/catalog/schema';
 
 import { catalogPath } from '../../db/catalogFile';
-import { day, lessonRow, lessonRows, writeCatalog } from './dataFolder';
+import { day, lessonRow, lessonRows, writeCatalog, writeFiles } from './dataFolder';
 import { startServer } from './testServer';
 
 const ids = (items: { id: string }[]) => items.map(({ id }) => id);
@@ -150,4 +150,40 @@ test('/health may not be cached, and nothing accepts a write', async (t) => {
   for (const method of ['POST', 'PUT', 'DELETE']) {
     assert.equal((await get('/catalog', {}, method)).status, 404);
   }
+});
+
+test('the brief catalog has every lesson, without waveforms or terms', async (t) => {
+  const { get, dataDir } = await startServer(t);
+  const fields = { term: 'وِرد', normalized: 'ورد', definition: 'ما يلتزمه المرء كل يوم' };
+  const term = { kind: 'term' as const, id: 'w1', updatedAt: day(1), fields };
+  writeCatalog(dataDir, [...lessonRows(3, day(1)), term]);
+  const brief = (await get('/catalog?brief=1')).json();
+  const { terms, lessons, ...rest } = (await get('/catalog')).json();
+  assert.deepEqual([ids(terms), lessons[0].waveform.length], [['w1'], 200]);
+  const bare = lessons.map(({ waveform, ...lesson }) => lesson);
+  assert.deepEqual(brief, { ...rest, brief: true, lessons: bare });
+  assert.ok(briefReplySchema.safeParse(brief).success);
+});
+
+test('media without its catalog is an error, but not during a first publish', async (t) => {
+  const logged = t.mock.method(console, 'error', () => {});
+  const { get, dataDir } = await startServer(t);
+  const statuses = async () => [(await get('/catalog')).status, (await get('/health')).status];
+  writeFiles(dataDir, { [`media/${'a'.repeat(32)}.mp3`]: 'sound' });
+  assert.deepEqual(await statuses(), [503, 503]);
+  assert.match(logged.mock.calls[0].arguments[0], /no catalog\.db\. Restore/);
+
+  writeFiles(dataDir, { '.publisher/hashes.json': '{}' });
+  assert.deepEqual(await statuses(), [200, 200]);
+});
+
+test('/health fails whenever damage anywhere in the file makes /catalog fail', async (t) => {
+  t.mock.method(console, 'error', () => {});
+  const { get, dataDir } = await startServer(t);
+  writeCatalog(dataDir, lessonRows(200, day(1)));
+  assert.equal((await get('/health')).status, 200);
+  const bytes = readFileSync(catalogPath(dataDir));
+  const middle = bytes.indexOf('الدرس 100');
+  writeFileSync(catalogPath(dataDir), bytes.fill(0, middle, middle + 100));
+  assert.deepEqual([(await get('/health')).status, (await get('/catalog')).status], [503, 503]);
 });

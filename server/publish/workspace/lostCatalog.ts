@@ -5,7 +5,7 @@ import { catalogPath } from '../../db/catalogFile';
 import { PublishRefusal } from '../findings';
 import { hashesPath } from './sourceHashes';
 import { OUR_NAME, unusedPath } from './withdrawal';
-import type { Workspace } from './workspace';
+import { Workspace } from './workspace';
 
 const hasCatalog = ({ dataDir }: Workspace) => existsSync(catalogPath(dataDir));
 
@@ -14,11 +14,17 @@ function isInFirstPublish(workspace: Workspace): boolean {
   return existsSync(hashesPath(workspace)) && !existsSync(unusedPath(workspace));
 }
 
+/** Whether a data folder holds what a finished publish made, but not its catalog. */
+export function hasLostCatalog(dataDir: string): boolean {
+  const workspace = new Workspace(dataDir);
+  const { mediaDir } = workspace;
+  if (hasCatalog(workspace) || !existsSync(mediaDir) || isInFirstPublish(workspace)) return false;
+  return readdirSync(mediaDir).some((name) => OUR_NAME.test(name));
+}
+
 /** Without the old catalog, every item that was ever replaced or reordered would get a new id. */
-export function refuseLostCatalog(workspace: Workspace): void {
-  const { dataDir, mediaDir } = workspace;
-  if (hasCatalog(workspace) || !existsSync(mediaDir) || isInFirstPublish(workspace)) return;
-  if (!readdirSync(mediaDir).some((name) => OUR_NAME.test(name))) return;
+export function refuseLostCatalog({ dataDir, mediaDir }: Workspace): void {
+  if (!hasLostCatalog(dataDir)) return;
   throw new PublishRefusal(
     [
       `${mediaDir} holds published files, but ${catalogPath(dataDir)} is missing.`,
