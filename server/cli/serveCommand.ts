@@ -1,13 +1,12 @@
-import cluster from 'node:cluster';
-import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
-import path from 'node:path';
 
 import { catalogPath } from '../db/catalogFile';
+import { hasLostCatalog } from '../publish/workspace/lostCatalog';
 import { SERVE_USAGE, readServeOptions, type ServeOptions } from './serveOptions';
-import type { ListenFailure, WorkerReport } from './serveWorker';
+import type { ListenFailure } from './serveWorker';
 import { waitForStopRequest } from './stopRequest';
+import { WorkerPool } from './workerPool';
 
 /** `durus serve`. Resolves with the exit code once the server has stopped. */
 export async function runServeCommand(args: string[]): Promise<number> {
@@ -26,40 +25,30 @@ export async function runServeCommand(args: string[]): Promise<number> {
   return supervise(options);
 }
 
-/** The workers share the port, and stand or fall together: restarting is the service manager's job. */
 async function supervise(options: ServeOptions): Promise<number> {
-  const stopRequested = waitForStopRequest().then(() => 0);
-  const exec = path.join(__dirname, `serveWorker${path.extname(__filename)}`);
-  cluster.setupPrimary({ exec, args: [JSON.stringify(options)] });
-  const workers = Array.from({ length: options.workers }, () => cluster.fork());
-  const exits = workers.map(async (worker) => ((await once(worker, 'exit'))[0] === 0 ? 0 : 1));
-  const reports = workers.map(async (worker) => (await once(worker, 'message'))[0] as WorkerReport);
-
-  // A worker hears messages only once it has reported, so each is told to stop in its own time.
-  async function stop(exitCode: number): Promise<number> {
-    workers.forEach((worker, i) => void reports[i]?.then(() => worker.send('stop', () => {})));
-    await Promise.all(exits);
-    return exitCode;
+  const pool = new WorkerPool(options);
+  const stopRequested = waitForStopRequest().then(() => undefined);
+  const reports = (await Promise.race([pool.start(), stopRequested])) ?? [];
+  let last = reports.find((report) => 'failure' in report) ?? reports[0];
+  if (last && 'address' in last) {
+    console.log(`Serving at ${urlOf(last.address)}`);
+    console.log(`Data folder: ${options.dataDir}${stateOf(options.dataDir)}`);
+    last = await Promise.race([pool.broken, stopRequested]);
   }
-
-  const started = await Promise.race([Promise.all(reports), stopRequested, ...exits]);
-  if (typeof started === 'number') return stop(started);
-  let url = '';
-  for (const report of started) {
-    if ('failure' in report) {
-      console.error(whyNotListening(report.failure, options));
-      return stop(1);
-    }
-    url = urlOf(report.address);
+  await pool.stop();
+  if (last && 'failure' in last) {
+    console.error(whyNotListening(last.failure, options));
+    return 1;
   }
-  console.log(`Serving at ${url}`);
-  const published = existsSync(catalogPath(options.dataDir));
-  const note = published ? '' : ' (nothing is published there yet, so the sample is served)';
-  console.log(`Data folder: ${options.dataDir}${note}`);
+  console.log('Stopped.');
+  return 0;
+}
 
-  const exitCode = await stop(await Promise.race([stopRequested, ...exits]));
-  console.log(exitCode === 0 ? 'Stopped.' : 'Stopped, because a worker process failed.');
-  return exitCode;
+function stateOf(dataDir: string): string {
+  if (existsSync(catalogPath(dataDir))) return '';
+  return hasLostCatalog(dataDir)
+    ? ' (it has media but no catalog.db, so nothing is served until that is restored)'
+    : ' (nothing is published there yet, so the sample is served)';
 }
 
 function urlOf({ address, port }: AddressInfo): string {

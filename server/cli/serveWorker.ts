@@ -4,7 +4,6 @@ import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 
 import { createServer } from '../api/createServer';
-import { keepNextTickFast } from './keepNextTickFast';
 import type { ServeOptions } from './serveOptions';
 
 // The same from server/cli and from dist/server, where this is bundled.
@@ -18,7 +17,6 @@ export type WorkerReport = { address: AddressInfo } | { failure: ListenFailure }
 const report = (message: WorkerReport) => process.send?.(message);
 
 async function serve({ dataDir, port, host }: ServeOptions): Promise<void> {
-  keepNextTickFast();
   // Ctrl+C and systemd signal every process at once. Otherwise the command sends a message.
   const stopRequested = new Promise((resolve) => {
     process.on('SIGTERM', resolve).on('SIGINT', resolve).on('message', resolve);

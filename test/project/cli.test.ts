@@ -77,19 +77,22 @@ test('no worker outlives a killed server', async () => {
   await assert.rejects(send(server.origin, '/health'), /ECONNREFUSED/);
 });
 
-test(
-  'a worker that dies takes the server with it, for the service manager to restart',
-  { skip: process.platform !== 'linux' },
-  async () => {
-    const server = await startDurus(['--data', dataDir]);
-    const [worker] = readFileSync(`/proc/${server.pid}/task/${server.pid}/children`, 'utf8').split(
-      ' ',
-    );
-    process.kill(Number(worker), 'SIGKILL');
-    await waitUntil('it stops', async () => server.output().includes('a worker process failed'));
-    assert.equal(await server.stop(0), 1);
-  },
-);
+for (const count of [1, 2]) {
+  const linuxOnly = { skip: process.platform !== 'linux' };
+  test(`a worker that dies, of ${count}, is replaced on the same port`, linuxOnly, async (t) => {
+    const server = await startDurus(['--data', dataDir, '--workers', `${count}`]);
+    t.after(() => server.stop('SIGKILL'));
+    const workers = () =>
+      readFileSync(`/proc/${server.pid}/task/${server.pid}/children`, 'utf8').match(/\d+/g) ?? [];
+    const [killed] = workers();
+    process.kill(Number(killed), 'SIGKILL');
+    await waitUntil('another starts', async () => {
+      return workers().length === count && !workers().includes(killed);
+    });
+    await waitUntil('it answers', () => send(server.origin, '/health').then(Boolean, () => false));
+    assert.equal(await server.stop('SIGTERM'), 0);
+  });
+}
 
 test('a catalog that goes missing is an error in every worker, never the sample', async (t) => {
   const folder = makeScratchFolder();
