@@ -1,11 +1,13 @@
 import { counted } from '../format/count';
+import { hasOwnNumber } from '../text/lessonNumber';
 import { nouns } from './nouns';
 
 export const tracks = {
   empty: 'لا دروس بعد',
   emptyHint: 'تظهر الدروس هنا متى نُشرت.',
   /** Sixty lessons may share a title. */
-  numbered: (number: number, title: string) => `${number}. ${title}`,
+  numbered: (number: number, title: string) =>
+    hasOwnNumber(title) ? title : `${number}. ${title}`,
   certified: 'نلت الشهادة',
   completedOf: (done: number, total: number) =>
     done === total && total > 0

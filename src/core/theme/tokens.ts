@@ -41,3 +41,9 @@ export const PALETTES = { light, dark };
 export type Scheme = keyof typeof PALETTES;
 
 export const FONTS = { regular: 'PlexArabic', strong: 'PlexArabicSemiBold' };
+
+/** Bookbinders' colours, for a series that has no cover of its own. The same in both themes. */
+export const COVER_COLORS = {
+  grounds: ['#1F4A36', '#1D3F52', '#4E2A2A', '#3D3324', '#2F3152', '#17494A'],
+  lettering: '#E9D29A',
+};
