@@ -44,10 +44,10 @@ export function catalogItems(
     track.sections.forEach((section, index) => {
       add<Section>(section, { trackId: idOf(track), title: section.title, order: index + 1 });
       section.lessons.forEach((lesson, index) => {
-        const { durationSec, audioUrl, sizeBytes, waveform } = converted(media.audio, lesson);
+        const { soundUrl, ...audio } = converted(media.audio, lesson);
         add<PublishedLesson>(lesson, {
           ...{ sectionId: idOf(section), title: lesson.title, order: index + 1 },
-          ...{ durationSec, audioUrl, sizeBytes, waveform, termIds: termIds.get(lesson) ?? [] },
+          ...{ ...audio, termIds: termIds.get(lesson) ?? [], soundUrl },
           ...followed.lessons.get(lesson),
         });
       });

@@ -3,17 +3,19 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { catalogPath } from '../db/catalogFile';
 import { loadCatalog, serializeCatalog, type StoredCatalog } from '../db/catalogStore';
-import { droppedRows, reviseCatalog } from '../db/reviseCatalog';
+import { nextStamp, reviseCatalog } from '../db/reviseCatalog';
 import { catalogItems } from './catalogItems';
 import { checkFolders } from './checkFolders';
 import { Findings, PublishRefusal } from './findings';
 import { readSource } from './folder/readSource';
 import { lessonsOf, type Source } from './folder/source';
 import { Following } from './following/following';
-import { Identities } from './ids/identities';
-import { MediaPipeline } from './pipeline/mediaPipeline';
+import { changeLines, lossLines } from './output/changes';
 import type { PublishOutput } from './output/output';
 import * as report from './output/report';
+import { MediaPipeline } from './pipeline/mediaPipeline';
+import { PublishedMedia } from './pipeline/publishedMedia';
+import { planChanges, withHistories } from './plan';
 import { publishSearchIndex } from './searchStage';
 import { markStartOfPublish, refuseLostCatalog } from './workspace/lostCatalog';
 import { SourceHashes } from './workspace/sourceHashes';
@@ -61,43 +63,52 @@ export async function publish(options: PublishOptions): Promise<void> {
   const findings = new Findings();
   const source = await readSource(folder, findings);
   const hashes = await SourceHashes.load(workspace);
-  const pipeline = new MediaPipeline({ workspace, hashes, findings, output, ocr });
+  const published = new PublishedMedia(loadCatalog(workspace.dataDir)?.rows ?? []);
+  const pipeline = new MediaPipeline({ workspace, hashes, published, findings, output, ocr });
   await pipeline.inspect(source);
   const following = new Following(source, pipeline.context);
   await following.inspect(findings);
   if (dryRun) print(report.orderLines(source));
   print(report.findingLines('Skipped:', findings.skipped));
-  print(report.findingLines('Worth a look:', findings.notes));
+  const printNotes = () => print(report.findingLines('Worth a look:', findings.notes.splice(0)));
+  printNotes();
   findings.refuseIfProblems();
 
-  function compareWithCatalog() {
+  async function compareWithCatalog() {
     const stored = loadCatalog(workspace.dataDir);
     // The first real catalog starts afresh, under a new id that makes every app fetch it whole.
     const previous = stored?.sample && !sample ? undefined : stored;
     if (isEmpty(source) && !(allowRemovals && previous)) {
       throw new PublishRefusal(`There is nothing to publish in ${folder}. ${EXPECTED_LAYOUT}`);
     }
-    const ids = new Identities(source, (file) => hashes.of(file), previous?.rows ?? []);
-    return { stored, previous, ids, removals: droppedRows(previous, ids.all()) };
+    return { stored, previous, plan: await planChanges(source, previous, pipeline.context) };
   }
 
   if (dryRun) {
-    const heading = `Would be removed${allowRemovals ? '' : ', with --allow-removals'}:`;
-    print(report.removalLines(heading, compareWithCatalog().removals));
-    print([`Dry run: found ${report.contentsLine(source)}. Nothing was changed.`]);
+    const { plan } = await compareWithCatalog();
+    await pipeline.rehearse();
+    printNotes();
+    findings.refuseIfProblems();
+    print([
+      ...report.block('Would change:', changeLines(plan, published)),
+      ...lossLines(plan, allowRemovals ? ':' : ', with --allow-removals:'),
+      `Dry run: found ${report.contentsLine(source)}. Nothing was changed.`,
+    ]);
     return;
   }
 
   await workspace.exclusively(async () => {
-    const { stored, previous, ids, removals } = compareWithCatalog();
-    if (removals.length > 0 && !allowRemovals && !previous?.sample) {
-      const heading = `This would remove ${report.counted(removals.length, 'item')}:`;
+    const { stored, previous, plan } = await compareWithCatalog();
+    const { ids } = plan;
+    const losses = lossLines(plan, ':');
+    if (losses.length > 0 && !allowRemovals && !previous?.sample) {
       const advice = 'If that is what you want, publish again with --allow-removals.';
-      throw new PublishRefusal([...report.removalLines(heading, removals), advice].join('\n'));
+      throw new PublishRefusal([...losses, advice].join('\n'));
     }
     await markStartOfPublish(workspace);
     await hashes.save();
     const media = await pipeline.convert();
+    printNotes();
     findings.refuseIfProblems();
 
     const followed = await following.publish({
@@ -107,20 +118,23 @@ export async function publish(options: PublishOptions): Promise<void> {
     const items = catalogItems(source, ids, media, followed);
     const searchUrl = await publishSearchIndex(workspace, items, stored?.files.searchUrl);
     const files = searchUrl ? { searchUrl } : {};
-    const revision = reviseCatalog(previous, items, { sample, now: now(), files });
-    const withdrawal = new Withdrawal(workspace, stored, { now: now(), purge });
+    const time = now();
+    const versioned = withHistories(items, plan, nextStamp(previous, time));
+    const revision = reviseCatalog(previous, versioned, { sample, now: time, files });
+    const withdrawal = new Withdrawal(workspace, stored, { now: time, purge });
     const catalog = await withdrawal.withExpiries(revision.catalog);
     await commit(workspace, catalog, stored);
 
     // From here on the catalog is the new one, so nothing may be reported as a failure.
     await withdrawal.clear(catalog).then(
-      (urls) => print(report.block('Deleted. Evict these from any cache or CDN:', urls)),
+      (urls) => print(report.deletionLines(urls, purge)),
       (error: Error) => print([`Unused files could not be cleared: ${error.message}`]),
     );
     const withoutOcr = source.books.filter((book) => media.books.get(hashes.of(book))?.lacksOcr);
     print([
       ...followed.summary,
-      ...report.removalLines('Removed:', removals),
+      ...report.block('Changes:', changeLines(plan, published, items)),
+      ...report.removalLines('Removed:', plan.removals),
       ...report.block(
         `These have no OCR text, so search will miss words in them. ${OCR_HINT[ocr ? 'missing' : 'off']}`,
         withoutOcr.map(({ shown }) => shown),

@@ -8,17 +8,20 @@ import type { Placed, Source, SourceFile, SourceTerm } from '../folder/source';
 import { lessonsOf, sectionsOf } from '../folder/source';
 import { matchFiles, matchFolders, type Known, type Origin } from './matching';
 
-interface Identity {
+export interface Identity {
+  item: SourceItem;
   kind: CatalogKind;
   id: string;
   origin: Origin;
+  /** What the catalog has under this id, published or removed. */
+  row?: ItemRow;
 }
 
 export type SourceItem = Placed | SourceTerm;
 
 const digest = (text: string) => createHash('sha256').update(text).digest('hex').slice(0, 16);
 
-export function originOf(row: ItemRow): Origin {
+export function originOf(row: Pick<ItemRow, 'origin'>): Origin {
   return JSON.parse(row.origin) as Origin;
 }
 
@@ -30,6 +33,8 @@ export class Identities {
     source: Source,
     hashOf: (file: SourceFile) => string,
     private readonly earlier: ItemRow[],
+    /** For a recording whose bytes changed but not its sound, the hash that it had. */
+    private readonly twins = new Map<string, string>(),
   ) {
     const origin = ({ shown, name, title }: Placed, files: SourceFile[], parent?: Placed) => ({
       shown,
@@ -85,18 +90,23 @@ export class Identities {
   }
 
   private assign(kind: CatalogKind, items: (readonly [SourceItem, Origin])[]): void {
-    const known = this.earlier
-      .filter((row) => row.kind === kind)
-      .map((row): Known => ({ ...originOf(row), id: row.id, removed: row.fields === null }));
+    const rows = new Map(this.earlier.filter((it) => it.kind === kind).map((it) => [it.id, it]));
+    const known = [...rows.values()].map((row): Known => ({
+      ...originOf(row),
+      id: row.id,
+      removed: row.fields === null,
+    }));
+    const recognisable = items.map(([, origin]) => ({
+      ...origin,
+      contents: origin.contents.map((hash) => this.twins.get(hash) ?? hash),
+    }));
     const match = kind === 'track' || kind === 'section' ? matchFolders : matchFiles;
-    const pairs = match(
-      items.map(([, origin]) => origin),
-      known,
-    );
-    const newId = createIdMaker(kind, new Set(known.map(({ id }) => id)));
-    for (const [item, origin] of items) {
-      this.identities.set(item, { kind, id: pairs.get(origin)?.id ?? newId(origin), origin });
-    }
+    const pairs = match(recognisable, known);
+    const newId = createIdMaker(kind, new Set(rows.keys()));
+    items.forEach(([item, origin], index) => {
+      const id = pairs.get(recognisable[index]!)?.id ?? newId(origin);
+      this.identities.set(item, { item, kind, id, origin, row: rows.get(id) });
+    });
   }
 }
 

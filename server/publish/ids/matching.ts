@@ -1,4 +1,8 @@
 import { addTo, groupBy } from '@/core/groupBy';
+import type { EarlierVersion } from '@/domain/catalog/schema';
+
+/** With the content hash of the file that it was made from. */
+export type RecordedVersion = EarlierVersion & { source: string };
 
 /** How an item is known again at the next publish. It is stored in the catalog, as JSON. */
 export interface Origin {
@@ -10,6 +14,7 @@ export interface Origin {
   title: string;
   /** A file's content hash, or those of a folder's lessons. */
   contents: string[];
+  earlier?: RecordedVersion[];
 }
 
 export interface Known extends Origin {

@@ -1,23 +1,38 @@
+import { writeFile } from 'node:fs/promises';
 import type { z } from 'zod';
 
 import { lessonSchema } from '@/domain/catalog/schema';
 
-import { checkDecodedLength, MAX_SECONDS } from './checks';
-import type { ConversionJob, Converter } from './converter';
-import { inputOptions, NO_METADATA, runFfmpeg } from './ffmpeg';
-import { WaveformMeter } from './waveform';
+import { mediaUrlOf, type Workspace } from '../workspace/workspace';
+import { checkDecodedLength } from './checks';
+import { DAMAGED, type ConversionJob, type Converter } from './converter';
+import { inputOptions, NO_METADATA, progressOf, runFfmpeg } from './ffmpeg';
+import { SAMPLE_RATE } from './sound/frames';
+import { listenTo, soundFileOf, type Heard } from './sound/listen';
+import { levelFilter, SILENT_BELOW_LUFS, TARGET_LUFS } from './sound/loudness';
+import { CANCELLED, hasCancelled, surveySound, type Survey } from './sound/survey';
+import { waveformOf } from './sound/waveform';
 
-/** At this rate every frame has the same size, so a byte offset gives the exact second. */
-const SAMPLE_RATE = 24_000;
 const BITRATES = [24, 32, 40];
 const TOP_BITRATE = 48;
 
-const schema = lessonSchema.pick({
+/** How far from the target new audio may be, and audio that learners may already hold. */
+const TOLERANCE_LU = { new: 1, published: 3 };
+const MOST_ENCODINGS = 4;
+/** The share of a conversion's time that the survey takes. */
+const SURVEY_SHARE = 0.25;
+
+/** All that 1.0.0 did to a recording. */
+const UNLEVELLED = `aformat=sample_fmts=s16p:sample_rates=${SAMPLE_RATE}:channel_layouts=mono`;
+
+const publishedSchema = lessonSchema.pick({
   durationSec: true,
   audioUrl: true,
   sizeBytes: true,
   waveform: true,
+  soundUrl: true,
 });
+const schema = publishedSchema.required();
 
 export type AudioFields = z.infer<typeof schema>;
 
@@ -34,51 +49,86 @@ export function mp3Options(kbps: number): string[] {
   ];
 }
 
-export const MONO_FILTER = `aformat=sample_fmts=s16p:sample_rates=${SAMPLE_RATE}:channel_layouts=mono`;
+const distanceOf = ({ lufs }: { lufs: number }) => Math.abs(lufs - TARGET_LUFS);
+const isSilent = ({ lufs }: { lufs: number }) => lufs < SILENT_BELOW_LUFS;
+const SILENT = `is silent (below ${SILENT_BELOW_LUFS} LUFS); check that it plays`;
 
-/** Half the difference of two channels, where the ordinary mix is half their sum. */
-const DIFFERENCE_FILTER = `aformat=channel_layouts=stereo,pan=mono|c0=0.5*c0-0.5*c1,${MONO_FILTER}`;
-/** About -36 dB: quieter than any ordinary recording of speech. */
-const FAINT_LEVEL = 0.016;
-
-/** One decoding feeds the meter and, given a `draft`, the encoder. */
-async function decode({ file, probe, onProgress }: ConversionJob, mix: string, draft?: string) {
-  const meter = new WaveformMeter();
-  // A file that hid its length stops just past the limit.
-  const mono = `[0:${probe.stream}]${mix},atrim=end_sample=${(MAX_SECONDS.audio + 1) * SAMPLE_RATE}`;
+async function encode(job: ConversionJob, { seconds }: Survey, filter: string, draft: string) {
   await runFfmpeg(
     [
-      ...[...inputOptions(file), '-filter_complex', `${mono}${draft ? ',asplit[mp3]' : ''}[pcm]`],
-      ...(draft ? ['-map', '[mp3]', ...mp3Options(bitrateFor(probe.kbps)), draft] : []),
-      ...['-map', '[pcm]', '-flush_packets', '0', '-f', 's16le', 'pipe:1'],
+      ...['-progress', 'pipe:1', ...inputOptions(job.file), '-map', '0:a:0', '-af', filter],
+      ...[...mp3Options(bitrateFor(job.probe.kbps)), draft],
     ],
-    {
-      onStdout(chunk) {
-        meter.add(chunk);
-        if (draft) onProgress(meter.samples / SAMPLE_RATE);
-      },
-    },
+    progressOf((done) => job.onProgress(SURVEY_SHARE + ((1 - SURVEY_SHARE) * done) / seconds)),
   );
-  return meter;
 }
 
-/** A mosque's balanced microphone, plugged into a stereo socket, gives channels that cancel. */
-async function cancelsOut(job: ConversionJob, mixed: WaveformMeter): Promise<boolean> {
-  if (job.probe.channels !== 2 || mixed.level() >= FAINT_LEVEL) return false;
-  return (await decode(job, DIFFERENCE_FILTER)).level() > mixed.level() * 3;
+/** The limiter takes loudness from a recording with sharp peaks, so the result is measured too. */
+async function encodeLevelled(job: ConversionJob, source: Survey, draft: string): Promise<Heard> {
+  let gainDb = isSilent(source) ? 0 : TARGET_LUFS - source.lufs;
+  for (let encodings = 1; ; encodings++) {
+    await encode(job, source, `${source.mix},${levelFilter(gainDb)}`, draft);
+    const heard = await listenTo(draft);
+    const isDone = distanceOf(heard) <= TOLERANCE_LU.new || isSilent(source) || isSilent(heard);
+    if (isDone || encodings === MOST_ENCODINGS) return heard;
+    gainDb += TARGET_LUFS - heard.lufs;
+  }
+}
+
+/** A retagged or repaired lesson of 1.0.0 gets its very file again, and nobody downloads it anew. */
+async function encodeAsBefore(job: ConversionJob, source: Survey, draft: string) {
+  const couldStay = distanceOf(source) <= TOLERANCE_LU.published + 1;
+  if (!job.twinUrl || !couldStay || source.cancelling.length > 0) return undefined;
+  await encode(job, source, UNLEVELLED, draft);
+  if ((await mediaUrlOf(draft)) !== job.twinUrl) return undefined;
+  const heard = await listenTo(draft);
+  return distanceOf(heard) <= TOLERANCE_LU.published ? heard : undefined;
+}
+
+async function storeSound(workspace: Workspace, { voice }: Heard): Promise<string> {
+  const draft = workspace.draftPath('json');
+  await writeFile(draft, JSON.stringify(soundFileOf(voice)));
+  return (await workspace.storeMedia(draft)).url;
 }
 
 export const audioConverter: Converter<AudioFields> = {
   kind: 'audio',
   schema,
+
+  async review({ file, probe, workspace, complain }, published) {
+    const { soundUrl, ...fields } = publishedSchema.parse(published);
+    if (!(await workspace.isWhole(fields.audioUrl))) return DAMAGED;
+    if (soundUrl && (await workspace.isWhole(soundUrl))) {
+      return { keep: async () => ({ ...fields, soundUrl }) };
+    }
+    const heard = await listenTo(workspace.pathOf(fields.audioUrl));
+    const source = await surveySound(file, probe.channels);
+    if (hasCancelled(source, heard.energies)) return { reason: CANCELLED };
+    if (isSilent(source)) complain(SILENT);
+    else if (distanceOf(heard) > TOLERANCE_LU.published) {
+      return { reason: `levelled from ${heard.lufs.toFixed(0)} to ${TARGET_LUFS} LUFS` };
+    }
+    return { keep: async () => ({ ...fields, soundUrl: await storeSound(workspace, heard) }) };
+  },
+
   async convert(job) {
-    const draft = job.workspace.draftPath('mp3');
-    let meter = await decode(job, MONO_FILTER, draft);
-    const seconds = meter.samples / SAMPLE_RATE;
-    checkDecodedLength('audio', seconds, job.probe);
-    if (await cancelsOut(job, meter)) meter = await decode(job, DIFFERENCE_FILTER, draft);
-    const { url, sizeBytes } = await job.workspace.storeMedia(draft);
-    const durationSec = Math.max(1, Math.round(seconds));
-    return { durationSec, audioUrl: url, sizeBytes, waveform: meter.peaks() };
+    const { file, probe, workspace } = job;
+    const source = await surveySound(file, probe.channels, {
+      onProgress: (done) => job.onProgress(SURVEY_SHARE * Math.min(1, done / probe.seconds)),
+    });
+    checkDecodedLength('audio', source.seconds, probe, job.complain);
+    if (isSilent(source)) job.complain(SILENT);
+
+    const draft = workspace.draftPath('mp3');
+    const heard =
+      (await encodeAsBefore(job, source, draft)) ?? (await encodeLevelled(job, source, draft));
+    const { url, sizeBytes } = await workspace.storeMedia(draft);
+    return {
+      durationSec: Math.max(1, Math.round(source.seconds)),
+      audioUrl: url,
+      sizeBytes,
+      waveform: waveformOf(heard.energies),
+      soundUrl: await storeSound(workspace, heard),
+    };
   },
 };

@@ -1,7 +1,9 @@
 import { LIMITS } from '../limits';
 import { countSeconds, probeMedia, type Probe } from './probe';
+import { sharePresent } from './statedSize';
 
 type Kind = 'audio' | 'video';
+type Complain = (cause: string) => void;
 
 const NOT_READABLE = {
   audio: 'is not audio that ffmpeg can read: it is damaged, incomplete or holds no sound',
@@ -15,7 +17,7 @@ function checkLimit(kind: Kind, seconds: number): void {
   throw new Error(`is longer than the limit of ${MAX_SECONDS[kind] / 3600} hours; split it`);
 }
 
-function clock(seconds: number): string {
+export function clock(seconds: number): string {
   return new Date(seconds * 1000).toISOString().slice(11, 19);
 }
 
@@ -29,14 +31,27 @@ export async function inspectMedia(file: string, kind: Kind): Promise<Probe> {
   return { ...probe, seconds };
 }
 
+/** Less than this is a recorder's own inexactness. */
+const isMuchShorter = (seconds: number, stated: number) =>
+  stated - seconds > Math.max(2, stated * 0.02);
+
+const cutShort = (seconds: number, stated: number) =>
+  `is cut short or damaged: it should last ${clock(stated)}, but only ` +
+  `${clock(seconds)} can be played. Copy it again, or save it anew from an editor`;
+
+/** Checks a file against the size that its header gives it. */
+export async function checkWhole(file: string, probe: Probe, complain: Complain): Promise<void> {
+  const share = await sharePresent(file);
+  if (share === 1) return;
+  const seconds = await countSeconds(file, probe);
+  if (isMuchShorter(seconds, seconds / share)) complain(cutShort(seconds, seconds / share));
+}
+
 /** Checks the length that decoding found, since ffmpeg passes over damage without failing. */
-export function checkDecodedLength(kind: Kind, seconds: number, probe: Probe): void {
+export function checkDecodedLength(kind: Kind, seconds: number, probe: Probe, complain: Complain) {
   if (seconds === 0) throw new Error(NOT_READABLE[kind]);
   checkLimit(kind, seconds);
-  if (probe.isLengthStored && probe.seconds - seconds > Math.max(2, probe.seconds * 0.02)) {
-    throw new Error(
-      `is cut short or damaged: it should last ${clock(probe.seconds)}, but only ` +
-        `${clock(seconds)} can be played. Copy it again, or save it anew from an editor`,
-    );
+  if (probe.isLengthStored && isMuchShorter(seconds, probe.seconds)) {
+    complain(cutShort(seconds, probe.seconds));
   }
 }

@@ -17,3 +17,13 @@ export async function runFfmpeg(args: string[], options?: ToolOptions): Promise<
     throw lateFailure;
   }
 }
+
+/** Reads what `-progress pipe:1` writes. */
+export function progressOf(onSeconds: (done: number) => void): ToolOptions {
+  return {
+    onStdout(chunk) {
+      const microseconds = /out_time_us=(\d+)/.exec(chunk.toString())?.[1];
+      if (microseconds) onSeconds(Number(microseconds) / 1e6);
+    },
+  };
+}

@@ -7,6 +7,7 @@ const SAMPLED_PACKETS = 600;
 const TIMEOUT_MS = 120_000;
 /** Lists of other files, and text that ffmpeg would draw as a film. */
 const NOT_MEDIA = /^(hls|dash|concat|imf|tty)$/;
+const STATES_LENGTH = /^(mov|mp3|flac|au|wv|tta|ape|flv)\b/;
 
 const number = z.coerce.number().catch(0);
 const reportSchema = z.object({
@@ -60,7 +61,7 @@ export async function probeMedia(file: string, kind: 'audio' | 'video'): Promise
     channels: stream?.channels ?? 0,
     // A clip lasts as long as its sound, even if its picture is one still.
     seconds: (kind === 'audio' && stream?.duration) || report?.format.duration || 0,
-    isLengthStored: !isLengthGuessed && /^(mov|mp3|flac)\b/.test(format),
+    isLengthStored: !isLengthGuessed && STATES_LENGTH.test(format),
     isLengthGuessed,
     kbps: sampledSeconds > 0 ? sampledBits / sampledSeconds / 1000 : 0,
     packetSeconds: sampledSeconds / (packets.length || 1),

@@ -3,9 +3,11 @@ import type { z } from 'zod';
 import { videoSchema } from '@/domain/catalog/schema';
 
 import { checkDecodedLength, MAX_SECONDS } from './checks';
-import type { Converter } from './converter';
-import { inputOptions, NO_METADATA, runFfmpeg } from './ffmpeg';
+import { DAMAGED, type Converter } from './converter';
+import { inputOptions, NO_METADATA, progressOf, runFfmpeg } from './ffmpeg';
 import { probeMedia } from './probe';
+import { levelFilter, SILENT_BELOW_LUFS, TARGET_LUFS } from './sound/loudness';
+import { CANCELLED, hasCancelled, surveySound, type Survey } from './sound/survey';
 
 const schema = videoSchema.pick({
   videoUrl: true,
@@ -23,29 +25,49 @@ function fitWithin(pixels: number): string {
   return `scale=${even('iw*sar')}:${even('ih')},setsar=1`;
 }
 
+/** Undefined for a clip without sound. */
+async function surveyClip(file: string): Promise<Survey | undefined> {
+  const { stream, channels } = await probeMedia(file, 'audio');
+  return stream === undefined ? undefined : surveySound(file, channels, { sampleRate: 44_100 });
+}
+
+function soundOptions({ mix, lufs }: Survey): string[] {
+  const level = levelFilter(lufs < SILENT_BELOW_LUFS ? 0 : TARGET_LUFS - lufs);
+  return ['-map', '0:a:0', '-af', `${mix},${level}`, '-c:a', 'aac', '-b:a', '64k'];
+}
+
 export const videoConverter: Converter<VideoFields> = {
   kind: 'video',
   schema,
-  async convert({ file, probe, workspace, onProgress }) {
+
+  async review({ file, workspace }, published) {
+    const fields = schema.parse(published);
+    for (const url of [fields.videoUrl, fields.thumbUrl]) {
+      if (!(await workspace.isWhole(url))) return DAMAGED;
+    }
+    const source = await surveyClip(file);
+    const heard =
+      source?.cancelling.length && (await surveyClip(workspace.pathOf(fields.videoUrl)));
+    if (heard && hasCancelled(source, heard.energies)) return { reason: CANCELLED };
+    return { keep: async () => fields };
+  },
+
+  async convert({ file, probe, workspace, onProgress, complain }) {
+    const sound = await surveyClip(file);
     const draft = workspace.draftPath('mp4');
     await runFfmpeg(
       [
         ...['-progress', 'pipe:1', ...inputOptions(file), '-t', String(MAX_SECONDS.video + 2)],
         ...['-map', `0:${probe.stream}`, '-vf', fitWithin(1280), '-fpsmax', '30'],
         ...['-c:v', 'libx264', '-preset', 'veryfast', '-crf', '26', '-pix_fmt', 'yuv420p'],
-        ...['-map', '0:a:0?', '-c:a', 'aac', '-b:a', '64k', '-ac', '1', '-ar', '44100'],
+        ...(sound ? soundOptions(sound) : []),
         // With the index first, playing starts before the file has all arrived.
         ...[...NO_METADATA, '-movflags', '+faststart', draft],
       ],
-      {
-        onStdout(chunk) {
-          const microseconds = /out_time_us=(\d+)/.exec(chunk.toString())?.[1];
-          if (microseconds) onProgress(Number(microseconds) / 1e6);
-        },
-      },
+      progressOf((done) => onProgress(done / probe.seconds)),
     );
     const { seconds } = await probeMedia(draft, 'video');
-    checkDecodedLength('video', seconds, probe);
+    checkDecodedLength('video', seconds, probe, complain);
 
     // The most typical frame of the opening, which passes over a fade from black.
     const thumbnail = workspace.draftPath('jpg');

@@ -55,6 +55,12 @@ export function removalLines(heading: string, rows: ItemRow[]): string[] {
   );
 }
 
+/** A purge lists each file, for a script to evict. Otherwise a folder of pages is one line. */
+export function deletionLines(urls: string[], purge?: boolean): string[] {
+  const folded = urls.map((url) => url.replace(/^(\/media\/[^/]+\/).+/, '$1*'));
+  return block('Deleted. Evict these from any cache or CDN:', purge ? urls : [...new Set(folded)]);
+}
+
 export function contentsLine(source: Source): string {
   const transcripts = source.books.filter((book) => book.lesson).length;
   return [

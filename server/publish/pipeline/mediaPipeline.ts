@@ -9,6 +9,7 @@ import type { SourceHashes } from '../workspace/sourceHashes';
 import type { Workspace } from '../workspace/workspace';
 import { bookStage } from './bookStage';
 import { createCoreLimit } from './coreLimit';
+import type { PublishedMedia } from './publishedMedia';
 import { recordingStage } from './recordingStage';
 import type { Job, Stage, StageContext } from './stage';
 
@@ -22,6 +23,7 @@ export interface ConvertedMedia {
 interface PipelineOptions {
   workspace: Workspace;
   hashes: SourceHashes;
+  published: PublishedMedia;
   findings: Findings;
   output: PublishOutput;
   ocr: boolean;
@@ -36,8 +38,8 @@ export class MediaPipeline {
   private fatal: unknown;
 
   constructor(private readonly options: PipelineOptions) {
-    const { workspace, hashes } = options;
-    this.context = { workspace, hashes, limit: createCoreLimit() };
+    const { workspace, hashes, published, findings } = options;
+    this.context = { workspace, hashes, published, findings, limit: createCoreLimit() };
   }
 
   /** Hashes every file and looks into those not yet converted. Writes nothing. */
@@ -55,6 +57,14 @@ export class MediaPipeline {
         options.output.status?.(`Checking files: ${++done} of ${checks.length}`);
       }),
     );
+  }
+
+  /** For a dry run: finds what is published and would be converted again. Writes nothing. */
+  async rehearse(): Promise<void> {
+    await Promise.all(
+      this.jobs.map(({ file, rehearse }) => rehearse && this.attempt(file, rehearse)),
+    );
+    if (this.fatal) throw this.fatal;
   }
 
   /** Whatever finishes is kept for the next publish, even if this one then fails. */
@@ -75,10 +85,11 @@ export class MediaPipeline {
   private checksOf<T>(files: SourceFile[], stage: Stage<T>, results: Map<string, T>) {
     const inspections = new Map<string, Promise<void>>();
     const inspect = async (file: SourceFile, hash: string) => {
-      const { cost, run } = await stage.inspect(file);
+      const { cost, rehearse, run } = await stage.inspect(file);
       this.jobs.push({
         file,
         cost,
+        rehearse,
         run: async (advance) => void results.set(hash, await run(advance)),
       });
     };

@@ -43,8 +43,11 @@ export class Withdrawal {
     const { now, purge } = this.options;
     const unusedSince = await this.readUnused();
     const usedUntilNow = mediaUsedBy(this.stored);
+    const ownUntilNow = mediaNamesIn(this.stored?.files ?? {});
     const expiryOf = (name: string) => {
       if (purge) return now;
+      // No app asks for the search index, which need only outlast the searches under way.
+      if (ownUntilNow.includes(name)) return now + 1;
       if (usedUntilNow.has(name)) return now + GRACE_MS;
       return this.stored?.withdrawn[name] ?? (unusedSince[`media/${name}`] ?? now) + GRACE_MS;
     };

@@ -1,6 +1,6 @@
 import Database from 'better-sqlite3';
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import { mkdir, open, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { z } from 'zod';
@@ -17,6 +17,11 @@ export function mediaNamesIn(fields: object): string[] {
   return Object.entries(fields).flatMap(([key, value]) =>
     key.endsWith('Url') ? String(value).split('/').slice(2, 3) : [],
   );
+}
+
+/** The URL that a file gets in media/, which is named by its content. */
+export async function mediaUrlOf(file: string): Promise<string> {
+  return `/media/${await hashFile(file)}${path.extname(file)}`;
 }
 
 async function flush(file: string, flags: string): Promise<void> {
@@ -63,14 +68,27 @@ export class Workspace {
   }
 
   async storeMedia(draft: string): Promise<{ url: string; sizeBytes: number }> {
-    const name = (await hashFile(draft)) + path.extname(draft);
+    const url = await mediaUrlOf(draft);
     const { size } = await stat(draft);
-    await this.moveIntoPlace(draft, path.join(this.mediaDir, name));
-    return { url: `/media/${name}`, sizeBytes: size };
+    await this.moveIntoPlace(draft, this.pathOf(url));
+    return { url, sizeBytes: size };
   }
 
-  hasMediaOf(fields: object): boolean {
-    return mediaNamesIn(fields).every((name) => existsSync(path.join(this.mediaDir, name)));
+  pathOf(mediaUrl: string): string {
+    return path.join(this.dataDir, mediaUrl);
+  }
+
+  /** Whether a file that `storeMedia` named still has that content. */
+  async isWhole(mediaUrl: string): Promise<boolean> {
+    return (await mediaUrlOf(this.pathOf(mediaUrl)).catch(() => undefined)) === mediaUrl;
+  }
+
+  /** Changes when any of an item's media is lost or written to, at the cost of a `stat` each. */
+  stateOfMedia(fields: object): string {
+    return mediaNamesIn(fields)
+      .map((name) => statSync(path.join(this.mediaDir, name), { throwIfNoEntry: false }))
+      .map((state) => `${state?.size}:${state?.mtimeMs}`)
+      .join();
   }
 
   async writeWhole(file: string, content: string | Buffer): Promise<void> {

@@ -3,7 +3,7 @@ const FIRST_CODE = 35;
 const STEPS = 56;
 
 export function packWaveform(peaks: number[]): string {
-  return String.fromCharCode(...peaks.map((peak) => FIRST_CODE + Math.round(peak * STEPS)));
+  return peaks.map((peak) => String.fromCharCode(FIRST_CODE + Math.round(peak * STEPS))).join('');
 }
 
 export function unpackWaveform(packed: string): number[] {

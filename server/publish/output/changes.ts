@@ -1,0 +1,112 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { formatClock } from '@/core/format/time';
+
+import type { WantedItem } from '../../db/reviseCatalog';
+import { originOf, type Identity, type SourceItem } from '../ids/identities';
+import type { PublishedMedia } from '../pipeline/publishedMedia';
+import type { Plan } from '../plan';
+import { hasLostMost, type Replacement } from '../versions/replacements';
+import { secondsIn } from '../versions/soundShift';
+import { block, counted, removalLines } from './report';
+
+type Fields = Record<string, unknown>;
+
+/** Fields that a source item has under the same name, so that a dry run knows them too. */
+const TYPED = ['title', 'description', 'teacher', 'ongoing', 'author', 'edition', 'definition'];
+/** Fields that follow from a move or a new file, which has its own line. */
+const DERIVED =
+  /^(order|kind|normalized|earlier|pages|waveform|sizeBytes|durationSec|\w+Id|(audio|video|thumb|pdf|sound)Url)$/;
+const FIELD_NAMES: Record<string, string> = {
+  termIds: 'glossary links',
+  mapUrl: 'chapters and pages',
+  pageRanges: 'chapters and pages',
+  wordsUrl: 'timed words',
+  pagesUrl: 'page pictures',
+};
+const MOST_SHIFTS_SHOWN = 4;
+
+function lengthChange({ row, oldLength, length }: Replacement): string {
+  if (row.kind === 'book') return `${oldLength} → ${counted(length, 'page')}`;
+  return `${formatClock(oldLength)} → ${formatClock(length)}`;
+}
+
+function replacementOf(replacement: Replacement): [verb: string, detail: string] {
+  const { row, kept, oldLength } = replacement;
+  const lengths = lengthChange(replacement);
+  if (row.kind === 'video') return ['replaced', lengths];
+  if (kept.length === 0) {
+    return ['replaced', `${lengths}; no shift fits, so its marks are of an earlier version`];
+  }
+  const isBook = row.kind === 'book';
+  const shifts = [...new Set(kept.map(({ by }) => Math.round(by) + 0))];
+  const lost = Math.floor(oldLength - secondsIn(kept) - (isBook ? kept.length : 1));
+  const gone = lost > 0 ? `; those in ${isBook ? 'pages' : 'parts'} now gone say so` : '';
+  if (shifts.every((by) => by === 0)) return ['replaced', `${lengths}; marks stay in place${gone}`];
+  const signed = shifts.map((by) => (by > 0 ? `+${by}` : `${by}`));
+  const list = signed.length > MOST_SHIFTS_SHOWN ? [signed[0], '…', signed.at(-1)] : signed;
+  return [
+    'shifted',
+    `${lengths}; marks move by ${list.join(', ')} ${isBook ? 'pages' : 's'}${gone}`,
+  ];
+}
+
+function changedFields(old: Fields, item: SourceItem, converted?: WantedItem): string[] {
+  const fields = (converted ? JSON.parse(converted.fields!) : item) as Fields;
+  const keys = converted ? Object.keys({ ...old, ...fields }) : TYPED;
+  return keys.filter(
+    (key) => !DERIVED.test(key) && !isDeepStrictEqual(old[key] || '', fields[key] || ''),
+  );
+}
+
+const fileName = (shown: string) => shown.split('/').at(-1);
+
+/** Every change but the removals, by name. A dry run has no `items`. */
+export function changeLines(
+  { ids, replacements }: Plan,
+  { redone }: PublishedMedia,
+  items?: WantedItem[],
+): string[] {
+  const converted = new Map(items?.map((item) => [item.id, item]));
+  const hadTerms = ids.all().some(({ kind, row }) => kind === 'term' && row);
+
+  function linesOf({ item, kind, id, origin, row }: Identity): string[] {
+    const line = (verb: string, text: string) => `${verb.padEnd(8)} ${kind}: ${text}`;
+    // A first glossary is one change, and the last line counts its terms.
+    if (!row?.fields) return kind === 'term' && !hadTerms ? [] : [line('added', origin.shown)];
+
+    const lines: string[] = [];
+    const detailed = (verb: string, detail: string) =>
+      lines.push(line(verb, `${origin.shown} (${detail})`));
+    const before = originOf(row);
+    // What lies in a renamed folder has not itself moved.
+    const hasMoved =
+      before.parent !== origin.parent || fileName(before.shown) !== fileName(origin.shown);
+    if (hasMoved) lines.push(line('moved', `${before.shown} → ${origin.shown}`));
+
+    const replacement = replacements.get(id);
+    const reason = /lesson|video/.test(kind) && redone.get(origin.contents[0]!);
+    if (replacement) detailed(...replacementOf(replacement));
+    else if (reason) detailed('changed', reason);
+
+    const names = changedFields(JSON.parse(row.fields), item, converted.get(id))
+      .filter((key) => !(hasMoved && /^(title|term)$/.test(key)))
+      .filter((key) => !(replacement && key.endsWith('Url')))
+      .map((key) => FIELD_NAMES[key] ?? key.replace(/Url$/, ''));
+    if (names.length > 0) detailed('changed', [...new Set(names)].join(', '));
+    return lines;
+  }
+  return ids.all().flatMap(linesOf);
+}
+
+/** What needs --allow-removals, under headings that `end` finishes. */
+export function lossLines({ removals, replacements }: Plan, end: string): string[] {
+  const shortened = [...replacements.values()].filter(hasLostMost);
+  return [
+    ...removalLines(`This would remove ${counted(removals.length, 'item')}${end}`, removals),
+    ...block(
+      `This would leave under half of ${counted(shortened.length, 'recording')}${end}`,
+      shortened.map((it) => `${it.row.kind}: ${originOf(it.row).shown} (${lengthChange(it)})`),
+    ),
+  ];
+}

@@ -1,0 +1,43 @@
+import type { ItemRow } from '../db/catalogFile';
+import type { StoredCatalog } from '../db/catalogStore';
+import { droppedRows, type WantedItem } from '../db/reviseCatalog';
+import type { Source } from './folder/source';
+import { Identities } from './ids/identities';
+import type { StageContext } from './pipeline/stage';
+import { withHistory } from './versions/history';
+import { findReplacements, type Replacements } from './versions/replacements';
+import { SoundComparisons } from './versions/soundComparisons';
+
+/** What a publish would do to the catalog, as far as is known before anything is converted. */
+export interface Plan {
+  ids: Identities;
+  removals: ItemRow[];
+  replacements: Replacements;
+}
+
+/** Writes nothing. */
+export async function planChanges(
+  source: Source,
+  previous: StoredCatalog | undefined,
+  context: StageContext,
+): Promise<Plan> {
+  const { hashes, published, findings } = context;
+  const rows = previous?.rows ?? [];
+  const sounds = new SoundComparisons(context);
+  published.twins = await sounds.findTwins(source, rows);
+  findings.refuseIfProblems();
+
+  const ids = new Identities(source, (file) => hashes.of(file), rows, published.twins);
+  const replacements = await findReplacements(source, ids, sounds, context);
+  findings.refuseIfProblems();
+  return { ids, removals: droppedRows(previous, ids.all()), replacements };
+}
+
+export function withHistories(items: WantedItem[], plan: Plan, stamp: string): WantedItem[] {
+  const rows = new Map(plan.ids.all().map(({ id, row }) => [id, row]));
+  return items.map((item) => {
+    const row = rows.get(item.id);
+    const replacement = plan.replacements.get(item.id);
+    return row ? withHistory(item, { row, replacement, stamp }) : item;
+  });
+}

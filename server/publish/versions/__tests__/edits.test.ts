@@ -1,0 +1,82 @@
+import assert from 'node:assert/strict';
+import * as fs from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+
+import { carry } from '@/domain/catalog/versions';
+
+import { during, makeWithFfmpeg, speechSamples, wav, wavOf } from '../../../testing/recordings';
+import { snapshotOf, TestSite } from '../../../testing/testSite';
+
+test('retagged and renumbered lessons of one length keep their ids and their audio', async (t) => {
+  const site = new TestSite(t);
+  const save = (folder: string, seeds: number[]) =>
+    seeds.forEach((seed, n) => {
+      const file = site.path(`tracks/${folder}/0${n + 1}.mp3`);
+      makeWithFfmpeg(file, `-i - -metadata track=${n + 1} -metadata album=${folder}`, wav(seed, 6));
+    });
+  save('t', [1, 2, 3]);
+  await site.publish();
+  const before = site.catalog();
+  site.remove('tracks/t');
+  save('u', [1, 9, 2, 3]);
+  const printed = await site.publish();
+
+  const { lessons, tracks } = site.catalog();
+  const named = ({ id, audioUrl, earlier }: any) => ({ id, audioUrl, earlier });
+  assert.deepEqual(
+    [0, 2, 3].map((n) => named(lessons[n])),
+    before.lessons.map(named),
+  );
+  assert.equal(tracks[0].id, before.tracks[0].id);
+  assert.match(printed, /added +lesson: tracks\/u\/02\.mp3/);
+  assert.match(printed, /moved +lesson: tracks\/t\/02\.mp3 → tracks\/u\/03\.mp3/);
+});
+
+test('a lesson that is edited again and again', async (t) => {
+  const name = 'tracks/t/1.wav';
+  const lesson = speechSamples(50, 1);
+  const site = new TestSite(t).write({ [name]: wavOf(lesson) });
+  await site.publish();
+  const [{ id, audioUrl: version }] = site.catalog().lessons;
+  const markAt40 = () => {
+    const [now] = site.catalog().lessons;
+    assert.equal(now.id, id);
+    return carry(now, 40, { version });
+  };
+
+  await t.test('a cut is named in a dry run, and marks follow it without the cache', async () => {
+    fs.rmSync(path.join(site.dataDir, '.publisher'), { recursive: true });
+    site.write({ [name]: wavOf(during(lesson, 17)) });
+    const line = /shifted +lesson: tracks\/t\/1\.wav \(0:50 → 0:33; marks move by -17 s/;
+    const untouched = snapshotOf(site.dataDir);
+    assert.match(await site.publish({ dryRun: true }), line);
+    assert.deepEqual(snapshotOf(site.dataDir), untouched);
+    assert.match(await site.publish(), line);
+    assert.deepEqual(markAt40(), { at: 23, fits: true });
+    assert.match(await site.publish(), /Nothing had changed/);
+  });
+
+  await t.test('its own first part needs permission', async () => {
+    site.write({ [name]: wavOf(during(lesson, 17, 27)) });
+    const loss = /under half[^]*1\.wav \(0:33 → 0:10\)/;
+    assert.match(await site.publish({ dryRun: true }), loss);
+    await assert.rejects(site.publish(), loss);
+    await site.publish({ allowRemovals: true });
+    assert.equal(markAt40().fits, false);
+  });
+
+  await t.test('no shift fits a new recording', async () => {
+    const printed = await site.write({ [name]: wav(2, 12) }).publish();
+    assert.match(printed, /replaced +lesson: .* \(0:10 → 0:12; no shift fits/);
+  });
+
+  await t.test('marks fit again once it is put back, and through a removal', async () => {
+    await site.write({ [name]: wavOf(during(lesson, 17)) }).publish();
+    site.move(name, '../aside.wav');
+    await site.publish({ allowRemovals: true });
+    site.move('../aside.wav', name);
+    await site.publish();
+    assert.deepEqual(markAt40(), { at: 23, fits: true });
+  });
+});

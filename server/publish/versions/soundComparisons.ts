@@ -1,0 +1,111 @@
+import type { PublishedLesson, Stretch } from '@/domain/catalog/schema';
+
+import type { ItemRow } from '../../db/catalogFile';
+import { lessonsOf, type Source, type SourceFile } from '../folder/source';
+import { originOf } from '../ids/identities';
+import { inspectMedia } from '../media/checks';
+import { surveySound, type Survey } from '../media/sound/survey';
+import { waveformOf } from '../media/sound/waveform';
+import type { StageContext } from '../pipeline/stage';
+import { ToolFailedError } from '../runTool';
+import { correlation } from './correlation';
+import { findSoundShift, secondsIn } from './soundShift';
+
+export interface Compared {
+  /** The new file's seconds or pages. */
+  length: number;
+  kept: Stretch[];
+}
+
+type Audio = Pick<PublishedLesson, 'audioUrl' | 'durationSec' | 'waveform'>;
+
+/** Published lengths are rounded, and every encoder pads a little. */
+const EQUAL_WITHIN_SEC = 1.5;
+/** Room for a bleeped name or a new opening of the same length. */
+const SAME_SOUND = 0.9;
+const CANDIDATES_TRIED = 3;
+
+/** Compares changed recordings with the published audio in media/. Writes nothing. */
+export class SoundComparisons {
+  private readonly results = new Map<string, Compared>();
+
+  constructor(private readonly context: StageContext) {}
+
+  async compare(file: SourceFile, audioUrl: string, surveyed?: Survey): Promise<Compared> {
+    const { hashes, workspace } = this.context;
+    const key = `${hashes.of(file)} ${audioUrl}`;
+    const known = this.results.get(key);
+    if (known) return known;
+
+    const source = surveyed ?? (await survey(file));
+    const published = await surveySound(workspace.pathOf(audioUrl), 1).catch((error) => {
+      // With its published audio lost, a lesson can still be replaced.
+      if (!(error instanceof ToolFailedError) || error.exitCode === null) throw error;
+    });
+    const kept = published ? findSoundShift(published.energies, source.energies) : [];
+    const result = { length: Math.max(1, Math.round(source.seconds)), kept };
+    this.results.set(key, result);
+    return result;
+  }
+
+  /**
+   * For each new file that is a vanished lesson's whole sound at equal length (it was retagged, or
+   * saved in another format), the hash that this lesson was published with.
+   */
+  async findTwins(source: Source, rows: ItemRow[]): Promise<Map<string, string>> {
+    const { hashes, limit, findings } = this.context;
+    const lessons = rows
+      .filter((row) => row.kind === 'lesson' && row.fields !== null)
+      .map((row) => ({ row, hash: originOf(row).contents[0]!, shown: originOf(row).shown }));
+    const files = new Map(lessonsOf(source).map((file) => [hashes.of(file), file]));
+    const vanished = lessons
+      .filter(({ hash }) => !files.has(hash))
+      .map(({ row, ...origin }) => ({ ...origin, ...(JSON.parse(row.fields!) as Audio) }));
+    if (vanished.length === 0) return new Map();
+    for (const { hash } of lessons) files.delete(hash);
+
+    const pairs: { hash: string; old: string; score: number }[] = [];
+    const search = async (file: SourceFile) => {
+      const sound = await survey(file);
+      for (const audioUrl of likeliest(sound, vanished)) {
+        const { kept } = await this.compare(file, audioUrl, sound);
+        const share = secondsIn(kept.filter(({ by }) => Math.abs(by) < 1)) / sound.seconds;
+        if (share < SAME_SOUND) continue;
+        for (const old of vanished.filter((it) => it.audioUrl === audioUrl)) {
+          // Among equal sounds, the one that has not moved keeps the id.
+          const score = Math.round(share * 100) + (old.shown === file.shown ? 0.5 : 0);
+          pairs.push({ hash: hashes.of(file), old: old.hash, score });
+        }
+        if (share > 0.99) return;
+      }
+    };
+    await Promise.all(
+      [...files.values()].map((file) => findings.attempt(file.shown, () => limit(search, file))),
+    );
+
+    const twins = new Map<string, string>();
+    const taken = new Set<string>();
+    pairs.sort((a, b) => b.score - a.score || a.hash.localeCompare(b.hash));
+    for (const { hash, old } of pairs) {
+      if (twins.has(hash) || taken.has(old)) continue;
+      twins.set(hash, old);
+      taken.add(old);
+    }
+    return twins;
+  }
+}
+
+async function survey({ file }: SourceFile): Promise<Survey> {
+  return surveySound(file, (await inspectMedia(file, 'audio')).channels);
+}
+
+/** Of the lessons of equal length, those whose waveforms are nearest: only these are decoded. */
+function likeliest(sound: Survey, lessons: Audio[]): string[] {
+  const waveform = Float32Array.from(waveformOf(sound.energies));
+  const urls = lessons
+    .filter(({ durationSec }) => Math.abs(durationSec - sound.seconds) <= EQUAL_WITHIN_SEC)
+    .map((it) => ({ ...it, likeness: correlation(waveform, Float32Array.from(it.waveform)) }))
+    .sort((a, b) => b.likeness - a.likeness)
+    .map(({ audioUrl }) => audioUrl);
+  return [...new Set(urls)].slice(0, CANDIDATES_TRIED);
+}
