@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { cpSync, readFileSync, readdirSync, renameSync, writeFileSync } from 'node:fs';
+import { cpSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { createServer } from '../server/api/createServer';
@@ -8,7 +8,6 @@ import { scratchFolder } from './support/server';
 import { expect, test as appTest } from './support/test';
 
 const BUILT_APP = path.resolve(__dirname, '../dist/web');
-const PDFJS = `/pdfjs/${readdirSync(path.join(BUILT_APP, 'pdfjs'))[0]}`;
 
 /** `site` serves a copy of the app, which a test may turn into a later release. */
 const test = appTest.extend<{ site: { url: string; webDir: string } }>({
@@ -44,11 +43,10 @@ const keptPaths = (page: Page) =>
 
 const entryScript = (page: Page) => page.locator('script[src*="/index-"]').getAttribute('src');
 
-/** Turns a copy of the app into a later release, whose script and pdf.js have other names. */
+/** Turns a copy of the app into a later release, whose script has another name. */
 async function makeNextRelease(webDir: string, script: string) {
   const nextScript = script.replace('/index-', '/index-next-');
   renameSync(path.join(webDir, script), path.join(webDir, nextScript));
-  renameSync(path.join(webDir, PDFJS), path.join(webDir, 'pdfjs/next'));
   const index = path.join(webDir, 'index.html');
   writeFileSync(index, readFileSync(index, 'utf8').replace(script, nextScript));
   const { buildServiceWorker } = await import('../scripts/build/serviceWorker.mjs');
@@ -77,10 +75,9 @@ test('the app can be installed, and asks to keep its storage', async ({ page }) 
   }
 });
 
-test('with no server, any screen opens and pdf.js draws', async ({ page, ownServer, sample }) => {
+test('with no server, any screen opens', async ({ page, ownServer, sample }) => {
   await openAndInstall(page, `${ownServer.url}/tracks`);
   await expect(page.getByTestId(`track-${sample.tracks[0].id}`)).toBeVisible();
-  const pdf = await (await page.request.get(ownServer.url + sample.book.pdfUrl)).body();
   const serverPaths = ['/health', '/catalog', sample.book.coverUrl];
   const fetchEach = () =>
     page.evaluate(async (urls) => {
@@ -97,20 +94,6 @@ test('with no server, any screen opens and pdf.js draws', async ({ page, ownServ
   expect(fonts).toContain('loaded');
   expect(fonts).not.toContain('error');
   expect(await fetchEach()).toEqual(serverPaths.map(() => 'rejected'));
-
-  // As text, so that the test runner leaves import() for the browser.
-  const inked = await page.evaluate(`(async () => {
-    const pdfjs = await import('${PDFJS}/pdf.min.mjs');
-    pdfjs.GlobalWorkerOptions.workerSrc = '${PDFJS}/pdf.worker.min.mjs';
-    await WebAssembly.compileStreaming(fetch('${PDFJS}/wasm/jbig2.wasm'));
-    const book = await pdfjs.getDocument({ data: atob('${pdf.toString('base64')}') }).promise;
-    const sheet = await book.getPage(5);
-    const viewport = sheet.getViewport({ scale: 0.5 });
-    const canvas = Object.assign(document.createElement('canvas'), { width: 300, height: 300 });
-    await sheet.render({ canvas, viewport }).promise;
-    return canvas.getContext('2d').getImageData(0, 0, 200, 200).data.some((value) => value < 128);
-  })()`);
-  expect(inked).toBe(true);
 });
 
 test('a new release leaves a lesson playing, and is used from the next start', async ({
@@ -139,8 +122,7 @@ test('a new release leaves a lesson playing, and is used from the next start', a
   await expect(second.getByTestId('tab-home')).toBeVisible();
   expect([await entryScript(page), await entryScript(second)]).toEqual([oldScript, nextScript]);
   await clearHttpCache(page);
-  const loadLate = `import('${PDFJS}/pdf.min.mjs').then(({ version }) => version)`;
-  expect(await page.evaluate(loadLate)).toBe(path.basename(PDFJS));
+  expect(await page.evaluate(async (url) => (await fetch(url)).ok, oldScript)).toBe(true);
 
   await second.close();
   // The browser may count a closed tab for a moment longer, which leaves tidying to a later start.

@@ -22,7 +22,7 @@ async function writeSiblings(file) {
   const hash = createHash('sha256').update(bytes).digest('hex');
   for (const [extension, compress] of Object.entries(COMPRESSORS)) {
     const sibling = `${file}.${extension}`;
-    // Brotli's best level takes seconds a megabyte, and fonts and pdf.js seldom change.
+    // Brotli's best level takes seconds a megabyte, and fonts seldom change.
     const cached = path.join(CACHE, `${hash}.${extension}`);
     if (!existsSync(cached)) {
       await writeFile(sibling, await compress(bytes));

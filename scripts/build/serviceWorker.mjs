@@ -12,13 +12,9 @@ export async function buildServiceWorker(webDir) {
     globDirectory: webDir,
     globPatterns: ['**/*'],
     // This replaces Workbox's default, which would skip the fonts under assets/node_modules.
-    globIgnores: [
-      ...['sw.js', '**/*.{br,gz}', '**/LICENSE*', 'icons/*-512.png'],
-      // For Chinese, Japanese and Korean text, and for browsers without WebAssembly.
-      ...['pdfjs/*/cmaps/**', 'pdfjs/*/wasm/*_nowasm_fallback.js'],
-    ],
+    globIgnores: ['sw.js', '**/*.{br,gz}', '**/LICENSE*', 'icons/*-512.png'],
     // Their names hold a version, so the copy in the browser's cache is good.
-    dontCacheBustURLsMatching: /^(_expo\/static|assets|pdfjs)\//,
+    dontCacheBustURLsMatching: /^(_expo\/static|assets)\//,
     maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
   });
   if (warnings.length > 0) throw new Error(warnings.join('\n'));

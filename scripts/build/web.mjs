@@ -1,26 +1,11 @@
-import { cpSync, mkdirSync, rmSync } from 'node:fs';
+import { mkdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
 
-import { inProject, readJson } from '../lib/project.mjs';
+import { inProject } from '../lib/project.mjs';
 import { orExit, runExpo } from '../lib/run.mjs';
 import { precompress } from './precompress.mjs';
 import { buildServiceWorker } from './serviceWorker.mjs';
-
-const PDFJS_PARTS = [
-  ...['legacy/build/pdf.min.mjs', 'legacy/build/pdf.worker.min.mjs', 'LICENSE'],
-  ...['wasm', 'standard_fonts', 'cmaps', 'iccs'],
-];
-
-/** The reader loads pdf.js from here when it needs it, so it is no part of the app's bundle. */
-function copyPdfjs(webDir) {
-  const source = inProject('node_modules/pdfjs-dist');
-  const { version } = readJson(path.join(source, 'package.json'));
-  for (const part of PDFJS_PARTS) {
-    const destination = path.join(webDir, 'pdfjs', version, path.basename(part));
-    cpSync(path.join(source, part), destination, { recursive: true });
-  }
-}
 
 async function drawIcons(webDir) {
   const folder = path.join(webDir, 'icons');
@@ -38,7 +23,6 @@ async function drawIcons(webDir) {
 export default async function buildWeb(webDir, { quick }) {
   await orExit(runExpo(['export', '--platform', 'web', '--output-dir', webDir]));
   rmSync(path.join(webDir, 'metadata.json'), { force: true });
-  copyPdfjs(webDir);
   await drawIcons(webDir);
   await buildServiceWorker(webDir);
   if (!quick) await precompress(webDir);

@@ -7,13 +7,10 @@ import { CACHE_FOR_EVER } from './headers';
 
 const CONTENT_SECURITY_POLICY = [
   "default-src 'self'",
-  // pdf.js decodes scanned pages with WebAssembly.
-  "script-src 'self' 'wasm-unsafe-eval'",
   // react-native-web writes its styles inline.
   "style-src 'self' 'unsafe-inline'",
   // Downloads and certificates live in the browser, as blob: and data: addresses.
-  ...['connect', 'img', 'media', 'font'].map((kind) => `${kind}-src 'self' blob: data:`),
-  "worker-src 'self' blob:",
+  ...['connect', 'img', 'media', 'font', 'frame'].map((kind) => `${kind}-src 'self' blob: data:`),
   "object-src 'none'",
   "base-uri 'none'",
   "form-action 'none'",

@@ -1,6 +1,7 @@
 import { toWesternDigits } from './text/fold';
 
 export function clamp(value: number, min: number, max: number): number {
+  'worklet';
   return Math.min(Math.max(value, min), max);
 }
 

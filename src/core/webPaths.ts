@@ -1,7 +1,7 @@
 /** What the server and the service worker must agree on about the web app's addresses. */
 
 const SERVER_PATH = /^\/(catalog|health|media)(\/|$)/;
-const VERSIONED_PATH = /^\/(_expo\/static|assets|pdfjs)\//;
+const VERSIONED_PATH = /^\/(_expo\/static|assets)\//;
 const FILE = /\.[\w-]+$/;
 
 /** A file whose name changes whenever its content does. */

@@ -7,7 +7,7 @@ import { certificateSchema } from './certificates/record';
 import { downloadFromVersion1, downloadSchema } from './downloads/record';
 import { listeningSchema, NOT_LISTENING } from './playback/record';
 import { lessonProgressSchema } from './progress/record';
-import { readingStateSchema } from './reading/record';
+import { readingMigrations, readingStateSchema } from './reading/record';
 import { DEFAULT_FAJR, fajrSettingsSchema, reminderSchema } from './reminders/record';
 import { DEFAULT_SETTINGS, settingsSchema } from './settings/record';
 import type { Collection } from './storage/collection';
@@ -53,7 +53,7 @@ export const RECORD_KINDS = {
   }),
   reading: many({
     schema: readingStateSchema,
-    migrations: [],
+    migrations: readingMigrations,
     backup: rules.readingRule,
   }),
   days: many({

@@ -14,6 +14,7 @@ import { TermScreen } from '@/presentation/screens/glossary/TermScreen';
 import { NightScreen } from '@/presentation/screens/night/NightScreen';
 import { NotebookScreen } from '@/presentation/screens/notebook/NotebookScreen';
 import { PlayerScreen } from '@/presentation/screens/player/PlayerScreen';
+import { OriginalScreen } from '@/presentation/screens/reader/original/OriginalScreen';
 import { ReaderScreen } from '@/presentation/screens/reader/ReaderScreen';
 import { FajrScreen } from '@/presentation/screens/reminders/FajrScreen';
 import { RemindersScreen } from '@/presentation/screens/reminders/RemindersScreen';
@@ -67,6 +68,7 @@ function RootStack() {
       />
       <Stack.Screen name="Night" component={NightScreen} options={{ animation: 'fade' }} />
       <Stack.Screen name="Reader" component={ReaderScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="Original" component={OriginalScreen} />
       <Stack.Screen name="Video" component={VideoScreen} options={{ animation: 'fade' }} />
       <Stack.Group screenLayout={layoutWithMiniPlayer}>
         <Stack.Screen name="Notebook" component={NotebookScreen} />

@@ -35,7 +35,9 @@ export const linking: LinkingOptions<RootRoutes> = {
       },
       Player: { path: 'lesson/:id', parse: { t: Number } },
       Night: 'night',
-      Reader: { path: 'read/:id', parse: { page: Number } },
+      // An area means nothing in an address, and is cleared with the page.
+      Reader: { path: 'read/:id', parse: { page: Number }, stringify: { area: () => '' } },
+      Original: { path: 'read/:id/original', parse: { page: Number } },
       Video: 'video/:id',
       Notebook: 'notebook',
       Glossary: 'glossary',

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Box } from '@/domain/reading/bookFiles';
+
 export type TracksRoutes = {
   TrackList: undefined;
   Track: { id: string };
@@ -19,8 +21,13 @@ export type RootRoutes = {
   /** `t` is a second to jump to. The screen applies it once, then clears it. */
   Player: { id: string; t?: number };
   Night: undefined;
-  /** `page` is a page to jump to. The screen applies it once, then clears it. */
-  Reader: { id: string; page?: number };
+  /**
+   * `page` is a page to jump to, with `area` in view, and marked if it is a search's `hit`. A
+   * `guided` page leaves the resume page alone. The screen applies them once, then clears them.
+   */
+  Reader: { id: string; page?: number; area?: readonly Box[]; hit?: boolean; guided?: boolean };
+  /** The book's PDF itself. */
+  Original: { id: string; page?: number };
   Video: { id: string };
   /** Opens filtered to a series, a lesson or a book. */
   Notebook: { sectionId?: string; lessonId?: string; bookId?: string } | undefined;

@@ -10,7 +10,6 @@ test.each(['/catalog', '/health', '/media/a', '/sw.js', '/index.html', '/icons/i
   (pathname) => expect([isAppPath(pathname), isVersionedPath(pathname)]).toEqual([false, false]),
 );
 
-test.each(['/_expo/static/js/web/a-1.js', '/assets/a.1.ttf', '/pdfjs/5.5.207/LICENSE'])(
-  '%s never changes',
-  (pathname) => expect([isAppPath(pathname), isVersionedPath(pathname)]).toEqual([false, true]),
+test.each(['/_expo/static/js/web/a-1.js', '/assets/a.1.ttf'])('%s never changes', (pathname) =>
+  expect([isAppPath(pathname), isVersionedPath(pathname)]).toEqual([false, true]),
 );

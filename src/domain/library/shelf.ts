@@ -1,22 +1,24 @@
-import { clamp, percentOf } from '@/core/numbers';
+import { percentOf } from '@/core/numbers';
 import { foldArabic } from '@/core/text/fold';
 
 import type { Catalog } from '../catalog/catalog';
 import type { Book } from '../catalog/schema';
+import { ReadingIn } from '../reading/readingIn';
 import type { ReadingState } from '../reading/record';
 
-/** Pages that a shorter edition no longer has do not count. */
+/** Pages that a shorter version no longer has do not count. */
 export function shareRead(book: Book, reading: ReadingState | undefined): number {
-  return percentOf(reading?.pagesRead.filter((page) => page <= book.pages).length ?? 0, book.pages);
+  return percentOf(reading ? new ReadingIn(reading, book).pagesRead.size : 0, book.pages);
 }
 
 /** The book read last, of those that the catalog still has. */
 export function lastRead(catalog: Catalog, readings: ReadingState[]) {
   let last: { book: Book; page: number; updatedAt: string } | undefined;
-  for (const { bookId, lastPage, updatedAt } of readings) {
+  for (const reading of readings) {
+    const { bookId, updatedAt } = reading;
     const book = catalog.book(bookId);
     if (!book || (last && last.updatedAt >= updatedAt)) continue;
-    last = { book, page: clamp(lastPage, 1, book.pages), updatedAt };
+    last = { book, page: new ReadingIn(reading, book).resume.page, updatedAt };
   }
   return last;
 }

@@ -1,23 +1,38 @@
 import { parseWholeNumber } from '@/core/numbers';
+import { strings } from '@/core/strings';
 import { foldArabic, toWesternDigits } from '@/core/text/fold';
 
-/** Whether a typed number is a page's place in the file, or the number printed on it. */
-export type Numbering = 'file' | 'printed';
+import type { Numbering } from './record';
 
-/** A book's printed page numbers: the PDF's own labels, or else the learner's offset. */
+interface Sources {
+  /** The PDF's own labels. */
+  labels?: string[] | null;
+  /** The file's page minus the printed number, as the publisher worked it out. */
+  published?: number | null;
+  /** The printed number minus the file's page, as the learner gave it. */
+  learners?: number;
+  numbering?: Numbering;
+}
+
+/** A book's printed page numbers: the learner's own setting, else the PDF's, else the publisher's. */
 export class PrintedPages {
   private readonly labels?: string[];
+  private readonly offset: number;
+  readonly setByLearner: boolean;
+  /** The printed one wherever it is known, unless the learner chose otherwise. */
+  readonly numbering: Numbering;
 
   constructor(
     private readonly pages: number,
-    labels: string[] | null | undefined,
-    private readonly offset: number | undefined,
+    { labels, published, learners, numbering = 'printed' }: Sources = {},
   ) {
     const western = labels?.map(toWesternDigits);
     // Scanners label the pages 1, 2, 3, whatever is printed on them.
-    if (western?.some((label, index) => label !== '' && label !== `${index + 1}`)) {
-      this.labels = western;
-    }
+    const labelled = western?.some((label, index) => label !== '' && label !== `${index + 1}`);
+    this.setByLearner = learners !== undefined;
+    this.labels = labelled && !this.setByLearner ? western : undefined;
+    this.offset = learners ?? -(published ?? 0);
+    this.numbering = this.differ ? numbering : 'file';
   }
 
   get fromFile(): boolean {
@@ -25,17 +40,17 @@ export class PrintedPages {
   }
 
   get differ(): boolean {
-    return this.fromFile || Boolean(this.offset);
+    return this.fromFile || this.offset !== 0;
   }
 
-  /** Undefined where it is unknown, or the same as the page's number. */
-  labelOf(page: number): string | undefined {
-    const label = this.printedOn(page);
-    return label === `${page}` ? undefined : label;
+  /** What to call a page. One with no printed number says that its number is the file's. */
+  labelOf(page: number): string {
+    if (this.numbering === 'file') return `${page}`;
+    return this.printedOn(page) ?? strings.reader.ofFile(page);
   }
 
   /** The page that the learner means, if the book has it. Letters can only be a printed label. */
-  find(typed: string, numbering: Numbering): number | undefined {
+  find(typed: string, numbering = this.numbering): number | undefined {
     const number = parseWholeNumber(typed);
     if (number !== undefined && numbering === 'file') {
       return number >= 1 && number <= this.pages ? number : undefined;
@@ -48,9 +63,9 @@ export class PrintedPages {
     return undefined;
   }
 
-  private printedOn(page: number): string | undefined {
+  printedOn(page: number): string | undefined {
     if (this.labels) return this.labels[page - 1] || undefined;
-    const printed = page + (this.offset ?? 0);
+    const printed = page + this.offset;
     return printed >= 1 ? `${printed}` : undefined;
   }
 }

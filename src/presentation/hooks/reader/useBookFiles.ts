@@ -1,7 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 
 import type { Book } from '@/domain/catalog/schema';
-import { bookOutlineSchema, bookTextSchema } from '@/domain/reading/bookFiles';
+import {
+  bookBoxesSchema,
+  bookLayoutSchema,
+  bookOutlineSchema,
+  bookTextSchema,
+  boxesPath,
+} from '@/domain/reading/bookFiles';
 import { createBookSearch } from '@/domain/reading/search/bookSearch';
 
 import { useAppSelector } from '../useAppSelector';
@@ -28,6 +34,18 @@ function useBookFile<T>(path: string, read: (json: unknown) => T, wanted: boolea
 
 export function useOutline(book: Book, wanted = true) {
   return useBookFile(book.outlineUrl, (json) => bookOutlineSchema.parse(json), wanted);
+}
+
+/** Stays undefined for a book that 1.0.0 published. */
+export function useLayout({ layoutUrl = '' }: Book) {
+  return useBookFile(layoutUrl, (json) => bookLayoutSchema.parse(json), layoutUrl !== '');
+}
+
+/** The lines and words of one page. Stays undefined for a book that 1.0.0 published. */
+export function usePageBoxes({ boxesUrl }: Book, page: number, wanted = true) {
+  const path = boxesUrl ? boxesPath(boxesUrl, page) : '';
+  const { data } = useBookFile(path, (json) => bookBoxesSchema.parse(json), wanted && path !== '');
+  return data?.pages.find((boxes) => boxes.page === page);
 }
 
 function readText(json: unknown) {

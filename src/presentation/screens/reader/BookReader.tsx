@@ -1,128 +1,88 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { StatusBar } from 'expo-status-bar';
+import { useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { strings } from '@/core/strings';
 import type { Book } from '@/domain/catalog/schema';
-import { chapterAt, type Chapter } from '@/domain/reading/chapters';
-import type { JumpReason } from '@/domain/reading/place';
-import { PrintedPages } from '@/domain/reading/printedPages';
+import type { Step } from '@/domain/reading/viewport';
 
-import { Touchable } from '../../components/common/controls/Touchable';
-import { Pill } from '../../components/common/display/Pill';
-import { MiniPlayer } from '../../components/player/MiniPlayer';
-import { useOutline } from '../../hooks/reader/useBookFiles';
+import { useNightPage } from '../../hooks/reader/useNightPage';
+import { ReaderContext, type Reader } from '../../hooks/reader/useReader';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { PicturesNotice } from './PageStates';
-import { ReaderFooter } from './ReaderFooter';
-import { ReaderHeader } from './ReaderHeader';
-import { ReaderStage } from './ReaderStage';
-import { ContentsSheet } from './sheets/ContentsSheet';
-import { JumpSheet } from './sheets/JumpSheet';
-import { SearchSheet } from './sheets/SearchSheet';
-import { useMarkPage } from './useMarkPage';
-import { useFit } from './usePageLook';
-import { usePageSource } from './usePageSource';
-import { usePlace } from './usePlace';
+import { ThemeScope, useScheme } from '../../theme/ThemeScope';
+import { LessonPane } from './LessonSlots';
+import { ReaderBars } from './ReaderBars';
+import { ReaderStage, type Highlights } from './ReaderStage';
+import { usePlace, type Link } from './usePlace';
+import { useSpreads } from './useSpreads';
 
-const NO_CHAPTERS: Chapter[] = [];
-
-export function BookReader({ book, linkedPage }: { book: Book; linkedPage: number | undefined }) {
+export function BookReader({ book, link }: { book: Book; link: Link }) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const inFront = useIsFocused();
-  const place = usePlace(book, linkedPage);
-  const { page } = place;
-  const source = usePageSource(book, page);
-  const fit = useFit();
-  const { mark, sharedPage } = useMarkPage(book, page);
-  const outline = useOutline(book, source.settled).data;
-  const chapters = outline?.chapters ?? NO_CHAPTERS;
-  const offset = useAppSelector((state) => state.reading.get(book.id)?.printedOffset);
-  const printed = useMemo(
-    () => new PrintedPages(book.pages, outline?.labels, offset),
-    [book.pages, outline, offset],
-  );
-
+  const scheme = useScheme();
+  const { night } = useNightPage();
+  const place = usePlace(book, link);
+  const whole = useAppSelector((state) => state.reading.get(book.id)?.wholePage ?? false);
+  const stage = useSpreads(book, whole);
+  const { highlights, highlight } = useHighlights(link);
   const [barsHidden, setBarsHidden] = useState(false);
-  const bars = !barsHidden || source.stuck;
-  const [sheet, setSheet] = useState<'jump' | 'search' | 'outline' | 'bookmarks'>();
-  const [lastQuery, setLastQuery] = useState('');
-  if (sheet && !inFront) setSheet(undefined);
-  const close = () => setSheet(undefined);
-  const jump = (to: number, reason: JumpReason) => {
-    close();
-    place.jump(to, reason);
+
+  const { page, jumpTo, guideTo } = place;
+  const { guided } = place.shown;
+  const { index, leaves } = stage.spreads.find(place.shown).spread;
+  const [first, last] = [leaves[0].page, leaves.at(-1)!.page];
+  const pagesShown = useMemo(() => [...new Set([first, last])], [first, last]);
+  const reader = useMemo(
+    (): Reader => ({ book, page, pagesShown, guided, jumpTo, guideTo, highlight }),
+    [book, page, pagesShown, guided, jumpTo, guideTo, highlight],
+  );
+  const turnBy = (step: Step) => {
+    const next = stage.spreads.at(index + step);
+    return next && (() => place.turnTo(stage.spreads.placeAt(next)));
   };
 
   return (
-    <View
-      className={`flex-1 ${bars ? 'bg-card' : 'bg-well'}`}
-      style={{ paddingTop: top, paddingBottom: bottom, paddingHorizontal: Math.max(left, right) }}
-    >
-      {bars && (
-        <ReaderHeader
-          title={book.title}
-          chapter={chapterAt(chapters, page)?.title}
-          onSearch={() => setSheet('search')}
-          onContents={() => setSheet('outline')}
-          onMark={mark}
-        />
-      )}
-      <ReaderStage
-        {...{ book, place, source }}
-        fit={fit.current}
-        aspects={outline?.aspects}
-        onMiddleTap={() => setBarsHidden((hidden) => !hidden)}
-        onAllMarks={() => setSheet('bookmarks')}
-      >
-        {!bars && <ShowBars page={page} pages={book.pages} onPress={() => setBarsHidden(false)} />}
-      </ReaderStage>
-      {bars && (
-        <View className="border-t border-border">
-          <PicturesNotice book={book} source={source} />
-          <ReaderFooter
-            {...{ book, place, chapters, printed, fit }}
-            onPageNumber={() => setSheet('jump')}
-          />
-          {inFront && <MiniPlayer page={sharedPage} />}
-        </View>
-      )}
-      {sheet === 'jump' && (
-        <JumpSheet
-          {...{ book, page, printed }}
-          onExpect={place.expect}
-          onJump={(to) => jump(to, 'browse')}
-          onClose={close}
-        />
-      )}
-      {(sheet === 'outline' || sheet === 'bookmarks') && (
-        <ContentsSheet {...{ book, page }} first={sheet} onJump={jump} onClose={close} />
-      )}
-      {sheet === 'search' && (
-        <SearchSheet
-          {...{ book, chapters, lastQuery }}
-          onClose={(query, to) => {
-            setLastQuery(query);
-            if (to) jump(to, 'revise');
-            else close();
+    <ReaderContext value={reader}>
+      <ThemeScope scheme={night ? 'dark' : scheme}>
+        {night && inFront && <StatusBar style="light" />}
+        <View
+          className="flex-1 flex-row bg-card"
+          style={{
+            paddingTop: top,
+            paddingBottom: bottom,
+            paddingHorizontal: Math.max(left, right),
           }}
-        />
-      )}
-    </View>
+        >
+          <ReaderBars
+            {...{ place, whole }}
+            hidden={barsHidden}
+            onShow={() => setBarsHidden(false)}
+            onPrevious={turnBy(-1)}
+            onNext={turnBy(1)}
+          >
+            <ReaderStage
+              {...{ place, whole, highlights }}
+              {...stage}
+              onMiddleTap={() => setBarsHidden((hidden) => !hidden)}
+            />
+          </ReaderBars>
+          <LessonPane />
+        </View>
+      </ThemeScope>
+    </ReaderContext>
   );
 }
 
-/** All that is left of the bars, and the way back to them for a keyboard or a screen reader. */
-function ShowBars({ page, pages, onPress }: { page: number; pages: number; onPress(): void }) {
-  return (
-    <Touchable
-      aria-label={strings.reader.showBars}
-      onPress={onPress}
-      testID="show-bars"
-      className="absolute bottom-0 start-2 min-h-[44px] justify-center"
-    >
-      <Pill tint="muted" label={strings.outOf(page, pages)} />
-    </Touchable>
+/** What is tinted for now. A link to a search hit brings its own. */
+function useHighlights({ page, area, hit }: Link) {
+  const [highlights, setHighlights] = useState<Highlights>({});
+  if (hit && page && area && highlights.hit?.boxes !== area) {
+    setHighlights({ ...highlights, hit: { page, boxes: area } });
+  }
+  const highlight: Reader['highlight'] = useCallback(
+    (kind, area) => setHighlights((others) => ({ ...others, [kind]: area })),
+    [],
   );
+  return { highlights, highlight };
 }

@@ -6,11 +6,9 @@ import type { Book } from '@/domain/catalog/schema';
 import { pagePicturePath } from '@/domain/reading/bookFiles';
 
 import { AppText } from '../../components/common/display/AppText';
-import { useAppSelector } from '../../hooks/useAppSelector';
-import { useServices } from '../../hooks/useServices';
-import { NightShade } from './page/NightShade';
-import { PagePicture } from './page/PagePicture';
-import { useNightPage } from './usePageLook';
+import { NightShade } from '../../components/reader/NightShade';
+import { PagePicture } from '../../components/reader/PagePicture';
+import { useNightPage } from '../../hooks/reader/useNightPage';
 
 /** The pages that the finger only passes over are not fetched. */
 const REST_MS = 120;
@@ -19,17 +17,16 @@ interface Props {
   book: Book;
   page: number;
   chapter: string | undefined;
-  label: string | undefined;
+  label: string;
   onRest(page: number): void;
 }
 
 /** Floats above the slider. Where there are no pictures, it gives the page and chapter alone. */
 export function PagePreview({ book, page, chapter, label, onRest }: Props) {
-  const { serverUrl } = useServices();
   const { night } = useNightPage();
-  const online = useAppSelector((state) => state.connection.online);
   const [restedOn, setRestedOn] = useState<number>();
   const [failed, setFailed] = useState(false);
+  const path = restedOn && pagePicturePath(book, restedOn);
   useEffect(() => {
     const timer = setTimeout(() => {
       setRestedOn(page);
@@ -45,25 +42,17 @@ export function PagePreview({ book, page, chapter, label, onRest }: Props) {
       testID="page-preview"
       className="absolute bottom-[52px] w-[176px] items-center self-center rounded-2xl border border-border bg-card p-2"
     >
-      {online && !failed && (
+      {!failed && (
         <View className="mb-1 h-[170px] w-[120px] overflow-hidden rounded-md border border-border">
           <NightShade night={night}>
             <View className="flex-1 bg-white">
-              {restedOn && (
-                <PagePicture
-                  uri={serverUrl + pagePicturePath(book, restedOn)}
-                  onLoad={() => undefined}
-                  onError={() => setFailed(true)}
-                />
-              )}
+              {path && <PagePicture path={path} onError={() => setFailed(true)} />}
             </View>
           </NightShade>
         </View>
       )}
       <AppText variant="label" align="center">
-        {[strings.reader.page(page), label && strings.reader.printed(label)]
-          .filter(Boolean)
-          .join(' · ')}
+        {strings.reader.page(label)}
       </AppText>
       <AppText variant="caption" tone="secondary" align="center" numberOfLines={1}>
         {chapter ?? book.title}

@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { strings } from '@/core/strings';
 import type { Book } from '@/domain/catalog/schema';
 import { chapterAt, type Chapter } from '@/domain/reading/chapters';
-import { pageWithin } from '@/domain/reading/place';
+import { pageWithin } from '@/domain/reading/readingIn';
 import type { PrintedPages } from '@/domain/reading/printedPages';
 import { pageAlongSlider } from '@/domain/reading/viewport';
 

@@ -1,7 +1,8 @@
-import { useWindowDimensions, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 
 import { strings } from '@/core/strings';
-import type { Book } from '@/domain/catalog/schema';
+import type { Bookmark } from '@/domain/bookmarks/record';
 import type { Chapter } from '@/domain/reading/chapters';
 import type { PrintedPages } from '@/domain/reading/printedPages';
 
@@ -9,108 +10,133 @@ import { IconButton } from '../../components/common/controls/IconButton';
 import { Touchable } from '../../components/common/controls/Touchable';
 import { AppText } from '../../components/common/display/AppText';
 import { ReturnPill } from '../../components/common/feedback/ReturnPill';
+import { useNightPage } from '../../hooks/reader/useNightPage';
+import { useReader } from '../../hooks/reader/useReader';
+import { LessonControls } from './LessonSlots';
+import { MarginMarks } from './MarginMarks';
 import { PageSlider } from './PageSlider';
-import { useNightPage, type Fit } from './usePageLook';
 import type { PlaceControls } from './usePlace';
 
 const words = strings.reader;
-/** From here the controls share one line, which a phone on its side has no height to spare for. */
+/** From here all the controls share one line. */
 const ONE_LINE_WIDTH = 640;
 
-interface Props {
-  book: Book;
+/** Undefined at that end of the book. */
+export interface Turns {
+  onPrevious: (() => void) | undefined;
+  onNext: (() => void) | undefined;
+}
+
+interface Props extends Turns {
   place: PlaceControls;
+  whole: boolean;
   chapters: readonly Chapter[];
   printed: PrintedPages;
-  fit: Fit;
+  marks: readonly Bookmark[];
+  low: boolean;
   onPageNumber(): void;
 }
 
-export function ReaderFooter({ book, place, chapters, printed, fit, onPageNumber }: Props) {
-  const { page, returnPage } = place;
-  const oneLine = useWindowDimensions().width >= ONE_LINE_WIDTH;
-  const label = printed.labelOf(page);
-  const spoken = [
-    strings.library.pageOf(page, book.pages),
-    label && words.printed(label),
-    words.jump.title,
-  ];
-  return (
-    <View className={`px-2 ${oneLine ? 'flex-row items-center gap-2' : ''}`}>
-      <View className={`z-10 flex-row items-center ${oneLine ? 'flex-1' : ''}`}>
-        <IconButton
-          icon="chevron-right"
-          size={15}
-          label={words.previous}
-          disabled={page === 1}
-          onPress={() => place.turnTo(page - 1)}
-          testID="page-previous"
-        />
-        <PageSlider
-          {...{ book, page, chapters, printed }}
-          onExpect={place.expect}
-          onChoose={(to) => place.jump(to, 'browse')}
-        />
-        <IconButton
-          icon="chevron-left"
-          size={15}
-          label={words.next}
-          disabled={page === book.pages}
-          onPress={() => place.turnTo(page + 1)}
-          testID="page-next"
-        />
-      </View>
-      <View className="flex-row items-center">
-        <View className={`flex-row ${oneLine ? '' : returnPage ? 'shrink grow' : 'flex-1'}`}>
-          {returnPage && (
-            <ReturnPill
-              label={words.returnTo(returnPage)}
-              onReturn={place.goBack}
-              onDismiss={place.stay}
-              testID="page-return"
-            />
-          )}
+export function ReaderFooter({ place, whole, chapters, printed, marks, low, ...on }: Props) {
+  const { book, page, pagesShown } = useReader();
+  const { night, toggle: toggleNight } = useNightPage();
+  const [width, setWidth] = useState(0);
+  const oneLine = low || width >= ONE_LINE_WIDTH;
+  const { returnPage } = place;
+
+  const offers = (
+    <View className={`shrink flex-row items-center ${oneLine ? 'max-w-[40%]' : ''}`}>
+      {returnPage && !pagesShown.includes(returnPage) && (
+        <View>
+          <ReturnPill
+            label={words.returnTo(printed.labelOf(returnPage))}
+            onReturn={place.goBack}
+            onDismiss={place.stay}
+            testID="page-return"
+          />
         </View>
-        <Touchable
-          aria-label={spoken.filter(Boolean).join('، ')}
-          onPress={onPageNumber}
-          testID="page-number"
-          className="min-h-[44px] min-w-[72px] justify-center rounded-xl px-2"
-        >
-          <AppText variant="label" align="center" aria-live="polite">
-            {strings.outOf(page, book.pages)}
-          </AppText>
-          {label && (
-            <AppText variant="tiny" tone="secondary" align="center" numberOfLines={1}>
-              {` ${words.printed(label)}`}
-            </AppText>
-          )}
-        </Touchable>
-        <LookButtons fit={fit} grows={!oneLine && !returnPage} />
+      )}
+      <MarginMarks marks={marks} />
+    </View>
+  );
+  return (
+    <View className="px-2" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      {!oneLine && offers}
+      <View className={oneLine ? 'flex-row items-center gap-1' : ''}>
+        {oneLine && offers}
+        <View className={`z-10 flex-row items-center ${oneLine ? 'min-w-[160px] flex-1' : ''}`}>
+          <IconButton
+            icon="chevron-right"
+            size={15}
+            label={words.previous}
+            disabled={!on.onPrevious}
+            onPress={on.onPrevious}
+            testID="page-previous"
+          />
+          <PageSlider
+            {...{ book, page, chapters, printed }}
+            onExpect={place.expect}
+            onChoose={(to) => void place.jumpTo({ page: to })}
+          />
+          <IconButton
+            icon="chevron-left"
+            size={15}
+            label={words.next}
+            disabled={!on.onNext}
+            onPress={on.onNext}
+            testID="page-next"
+          />
+        </View>
+        <View className="shrink flex-row items-center">
+          <View className="shrink grow flex-row items-center">
+            <LessonControls />
+          </View>
+          <PageNumber printed={printed} onPress={on.onPageNumber} />
+          <IconButton
+            role="switch"
+            aria-checked={night}
+            icon="adjust"
+            tone={night ? 'primary' : 'ink'}
+            label={words.nightPage}
+            onPress={toggleNight}
+            testID="night-page"
+          />
+          <IconButton
+            icon={whole && place.zoom === 1 ? 'crop-alt' : 'expand'}
+            label={whole && place.zoom === 1 ? words.croppedPage : words.wholePage}
+            onPress={() => place.showWhole(!whole || place.zoom > 1)}
+            testID="page-fit"
+          />
+        </View>
       </View>
     </View>
   );
 }
 
-function LookButtons({ fit, grows }: { fit: Fit; grows: boolean }) {
-  const { night, toggle: toggleNight } = useNightPage();
+/** The numbering in use comes first, and the other under it. */
+function PageNumber({ printed, onPress }: { printed: PrintedPages; onPress(): void }) {
+  const { book, page } = useReader();
+  const inFile = strings.outOf(page, book.pages);
+  const inPrint = printed.differ ? printed.printedOn(page) : undefined;
+  const [first, second] =
+    inPrint && printed.numbering === 'printed'
+      ? [words.shortPage(inPrint), inFile]
+      : [inFile, inPrint && words.printed(inPrint)];
   return (
-    <View className={`flex-row justify-end ${grows ? 'flex-1' : ''}`}>
-      <IconButton
-        role="switch"
-        aria-checked={night}
-        icon="adjust"
-        tone={night ? 'primary' : 'ink'}
-        label={words.nightPage}
-        onPress={toggleNight}
-        testID="night-page"
-      />
-      <IconButton
-        icon={fit.other === 'width' ? 'arrows-alt-h' : 'expand'}
-        label={words.fitTo[fit.other]}
-        onPress={fit.toggle}
-        testID="page-fit"
-      />
-    </View>
+    <Touchable
+      aria-label={[first, second, words.jump.title].filter(Boolean).join('، ')}
+      onPress={onPress}
+      testID="page-number"
+      className="min-h-[44px] min-w-[72px] justify-center rounded-xl px-2"
+    >
+      <AppText variant="label" align="center" aria-live="polite">
+        {first}
+      </AppText>
+      {second && (
+        <AppText variant="tiny" tone="secondary" align="center" numberOfLines={1}>
+          {` ${second}`}
+        </AppText>
+      )}
+    </Touchable>
   );
 }

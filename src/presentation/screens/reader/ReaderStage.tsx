@@ -1,87 +1,66 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
-import { AppState, useWindowDimensions, View } from 'react-native';
+import { useEffect } from 'react';
+import { AppState, View } from 'react-native';
 
-import type { Book } from '@/domain/catalog/schema';
-import {
-  AT_REST,
-  fitPage,
-  keepOnStage,
-  USUAL_ASPECT,
-  type PageFit,
-  type Size,
-} from '@/domain/reading/viewport';
-
+import { Highlight } from '../../components/reader/Highlight';
+import { useNightPage } from '../../hooks/reader/useNightPage';
+import { useReader, type HighlightKind, type PageArea } from '../../hooks/reader/useReader';
 import { useServices } from '../../hooks/useServices';
-import { MarginTabs } from './MarginTabs';
-import { PageView } from './page/PageView';
+import { Pager } from './page/Pager';
 import { PageLoading, PageUnavailable } from './PageStates';
-import { useNightPage } from './usePageLook';
-import type { PageSource } from './usePageSource';
+import { usePageStatus } from './usePageStatus';
 import type { PlaceControls } from './usePlace';
+import type { useSpreads } from './useSpreads';
 
-interface Props {
-  book: Book;
+export type Highlights = Partial<Record<HighlightKind, PageArea>>;
+const KINDS = ['spoken', 'hit', 'selected'] as const;
+
+interface Props extends ReturnType<typeof useSpreads> {
   place: PlaceControls;
-  source: PageSource;
-  fit: PageFit;
-  aspects: number[] | undefined;
+  whole: boolean;
+  highlights: Highlights;
   onMiddleTap(): void;
-  onAllMarks(): void;
-  children?: ReactNode;
 }
 
-/** The room between the bars: the page, its margin, and what stands in for it. */
-export function ReaderStage({ book, place, source, fit, aspects, children, ...on }: Props) {
-  const { page } = place;
+/** The room between the bars: the page, or what stands in for it. */
+export function ReaderStage({ place, whole, highlights, onStageLayout, ...pager }: Props) {
+  const { book, page } = useReader();
   const { night } = useNightPage();
   const inFront = useIsFocused();
-  const { width, height } = useWindowDimensions();
-  const [measured, setMeasured] = useState<Size>();
-  const stage = measured ?? { width, height };
-  usePageCount(book, page, source.shown && inFront);
+  const { shown, fault, attempt, onStatus, retry } = usePageStatus(page, pager.laidOut);
+  usePageCount(shown && inFront);
 
-  const size = fitPage(stage, aspects?.[page - 1] ?? USUAL_ASPECT, fit);
+  const overlayOf = (sheet: number) =>
+    KINDS.map((kind) => {
+      const { page, boxes } = highlights[kind] ?? {};
+      return page === sheet && boxes && <Highlight key={kind} {...{ kind, boxes, night }} />;
+    });
+
   return (
     <View
       testID="reader-stage"
-      className="flex-1 overflow-hidden bg-well"
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A browser measures a screen that is under another as nothing.
-        if (layout.height > 0) setMeasured({ width: layout.width, height: layout.height });
-      }}
+      className={`flex-1 overflow-hidden ${whole ? 'bg-well' : 'bg-card'}`}
+      onLayout={onStageLayout}
     >
-      <PageView
-        key={source.attempt}
-        {...{ book, page, stage, fit, night, aspects, inFront }}
-        expected={place.expected}
-        pdf={source.pdf.file}
-        onTurn={place.turnTo}
-        onMiddleTap={on.onMiddleTap}
-        onStatus={source.onStatus}
-        onPdfFault={source.pdf.onFault}
+      <Pager
+        key={attempt}
+        {...{ book, place, inFront, overlayOf, onStatus }}
+        {...pager}
+        fetchesAhead={shown}
       />
-      {source.stuck && <PageUnavailable source={source} />}
-      {!source.stuck && !source.shown && <PageLoading key={page} />}
-      {!source.stuck && (
-        <MarginTabs
-          book={book}
-          page={page}
-          corner={keepOnStage(AT_REST, size, stage)}
-          onMore={on.onAllMarks}
-        />
-      )}
-      {children}
+      {fault && <PageUnavailable fault={fault} onRetry={retry} />}
+      {!fault && !shown && <PageLoading key={page} />}
     </View>
   );
 }
 
-function usePageCount(book: Book, page: number, onScreen: boolean) {
+function usePageCount(onScreen: boolean) {
   const { reading } = useServices();
+  const { book, pagesShown, guided } = useReader();
   useEffect(() => {
     if (!onScreen) return;
-    return reading.watchPage(book.id, page, {
-      inForeground: AppState.currentState !== 'background',
-    });
-  }, [reading, book.id, page, onScreen]);
+    const inForeground = AppState.currentState !== 'background';
+    const stops = pagesShown.map((page) => reading.watchPage(book, page, { inForeground, guided }));
+    return () => stops.forEach((stop) => stop());
+  }, [reading, book, pagesShown, guided, onScreen]);
 }

@@ -1,139 +1,178 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { phoneMedia } from '@test/phone/__mocks__/expo-file-system';
 import { pdfView } from '@test/phone/__mocks__/react-native-pdf';
 import { launchApp, pass, setAppState, setNetwork, tap, tapLabel } from '@test/phone/app';
 import { phone } from '@test/phone/phone';
-import { aBook } from '@test/support/catalogFixture';
 
 const ANY = { includeHiddenElements: true };
 const PDF = '/media/b1.pdf';
 const drawn = () => screen.queryAllByTestId(/^page-drawn-/).map(({ props }) => props.testID);
 const pictures = () => screen.queryAllByTestId('page-picture', ANY);
+const pictured = () =>
+  pictures().map(({ props }) => Number(/(\d+)\.webp/.exec(props.source[0].uri)[1]));
 
 async function picturesArrive() {
-  const nativeEvent = { source: { width: 900, height: 1273 } };
-  for (const picture of pictures()) fireEvent(picture, 'load', { nativeEvent });
+  for (const picture of pictures()) fireEvent(picture, 'load', { nativeEvent: {} });
   await pass(50);
 }
 
-async function pdfArrives() {
-  await pass(100);
-  await pass(1000);
+async function layOut() {
+  const nativeEvent = { layout: { width: 390, height: 500 } };
+  fireEvent(screen.getByTestId('reader-stage'), 'layout', { nativeEvent });
+  await pass(500);
 }
 
 async function open(path: string) {
   const services = await launchApp(path);
-  await layOut(390, 600);
+  await layOut();
   await picturesArrive();
-  await pdfArrives();
+  await picturesArrive();
   return { ...services, place: () => services.records.reading.find('b1') };
 }
 
-async function layOut(width: number, height: number) {
-  const nativeEvent = { layout: { width, height } };
-  fireEvent(screen.getByTestId('reader-stage'), 'layout', { nativeEvent });
-  act(() => pdfView.current?.resize());
-  await pass(1000);
-}
-
-async function onView(action: (view: typeof pdfView.current) => void) {
-  act(() => action(pdfView.current));
+/** From its first event to its last. */
+async function gesture(testID: string, first: object, ...rest: object[]) {
+  const last = rest.at(-1) ?? first;
+  const moves = [rest[0] ?? first, ...rest].map((event) => ({ ...event, state: State.ACTIVE }));
+  const events = [{ ...first, state: State.BEGAN }, ...moves, { ...last, state: State.END }];
+  act(() => fireGestureHandler(getByGestureTestId(testID), events));
   await pass(50);
 }
 
-it('opens at page 37, turns, and reopens there after closing and after a kill', async () => {
-  const { place } = await open('/read/b1?page=37');
-  expect([drawn(), pdfView.current.showing, pictures()]).toEqual([['page-drawn-37'], 37, []]);
-  const ios = Platform.OS === 'ios';
-  expect(pdfView.current.props).toMatchObject({ enableRTL: ios, horizontal: ios });
+const swipe = (from: number, to: number) =>
+  gesture('page-drag', { x: from, y: 200 }, { x: to, y: 200, velocityX: 0, velocityY: 0 });
 
-  await onView((view) => view.swipe(1));
-  await onView((view) => view.tap(20));
-  await onView((view) => view.tap(20));
-  await onView((view) => view.tap(370));
-  await tap('night-page');
-  await onView((view) => view.tap(195));
-  expect(screen.queryByTestId('page-number')).toBeNull();
-  await tap('show-bars');
-  await onView((view) => view.swipe(1));
-  await layOut(800, 250);
-  expect([drawn(), pdfView.current.showing]).toEqual([['page-drawn-40'], 40]);
-  expect([place().lastPage, pdfView.loads]).toEqual([40, 1]);
+async function tapAt(x: number, times = 1) {
+  for (let n = 0; n < times; n++) await gesture('page-tap', { x, y: 200 });
+  await pass(400);
+}
 
-  await tapLabel('رجوع');
-  await tap('continue-reading');
-  await pdfArrives();
-  expect([drawn(), pdfView.current.showing]).toEqual([['page-drawn-40'], 40]);
+/** The zoom at which the current page is drawn. */
+function zoom() {
+  let view = screen.getByTestId(/^page-drawn-/);
+  while (!StyleSheet.flatten(view.props.style)?.transform) view = view.parent;
+  return StyleSheet.flatten(view.props.style).transform.at(-1).scale;
+}
 
-  await tap('page-fit');
-  await pdfArrives();
-  expect([pdfView.current.showing, pdfView.current.props.fitPolicy]).toEqual([40, 0]);
-  await onView((view) => view.swipe(1));
-  await setNetwork('NONE');
-  await launchApp('/read/b1');
-  await pdfArrives();
-  expect([drawn(), pdfView.current.showing]).toEqual([['page-drawn-41'], 41]);
-});
-
-it('turns through pictures while the PDF arrives, which then takes over there', async () => {
-  const arrive = phoneMedia.hold(PDF);
-  const { place } = await launchApp('/read/b1?page=37').then(({ records }) => ({
-    place: () => records.reading.find('b1'),
-  }));
-  await pass(5000);
-  expect([drawn(), place().pagesRead]).toEqual([[], []]);
-  expect(phoneMedia.asked).not.toContain(PDF);
-
+it('fetches only the pages near the one shown, swipes, and reopens there after a kill', async () => {
+  const { records } = await launchApp('/read/b1?page=37');
+  await layOut();
+  await pass(3000);
+  expect([drawn(), pictured(), records.reading.find('b1').pagesRead]).toEqual([[], [37], []]);
   await picturesArrive();
+  expect([drawn(), pictured()]).toEqual([['page-drawn-37'], [36, 37, 38]]);
   await picturesArrive();
+
+  await swipe(100, 130);
   expect(drawn()).toEqual(['page-drawn-37']);
-  act(() => fireGestureHandler(getByGestureTestId('page-tap'), [{ x: 10, y: 300 }]));
-  await pass();
-  expect(drawn()).toEqual(['page-drawn-38']);
-
+  await swipe(100, 300);
+  expect([drawn(), pictured()]).toEqual([['page-drawn-38'], [37, 38, 39]]);
   await setAppState('background');
   await pass(5000);
-  expect(place().pagesRead).toEqual([]);
   await setAppState('active');
-  arrive();
-  await pdfArrives();
-  await pass(1000);
-  expect([pdfView.current.showing, pictures()]).toEqual([38, []]);
-  expect(place()).toMatchObject({ lastPage: 38, pagesRead: [38] });
-});
+  expect(records.reading.find('b1').pagesRead).toEqual([]);
+  await pass(2000);
 
-it('keeps a large book as pictures off Wi-Fi, until the learner downloads it', async () => {
-  phone.network = 'CELLULAR';
-  phone.server.publish({ books: [aBook('b1', { sizeBytes: 10_000_001 })] });
-  await open('/read/b1?page=37');
-  expect([drawn(), pdfView.current]).toEqual([['page-drawn-37'], undefined]);
+  const { place } = await open('/read/b1');
+  expect([drawn(), place().pagesRead]).toEqual([['page-drawn-38'], [38]]);
   expect(phoneMedia.asked).not.toContain(PDF);
-
-  await tap('reader-download');
-  await pdfArrives();
-  await pdfArrives();
-  expect([pdfView.current.showing, pictures()]).toEqual([37, []]);
-  expect(screen.queryByTestId('reader-download')).toBeNull();
 });
 
-it.each(['damaged', 3] as const)(
-  'keeps the place and retries when the file is %s',
-  async (file) => {
+it('keeps a pinch across turns and a kill, and then turns only by steps', async () => {
+  const { place } = await open('/read/b1?page=37');
+  const fingers = { focalX: 390, focalY: 0, numberOfPointers: 2 };
+  await gesture('page-pinch', { ...fingers, scale: 1 }, { ...fingers, scale: 1.5 });
+  await swipe(10, 380);
+  await swipe(10, 380);
+  expect([drawn(), zoom()]).toEqual([['page-drawn-37'], 1.5]);
+  await tapAt(20);
+  expect(place()).toMatchObject({ lastPage: 37, spot: { x: 1, y: expect.any(Number) } });
+  await tapAt(20);
+  expect([drawn(), zoom(), place().spot]).toEqual([['page-drawn-38'], 1.5, undefined]);
+
+  await open('/read/b1');
+  expect([drawn(), zoom()]).toEqual([['page-drawn-38'], 1.5]);
+  await tapAt(20, 2);
+  expect([drawn(), zoom()]).toEqual([['page-drawn-38'], 1]);
+  await tapAt(195);
+  expect(screen.queryByTestId('page-number')).toBeNull();
+  await tap('show-bars');
+  expect(screen.getByTestId('page-number')).toBeOnTheScreen();
+});
+
+it('gives the UI thread only worklets and plain data', async () => {
+  await open('/read/b1?page=37');
+  const strays = [];
+  const seen = new Set();
+  function visit(value, name: string) {
+    if (value !== Object(value) || seen.has(value)) return;
+    seen.add(value);
+    // The libraries' own, which their doubles do not mark, and the one way back to React.
+    if (/^(withTiming|Easing|scheduleOnRN|onRest)$/.test(name)) return;
+    const plain = Array.isArray(value) || Object.getPrototypeOf(value) === Object.prototype;
+    if (!plain && !value.__workletHash) return void strays.push(name);
+    for (const [key, part] of Object.entries(value.__closure ?? value)) visit(part, key);
+  }
+  for (const testID of ['page-drag', 'page-pinch']) {
+    const { onBegin, onStart, onUpdate, onEnd } = getByGestureTestId(testID).handlers as any;
+    visit({ onBegin, onStart, onUpdate, onEnd }, testID);
+  }
+  visit({ ...require('../page/motion') }, 'motion');
+  expect([strays, seen.size > 20]).toEqual([[], true]);
+});
+
+it('says soon that the server hangs, and shows the page when it comes', async () => {
+  await launchApp('/read/b1?page=37');
+  await pass(8500);
+  expect(screen.getByText('الخادم لا يستجيب')).toBeOnTheScreen();
+  await picturesArrive();
+  expect([drawn(), screen.queryByTestId('retry')]).toEqual([['page-drawn-37'], null]);
+
+  await tap('page-next');
+  await setNetwork('NONE');
+  for (const picture of pictures()) fireEvent(picture, 'error', { nativeEvent: {} });
+  await pass(50);
+  expect(screen.getByText(/نزِّل الكتاب لتقرأه دون اتصال/)).toBeOnTheScreen();
+  await setNetwork('WIFI');
+  await picturesArrive();
+  expect(drawn()).toEqual(['page-drawn-38']);
+});
+
+describe('the original file', () => {
+  async function openOriginal() {
+    await tap('reader-contents');
+    await tap('original-open');
+    await pass(100);
+    await pass(1000);
+  }
+
+  it('asks before it takes mobile data, loads once, and leaves its page as the place', async () => {
+    phone.network = 'CELLULAR';
+    const { place } = await open('/read/b1?page=37');
+    await openOriginal();
+    expect(phoneMedia.asked).not.toContain(PDF);
+    await tap('original-fetch');
+    await pass(1000);
+    expect([pdfView.current.showing, place().lastPage]).toEqual([37, 37]);
+    act(() => pdfView.current.swipe(1));
+    await setNetwork('WIFI');
+    await tapLabel('رجوع');
+    expect([drawn(), place().lastPage, pdfView.loads]).toEqual([['page-drawn-38'], 38, 1]);
+  });
+
+  it.each(['damaged', 3] as const)('is fetched again when it is %s', async (file) => {
     pdfView.file = file;
     const { place } = await open('/read/b1?page=37');
-    expect(drawn()).toEqual(['page-drawn-37']);
-    expect(screen.getByText(/تعذّر فتح ملف الكتاب/)).toBeOnTheScreen();
-    await tap('page-next');
-    for (const picture of pictures()) fireEvent(picture, 'error');
-    expect(screen.getByText('تعذّر عرض الصفحة')).toBeOnTheScreen();
-
+    await openOriginal();
+    expect(screen.getByText('تعذّر فتح الملف')).toBeOnTheScreen();
     pdfView.file = 120;
     await tap('retry');
-    await pdfArrives();
-    expect([drawn(), place().lastPage]).toEqual([['page-drawn-38'], 38]);
+    await pass(1000);
+    expect([pdfView.current.showing, place().lastPage]).toEqual([37, 37]);
     expect(phoneMedia.asked.filter((path) => path === PDF)).toHaveLength(2);
-  },
-);
+  });
+});

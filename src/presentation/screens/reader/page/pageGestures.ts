@@ -1,118 +1,154 @@
-import {
-  Gesture,
-  type GestureUpdateEvent,
-  type PanGestureHandlerEventPayload as DragEvent,
-  type PinchGestureHandlerEventPayload as PinchEvent,
-} from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
 
 import {
-  AT_REST,
   stepForSwipe,
   stepForTap,
+  swipeTurns,
   zoomAbout,
   type Point,
+  type Pose,
 } from '@/domain/reading/viewport';
 
-import type { PageMotion } from './PageMotion';
+import {
+  boundsOf,
+  canTurn,
+  GLIDE_MS,
+  moveTo,
+  readOn,
+  restAt,
+  slideTo,
+  toggleZoom,
+  turn,
+  type Motion,
+} from './motion';
 
-const DOUBLE_TAP_MS = 280;
-const DOUBLE_TAP_ZOOM = 2.5;
 const TAP_SLOP = 10;
-const COAST_MS = 600;
-const COAST_SECONDS_OF_SPEED = 0.2;
+const DOUBLE_TAP = { ms: 260, reach: 48 };
+const COAST = { ms: 600, secondsOfSpeed: 0.2 };
 /** How much of a drag the first and last pages follow. */
 const RESISTANCE = 0.2;
+/** A pinch that ends under this zoom is taken to mean none. */
+const LEAST_ZOOM = 1.08;
 
-/** Drags scroll the page, and what is left over at its edge slides the next one in. */
-function dragging(motion: PageMotion) {
-  let start = { x: 0, y: 0, pose: AT_REST };
-  let sideways: boolean | undefined;
-
-  function begin({ absoluteX, absoluteY }: DragEvent) {
-    motion.stop();
-    start = { x: absoluteX, y: absoluteY, pose: motion.pose };
-    sideways = undefined;
-  }
-
-  function move({ absoluteX, absoluteY }: DragEvent) {
-    const [right, down] = [absoluteX - start.x, absoluteY - start.y];
-    sideways ??= Math.abs(right) > Math.abs(down);
-    const wanted = { ...start.pose, x: start.pose.x + right, y: start.pose.y + down };
-    const beyond = sideways ? wanted.x - motion.kept(wanted).x : 0;
-    motion.moveTo(wanted, motion.canTurn(Math.sign(beyond)) ? beyond : beyond * RESISTANCE);
-  }
-
-  function end({ velocityX, velocityY }: DragEvent, completed: boolean) {
-    if (!completed) return motion.settle(0);
-    const { slide, pose } = motion.state.get();
-    if (slide !== 0) {
-      // A fling that only reaches the edge of a zoomed page is not a turn.
-      const speed = pose.zoom > 1 ? 0 : velocityX;
-      return motion.settle(stepForSwipe(slide, speed, motion.scene.stage.width));
-    }
-    const x = pose.x + velocityX * COAST_SECONDS_OF_SPEED;
-    const y = pose.y + velocityY * COAST_SECONDS_OF_SPEED;
-    motion.glideTo({ ...pose, x, y }, COAST_MS);
-  }
-
-  return { begin, move, end };
+/** How things stood when the fingers took hold. */
+export interface Grip {
+  kind: 'swipe' | 'pan' | 'pinch';
+  pose: Pose;
+  position: number;
+  at: Point;
 }
 
-function pinching(motion: PageMotion) {
-  let start = { focus: { x: 0, y: 0 }, pose: AT_REST };
-  let focus = start.focus;
-  return {
-    start({ focalX, focalY }: PinchEvent) {
-      motion.stop();
-      focus = { x: focalX, y: focalY };
-      start = { focus, pose: motion.pose };
-    },
-    move({ scale, focalX, focalY, numberOfPointers }: GestureUpdateEvent<PinchEvent>) {
-      // The focus leaps to the finger that is lifted last.
-      if (numberOfPointers === 2) focus = { x: focalX, y: focalY };
-      motion.moveTo(zoomAbout(start.pose, start.pose.zoom * scale, start.focus, focus));
-    },
-  };
-}
+type Held = SharedValue<Grip | undefined>;
 
-/** An edge turns the page at once. Only the middle waits to see whether a second tap follows. */
-function tapping(motion: PageMotion) {
-  let single: ReturnType<typeof setTimeout> | undefined;
-  return {
-    end(at: Point, completed: boolean) {
-      if (!completed) return;
-      const { pose } = motion;
-      if (single !== undefined) {
-        clearTimeout(single);
-        single = undefined;
-        return motion.glideTo(zoomAbout(pose, pose.zoom > 1 ? 1 : DOUBLE_TAP_ZOOM, at));
+function dragging(motion: Motion, held: Held) {
+  return Gesture.Pan()
+    .withTestId('page-drag')
+    .maxPointers(1)
+    .minDistance(TAP_SLOP)
+    .onBegin(({ x, y }) => {
+      'worklet';
+      held.set({ kind: 'pan', pose: motion.pose.get(), position: 0, at: { x, y } });
+    })
+    .onStart(({ x, y }) => {
+      'worklet';
+      const grip = held.get();
+      if (!grip || grip.kind === 'pinch') return;
+      const pose = motion.pose.get();
+      const { extent, stage } = boundsOf(motion, pose.index);
+      const sideways = Math.abs(x - grip.at.x) > Math.abs(y - grip.at.y);
+      const kind = sideways && swipeTurns(pose, extent, stage) ? 'swipe' : 'pan';
+      motion.leaving.set(undefined);
+      held.set({ kind, pose, position: motion.position.get(), at: grip.at });
+    })
+    .onUpdate(({ x, y }) => {
+      'worklet';
+      const grip = held.get();
+      if (!grip) return;
+      const [right, down] = [x - grip.at.x, y - grip.at.y];
+      if (grip.kind === 'pan') {
+        moveTo(motion, { ...grip.pose, x: grip.pose.x + right, y: grip.pose.y + down }, 0);
+      } else if (grip.kind === 'swipe') {
+        const followed = canTurn(motion, Math.sign(right)) ? right : right * RESISTANCE;
+        slideTo(motion, grip.position + followed / motion.scene.get().stage.width, 0);
       }
-      const step = pose.zoom > 1 ? 0 : stepForTap(at.x, motion.scene.stage.width);
-      if (step !== 0) return motion.turn(step);
-      single = setTimeout(() => {
-        single = undefined;
-        motion.scene.onMiddleTap();
-      }, DOUBLE_TAP_MS);
-    },
-  };
+    })
+    .onEnd(({ x, velocityX, velocityY }, completed) => {
+      'worklet';
+      const grip = held.get();
+      const pose = motion.pose.get();
+      if (grip?.kind === 'pan') {
+        const coast = completed ? COAST.secondsOfSpeed : 0;
+        const to = { ...pose, x: pose.x + velocityX * coast, y: pose.y + velocityY * coast };
+        restAt(motion, to, completed ? COAST.ms : 0);
+      } else if (grip?.kind === 'swipe') {
+        const step = stepForSwipe(x - grip.at.x, velocityX, motion.scene.get().stage.width);
+        if (completed && step !== 0 && canTurn(motion, step)) turn(motion, step, GLIDE_MS);
+        else slideTo(motion, pose.index, GLIDE_MS);
+      }
+    });
 }
 
-export function pageGestures(motion: PageMotion) {
-  // Babel turns a handler written in place into a worklet, which gets only copies of its variables.
-  const [drag, pinch, tap] = [dragging(motion), pinching(motion), tapping(motion)];
+function pinching(motion: Motion, held: Held) {
+  return Gesture.Pinch()
+    .withTestId('page-pinch')
+    .onStart(({ focalX: x, focalY: y }) => {
+      'worklet';
+      const pose = motion.pose.get();
+      slideTo(motion, pose.index, GLIDE_MS);
+      held.set({ kind: 'pinch', pose, position: pose.index, at: { x, y } });
+    })
+    .onUpdate(({ scale, focalX: x, focalY: y, numberOfPointers }) => {
+      'worklet';
+      const grip = held.get();
+      // The focus leaps to the finger that is lifted last.
+      if (grip?.kind !== 'pinch' || numberOfPointers < 2) return;
+      moveTo(motion, zoomAbout(grip.pose, grip.pose.zoom * scale, grip.at, { x, y }), 0);
+    })
+    .onEnd(() => {
+      'worklet';
+      const pose = motion.pose.get();
+      if (pose.zoom < LEAST_ZOOM) restAt(motion, { ...pose, zoom: 1 }, GLIDE_MS);
+      else restAt(motion, pose, 0);
+    });
+}
+
+/** Every tap waits to see whether a second follows, so that a double tap never turns. */
+function tapping(motion: Motion, onMiddleTap: () => void) {
+  let waiting: { at: Point; timer: ReturnType<typeof setTimeout> } | undefined;
+
+  function single({ x }: Point) {
+    waiting = undefined;
+    const step = stepForTap(x, motion.scene.get().stage.width);
+    if (step === 0) onMiddleTap();
+    else scheduleOnUI(readOn, motion, step);
+  }
+
+  function tapped({ x, y }: Point, completed: boolean) {
+    if (!completed) return;
+    const first = waiting;
+    clearTimeout(first?.timer);
+    waiting = undefined;
+    if (first && Math.hypot(x - first.at.x, y - first.at.y) <= DOUBLE_TAP.reach) {
+      return scheduleOnUI(toggleZoom, motion, { x, y });
+    }
+    if (first) single(first.at);
+    waiting = { at: { x, y }, timer: setTimeout(() => single({ x, y }), DOUBLE_TAP.ms) };
+  }
+
+  // Babel would make a worklet of a function that is named in the chain, with copies of its variables.
+  const handlers = { tapped };
+  return Gesture.Tap()
+    .withTestId('page-tap')
+    .runOnJS(true)
+    .maxDistance(TAP_SLOP)
+    .onEnd(handlers.tapped);
+}
+
+export function pageGestures(motion: Motion, held: Held, onMiddleTap: () => void) {
   return Gesture.Race(
-    Gesture.Simultaneous(
-      Gesture.Pinch().runOnJS(true).onStart(pinch.start).onUpdate(pinch.move),
-      Gesture.Pan()
-        .withTestId('page-drag')
-        .runOnJS(true)
-        .maxPointers(1)
-        .minDistance(TAP_SLOP)
-        .onBegin(drag.begin)
-        .onStart(drag.move)
-        .onUpdate(drag.move)
-        .onEnd(drag.end),
-    ),
-    Gesture.Tap().withTestId('page-tap').runOnJS(true).maxDistance(TAP_SLOP).onEnd(tap.end),
+    Gesture.Simultaneous(pinching(motion, held), dragging(motion, held)),
+    tapping(motion, onMiddleTap),
   );
 }

@@ -1,9 +1,9 @@
 import { useEffect, type RefObject } from 'react';
 import type { View } from 'react-native';
 
-import { MAX_ZOOM } from '@/domain/reading/viewport';
+import { swipeTurns, zoomAbout, type Point } from '@/domain/reading/viewport';
 
-import type { PageMotion } from './PageMotion';
+import { boundsOf, moveTo, readOn, restAt, turn, type Motion } from './motion';
 
 const LINE = 64;
 const ZOOM_STEP = 1.25;
@@ -11,52 +11,72 @@ const ZOOM_STEP = 1.25;
 const WHEEL_REST_MS = 200;
 const WHEEL_ZOOM_RATE = 0.005;
 
-const readOn = (motion: PageMotion, step: 1 | -1) =>
-  motion.scrollBy(0, step * motion.scene.stage.height * 0.9) || motion.turn(step);
+function scrolled(motion: Motion, right: number, down: number) {
+  const pose = motion.pose.get();
+  return { ...pose, x: pose.x - right, y: pose.y - down };
+}
 
-const KEYS: Record<string, (motion: PageMotion) => unknown> = {
-  ArrowLeft: (motion) => motion.turn(1),
-  ArrowRight: (motion) => motion.turn(-1),
-  ArrowDown: (motion) => motion.scrollBy(0, LINE),
-  ArrowUp: (motion) => motion.scrollBy(0, -LINE),
+function zoomed(motion: Motion, factor: number, about?: Point) {
+  const pose = motion.pose.get();
+  const at = about ?? { x: motion.scene.get().stage.width, y: 0 };
+  return zoomAbout(pose, pose.zoom * factor, at, at);
+}
+
+const zoomIn = (motion: Motion) => restAt(motion, zoomed(motion, ZOOM_STEP), 0);
+
+const KEYS: Record<string, (motion: Motion) => void> = {
+  ArrowLeft: (motion) => turn(motion, 1, 0),
+  ArrowRight: (motion) => turn(motion, -1, 0),
+  ArrowDown: (motion) => restAt(motion, scrolled(motion, 0, LINE), 0),
+  ArrowUp: (motion) => restAt(motion, scrolled(motion, 0, -LINE), 0),
   PageDown: (motion) => readOn(motion, 1),
   PageUp: (motion) => readOn(motion, -1),
-  '+': (motion) => motion.zoomBy(ZOOM_STEP),
-  '=': (motion) => motion.zoomBy(ZOOM_STEP),
-  '-': (motion) => motion.zoomBy(1 / ZOOM_STEP),
-  '0': (motion) => motion.zoomBy(1 / MAX_ZOOM),
+  '+': zoomIn,
+  '=': zoomIn,
+  '-': (motion) => restAt(motion, zoomed(motion, 1 / ZOOM_STEP), 0),
+  '0': (motion) => restAt(motion, zoomed(motion, 0), 0),
 };
 
-function keyListener(motion: PageMotion) {
+function keyListener(motion: Motion) {
   return (event: KeyboardEvent) => {
     const act = KEYS[event.key];
     const modified = event.ctrlKey || event.metaKey || event.altKey;
-    if (!act || modified || document.querySelector('[aria-modal="true"]')) return;
+    const typing = event.target instanceof HTMLInputElement;
+    if (!act || modified || typing || document.querySelector('[aria-modal="true"]')) return;
     event.preventDefault();
     act(motion);
   };
 }
 
-function wheelListener(motion: PageMotion, stage: HTMLElement) {
-  let lastAt = -Infinity;
+function wheelListener(motion: Motion, stage: HTMLElement) {
+  let spinning: ReturnType<typeof setTimeout> | undefined;
   return (event: WheelEvent) => {
     event.preventDefault();
-    const rested = event.timeStamp - lastAt > WHEEL_REST_MS;
-    lastAt = event.timeStamp;
+    const rested = spinning === undefined;
+    clearTimeout(spinning);
+    spinning = setTimeout(() => {
+      spinning = undefined;
+      motion.onRest(motion.pose.get());
+    }, WHEEL_REST_MS);
+
     const { deltaX, deltaY } = event;
     // A pinch on a touchpad arrives as the wheel with Ctrl.
     if (event.ctrlKey) {
       const { left, top } = stage.getBoundingClientRect();
       const about = { x: event.clientX - left, y: event.clientY - top };
-      return motion.zoomBy(Math.exp(-deltaY * WHEEL_ZOOM_RATE), about);
+      return void moveTo(motion, zoomed(motion, Math.exp(-deltaY * WHEEL_ZOOM_RATE), about), 0);
     }
-    if (motion.scrollBy(deltaX, deltaY) || !rested || motion.pose.zoom > 1) return;
-    motion.turn(Math.sign(Math.abs(deltaY) >= Math.abs(deltaX) ? deltaY : -deltaX));
+    const from = motion.pose.get();
+    const to = moveTo(motion, scrolled(motion, deltaX, deltaY), 0);
+    const bounds = boundsOf(motion, from.index);
+    const atEdge = Math.hypot(to.x - from.x, to.y - from.y) < 0.5;
+    if (!atEdge || !rested || !swipeTurns(to, bounds.extent, bounds.stage)) return;
+    turn(motion, (Math.abs(deltaY) >= Math.abs(deltaX) ? deltaY : -deltaX) > 0 ? 1 : -1, 0);
   };
 }
 
 /** Keys and the wheel turn, scroll and zoom the page. */
-export function useDesktopInput(motion: PageMotion, stage: RefObject<View | null>, on: boolean) {
+export function useDesktopInput(motion: Motion, stage: RefObject<View | null>, on: boolean) {
   useEffect(() => {
     const element = stage.current as HTMLElement | null;
     if (!on || !element) return;

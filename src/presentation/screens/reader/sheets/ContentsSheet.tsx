@@ -1,14 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { strings } from '@/core/strings';
 import type { Book } from '@/domain/catalog/schema';
-import type { JumpReason } from '@/domain/reading/place';
 import { readablePage } from '@/domain/reading/readablePage';
 
 import { BookmarkEditorProvider } from '../../../components/bookmarks/BookmarkEditorProvider';
 import { BookmarkRow } from '../../../components/bookmarks/BookmarkRow';
+import { Button } from '../../../components/common/controls/Button';
 import { Segmented } from '../../../components/common/controls/Segmented';
 import { AppText } from '../../../components/common/display/AppText';
 import { Notice } from '../../../components/common/feedback/Notice';
@@ -17,6 +18,7 @@ import { LIST_PADDING } from '../../../components/common/layout/Screen';
 import { Sheet } from '../../../components/common/sheets/Sheet';
 import { useBookBookmarks } from '../../../hooks/bookmarks/useBookmarks';
 import { useBookText } from '../../../hooks/reader/useBookFiles';
+import { useReader, type PageArea } from '../../../hooks/reader/useReader';
 import { usePlayMark } from '../usePlayMark';
 import { FileGate } from './FileGate';
 import { OutlineList } from './OutlineList';
@@ -28,35 +30,40 @@ const PARTS = (['outline', 'bookmarks', 'text'] as const).map((value) => ({
   testID: `contents-${value}`,
 }));
 
-interface Props {
-  book: Book;
-  page: number;
-  first: 'outline' | 'bookmarks';
-  onJump(page: number, reason: JumpReason): void;
-  onClose(): void;
-}
-
-export function ContentsSheet({ book, page, first, onJump, onClose }: Props) {
-  const [part, setPart] = useState<(typeof PARTS)[number]['value']>(first);
+export function ContentsSheet({ onClose }: { onClose(): void }) {
+  const navigation = useNavigation();
+  const { book, page, jumpTo } = useReader();
+  const open = (area: PageArea) => {
+    onClose();
+    jumpTo(area);
+  };
+  const [part, setPart] = useState<(typeof PARTS)[number]['value']>('outline');
   return (
     <Sheet tall title={book.title} onClose={onClose}>
       <View className="px-4 pb-2">
         <Segmented label={words.title} options={PARTS} value={part} onChange={setPart} />
       </View>
       {part === 'outline' && (
-        <OutlineList book={book} page={page} onOpen={(to) => onJump(to, 'browse')} />
+        <OutlineList book={book} page={page} onOpen={(to) => open({ page: to })} />
       )}
       {part === 'bookmarks' && (
         <BookmarkEditorProvider>
-          <Bookmarks book={book} onOpen={(to) => onJump(to, 'revise')} onLeave={onClose} />
+          <Bookmarks book={book} onOpen={open} onLeave={onClose} />
         </BookmarkEditorProvider>
       )}
       {part === 'text' && <PageText book={book} page={page} />}
+      <Button
+        look="plain"
+        icon="file-pdf"
+        label={strings.reader.original.title}
+        onPress={() => navigation.navigate('Original', { id: book.id, page })}
+        testID="original-open"
+      />
     </Sheet>
   );
 }
 
-function Bookmarks(props: { book: Book; onOpen(page: number): void; onLeave(): void }) {
+function Bookmarks(props: { book: Book; onOpen(area: PageArea): void; onLeave(): void }) {
   const play = usePlayMark();
   return (
     <FlashList
@@ -76,7 +83,7 @@ function Bookmarks(props: { book: Book; onOpen(page: number): void; onLeave(): v
           bookmark={item}
           onOpen={(mark) => {
             play(mark);
-            if (mark.page) props.onOpen(mark.page);
+            if (mark.page) props.onOpen({ page: mark.page, boxes: mark.area });
           }}
           onLeave={props.onLeave}
         />

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { parseWholeNumber } from '@/core/numbers';
 import { strings } from '@/core/strings';
 import type { Book } from '@/domain/catalog/schema';
-import type { Numbering, PrintedPages } from '@/domain/reading/printedPages';
+import type { PrintedPages } from '@/domain/reading/printedPages';
 
 import { Button } from '../../../components/common/controls/Button';
 import { Segmented } from '../../../components/common/controls/Segmented';
@@ -13,7 +13,7 @@ import { Sheet } from '../../../components/common/sheets/Sheet';
 import { useServices } from '../../../hooks/useServices';
 
 const { jump, offset } = strings.reader;
-const NUMBERINGS = (['file', 'printed'] as const).map((value) => ({
+const NUMBERINGS = (['printed', 'file'] as const).map((value) => ({
   value,
   label: jump.numberings[value],
   testID: `numbering-${value}`,
@@ -33,7 +33,7 @@ export function JumpSheet(props: Props) {
   return (
     <Sheet title={settingOffset ? offset.title : jump.title} onClose={props.onClose}>
       {settingOffset ? <OffsetForm {...props} /> : <JumpForm {...props} />}
-      {!settingOffset && !props.printed.fromFile && (
+      {!settingOffset && (
         <Button
           look="plain"
           label={offset.title}
@@ -46,14 +46,15 @@ export function JumpSheet(props: Props) {
 }
 
 function JumpForm({ book, printed, onExpect, onJump }: Props) {
-  const [numbering, setNumbering] = useState<Numbering>('file');
+  const { reading } = useServices();
+  const { numbering } = printed;
   const [typed, setTyped] = useState('');
   const [refused, setRefused] = useState(false);
   const byFile = numbering === 'file';
   const error = byFile ? jump.outOfRange(book.pages) : jump.notPrinted;
 
   function submit() {
-    const found = printed.find(typed, numbering);
+    const found = printed.find(typed);
     if (found) onJump(found);
     else setRefused(true);
   }
@@ -66,7 +67,7 @@ function JumpForm({ book, printed, onExpect, onJump }: Props) {
           options={NUMBERINGS}
           value={numbering}
           onChange={(chosen) => {
-            setNumbering(chosen);
+            void reading.setLook(book, { numbering: chosen });
             setRefused(false);
           }}
         />
@@ -84,7 +85,7 @@ function JumpForm({ book, printed, onExpect, onJump }: Props) {
         onChangeText={(text) => {
           setTyped(text);
           setRefused(false);
-          onExpect(printed.find(text, numbering));
+          onExpect(printed.find(text));
         }}
         onSubmitEditing={submit}
         error={refused ? error : undefined}
@@ -98,7 +99,7 @@ function JumpForm({ book, printed, onExpect, onJump }: Props) {
 
 function OffsetForm({ book, page, printed, onClose }: Props) {
   const { reading } = useServices();
-  const [typed, setTyped] = useState(printed.labelOf(page) ?? '');
+  const [typed, setTyped] = useState(printed.differ ? (printed.printedOn(page) ?? '') : '');
   const [refused, setRefused] = useState(false);
 
   function save(number: number | undefined) {
@@ -131,7 +132,7 @@ function OffsetForm({ book, page, printed, onClose }: Props) {
         testID="printed-input"
       />
       <Button label={strings.save} onPress={submit} testID="printed-save" />
-      {printed.differ && (
+      {printed.setByLearner && (
         <Button look="plain" label={offset.forget} onPress={() => save(undefined)} />
       )}
     </>

@@ -10,6 +10,7 @@ import { AppText } from '../../../components/common/display/AppText';
 import { StateView } from '../../../components/common/feedback/StateView';
 import { LIST_PADDING } from '../../../components/common/layout/Screen';
 import { useOutline } from '../../../hooks/reader/useBookFiles';
+import { usePageLabel } from '../../../hooks/reader/usePageLabel';
 import { FileGate } from './FileGate';
 
 const words = strings.reader.contents;
@@ -25,6 +26,7 @@ interface Props {
 }
 
 export function OutlineList({ book, page, onOpen }: Props) {
+  const labelOf = usePageLabel(book);
   return (
     <FileGate file={useOutline(book)}>
       {({ chapters }) => {
@@ -46,7 +48,12 @@ export function OutlineList({ book, page, onOpen }: Props) {
             initialScrollIndex={first > 0 ? first : undefined}
             contentContainerStyle={LIST_PADDING}
             renderItem={({ item }) => (
-              <Entry chapter={item} current={item === current} onPress={() => onOpen(item.page)} />
+              <Entry
+                chapter={item}
+                page={labelOf(item.page)}
+                current={item === current}
+                onPress={() => onOpen(item.page)}
+              />
             )}
           />
         );
@@ -55,9 +62,9 @@ export function OutlineList({ book, page, onOpen }: Props) {
   );
 }
 
-function Entry(props: { chapter: Chapter; current: boolean; onPress(): void }) {
-  const { chapter, current } = props;
-  const label = [chapter.title, strings.reader.page(chapter.page), current && words.current];
+function Entry(props: { chapter: Chapter; page: string; current: boolean; onPress(): void }) {
+  const { chapter, page, current } = props;
+  const label = [chapter.title, strings.reader.page(page), current && words.current];
   return (
     <Touchable
       aria-label={label.filter(Boolean).join('، ')}
@@ -75,7 +82,7 @@ function Entry(props: { chapter: Chapter; current: boolean; onPress(): void }) {
         {chapter.title}
       </AppText>
       <AppText variant="caption" tone={current ? 'primary' : 'secondary'}>
-        {chapter.page}
+        {page}
       </AppText>
     </Touchable>
   );

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const FRAME = { flex: 1, isolation: 'isolate' } as const;
-const INVERTER = { backgroundColor: '#E6E6E6', mixBlendMode: 'difference' } as const;
+const FRAME = { flexGrow: 1, isolation: 'isolate' } as const;
+const INVERTER = { backgroundColor: '#E1E1E1', mixBlendMode: 'difference' } as const;
 
 /** iOS has no invert filter, so a light sheet is subtracted from the page. */
 export function NightShade({ night, children }: { night: boolean; children: ReactNode }) {
@@ -13,3 +13,5 @@ export function NightShade({ night, children }: { night: boolean; children: Reac
     </View>
   );
 }
+
+export const beforeShade = (color: number) => 0xffffff - color;

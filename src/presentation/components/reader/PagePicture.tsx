@@ -1,0 +1,30 @@
+import { Image, type ImageProps } from 'expo-image';
+import { StyleSheet } from 'react-native';
+
+import { usePictureUri } from '../../hooks/downloads/usePictureUri';
+
+interface Props extends Pick<ImageProps, 'onLoad' | 'onError' | 'priority' | 'testID'> {
+  path: string;
+  /** Keeps every pixel, where it would be drawn only as large as it is laid out. */
+  zoomable?: boolean;
+}
+
+/** The picture of a whole sheet, from the device if it is there. */
+export function PagePicture({ path, zoomable, ...rest }: Props) {
+  const uri = usePictureUri(path);
+  if (!uri) return null;
+  return (
+    <Image
+      aria-hidden
+      alt=""
+      testID="page-picture"
+      source={{ uri }}
+      contentFit="fill"
+      loading="eager"
+      draggable={false}
+      allowDownscaling={!zoomable}
+      style={StyleSheet.absoluteFill}
+      {...rest}
+    />
+  );
+}

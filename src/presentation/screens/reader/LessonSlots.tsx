@@ -1,0 +1,16 @@
+import type { PageArea } from '../../hooks/reader/useReader';
+
+/** At the start of the footer's line with the page number. */
+export function LessonControls() {
+  return null;
+}
+
+/** In the row of actions for the lines that were long-pressed. */
+export function LessonActions(_: { area: PageArea; onDone(): void }) {
+  return null;
+}
+
+/** Beside the book, which takes the room that is left. */
+export function LessonPane() {
+  return null;
+}

@@ -1,0 +1,73 @@
+import { useLayoutEffect, useState, type ReactNode } from 'react';
+
+import type { Book } from '@/domain/catalog/schema';
+import { lightPicturePath, pagePicturePath } from '@/domain/reading/bookFiles';
+import type { LaidLeaf } from '@/domain/reading/spreads';
+
+import { PagePicture } from '../../../components/reader/PagePicture';
+import { SheetWindow } from '../../../components/reader/SheetWindow';
+
+export type PictureStatus = 'loading' | 'shown' | 'failed';
+
+interface Props {
+  book: Book;
+  leaf: LaidLeaf;
+  /** Its picture is heavy, and a lighter one is to be shown first. */
+  lightFirst: boolean;
+  /** What a screen reader calls it. Those that are not on the stage have none. */
+  label: string | undefined;
+  /** Its picture may be fetched though it is not on the stage. */
+  ahead: boolean;
+  /** Given to it once its picture is there. */
+  drawnTestID: string | undefined;
+  onStatus?(status: PictureStatus): void;
+  /** The overlay, in fractions of the sheet. */
+  children: ReactNode;
+}
+
+export function LeafView({ book, leaf, lightFirst, label, ahead, onStatus, ...props }: Props) {
+  const onStage = label !== undefined;
+  const [full, setFull] = useState<PictureStatus>('loading');
+  const [light, setLight] = useState<PictureStatus>('loading');
+  const [wasOnStage, setWasOnStage] = useState(onStage);
+  if (wasOnStage !== onStage) {
+    setWasOnStage(onStage);
+    if (full === 'failed') setFull('loading');
+  }
+  const status = light === 'shown' ? light : full;
+  useLayoutEffect(() => onStatus?.(status), [onStatus, status]);
+
+  const wanted = onStage || ahead;
+  const showsLight = lightFirst && full !== 'shown' && light !== 'failed';
+  const fetchesFull = showsLight ? onStage && light === 'shown' : wanted;
+  const { x, y, width, height } = leaf.frame;
+  return (
+    <SheetWindow
+      role="img"
+      accessible={onStage}
+      aria-label={label}
+      aria-hidden={!onStage}
+      testID={status === 'shown' ? props.drawnTestID : undefined}
+      window={leaf.window}
+      style={{ position: 'absolute', top: y, start: x, width, height }}
+    >
+      {showsLight && (wanted || light === 'shown') && (
+        <PagePicture
+          path={lightPicturePath(book, leaf.page)}
+          onLoad={() => setLight('shown')}
+          onError={() => setLight('failed')}
+        />
+      )}
+      {(full === 'shown' || (full === 'loading' && fetchesFull)) && (
+        <PagePicture
+          zoomable
+          path={pagePicturePath(book, leaf.page)}
+          priority={onStage ? 'high' : 'low'}
+          onLoad={() => setFull('shown')}
+          onError={() => setFull('failed')}
+        />
+      )}
+      {status === 'shown' && props.children}
+    </SheetWindow>
+  );
+}

@@ -1,1 +1,0 @@
-export const drawnTestID = (page: number) => `page-drawn-${page}`;

@@ -1,0 +1,54 @@
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
+
+import { boxAround } from '@/domain/reading/bookFiles';
+import { rectOf, type Spreads } from '@/domain/reading/spreads';
+
+import type { ShownPlace } from '../usePlace';
+import { arrive, type Motion, type Scene, type SpreadPose } from './motion';
+
+/** Gestures are made once, so what they call must keep its identity. */
+export function useStable<Args extends unknown[]>(latest: (...args: Args) => void) {
+  const held = useRef(latest);
+  useLayoutEffect(() => void (held.current = latest));
+  return useCallback((...args: Args) => held.current(...args), []);
+}
+
+function sceneAround(spreads: Spreads, index: number): Scene {
+  const near = [-2, -1, 0, 1, 2].flatMap((step) => spreads.at(index + step) ?? []);
+  return {
+    stage: spreads.stage,
+    count: spreads.count,
+    extents: Object.fromEntries(near.map((spread) => [spread.index, spread.extent])),
+    usual: spreads.at(index)!.extent,
+  };
+}
+
+/** The UI thread owns the pose while it moves, and React hears only of where it comes to rest. */
+export function useMotion(
+  spreads: Spreads,
+  place: ShownPlace,
+  zoom: number,
+  onRest: (pose: SpreadPose) => void,
+): Motion {
+  const { spread, leaf } = spreads.find(place);
+  const { index } = spread;
+  const scene = useMemo(() => sceneAround(spreads, index), [spreads, index]);
+  const pose = { ...spreads.poseAt(place, zoom), index };
+  const [motion] = useState<Motion>({
+    scene: useSharedValue(scene),
+    pose: useSharedValue(pose),
+    leaving: useSharedValue<SpreadPose | undefined>(undefined),
+    position: useSharedValue(index),
+    onRest: useStable(onRest),
+  });
+
+  const takeUp = useStable(() => {
+    const rect = place.boxes?.length ? rectOf(leaf, boxAround(place.boxes)) : undefined;
+    scheduleOnUI(arrive, motion, pose, rect);
+  });
+  useLayoutEffect(() => motion.scene.set(scene), [motion, scene]);
+  useLayoutEffect(takeUp, [takeUp, spreads, place.arrival]);
+  return motion;
+}
