@@ -133,10 +133,10 @@ test(`${KILLS} kills at random points lose no confirmed bookmark or page, and no
     const published = phone.server.catalog.lessons.map(({ id }) => id);
     expect([...app.catalog.current.items.lessons.keys()].sort()).toEqual(published.sort());
     await settle();
-    for (const { state, itemId, localPath, sizeBytes } of downloads.get().values()) {
+    for (const { state, itemId, localPath, wanted } of downloads.get().values()) {
       if (state !== 'done') continue;
       const [, content] = [...phoneFiles].find(([uri]) => uri.endsWith(`/${localPath}`));
-      expect(content).toHaveLength(sizeBytes);
+      expect(content).toHaveLength(wanted.sizeBytes);
       seen.downloaded.add(itemId);
     }
   }

@@ -5,7 +5,7 @@ import { Paths, phoneFiles, phoneMedia } from '@test/phone/__mocks__/expo-file-s
 import { videoPlayers } from '@test/phone/__mocks__/expo-video';
 import { launchApp, pass, setAppState, setNetwork, tap, tapLabel, type } from '@test/phone/app';
 import { phone } from '@test/phone/phone';
-import { aCatalog, aLesson } from '@test/support/catalogFixture';
+import { aBook, aCatalog, aLesson } from '@test/support/catalogFixture';
 
 import * as rows from '../../../components/common/layout/Row';
 
@@ -14,6 +14,7 @@ const files = () =>
   [...phoneFiles.keys()]
     .filter((uri) => uri.startsWith(FOLDER))
     .map((uri) => uri.slice(FOLDER.length))
+    .filter((name) => !name.includes('/'))
     .sort();
 const stateOf = (id: string) => screen.getByTestId(`download-${id}`).props.accessibilityLabel;
 
@@ -66,9 +67,13 @@ test('a downloaded book opens and searches while the server is down', async () =
 
 test('a section shows its size, waits for Wi-Fi, goes now if asked, and outlives a kill', async () => {
   phone.network = 'CELLULAR';
+  const small = { pages: 2, downloadBytes: 5000 };
+  phone.server.publish({
+    books: [aBook('b1', { ...small, sectionId: 's1' }), aBook('b3', { ...small, lessonId: 'l1' })],
+  });
   const finish = phoneMedia.hold('/media/l2.mp3');
   await launchApp('/tracks/t1');
-  expect(screen.getByTestId('section-download-s1')).toHaveTextContent(/نزّل الكل · 4 كيلوبايت/);
+  expect(screen.getByTestId('section-download-s1')).toHaveTextContent(/نزّل الكل · 14 كيلوبايت/);
   await tap('section-download-s1');
   expect([stateOf('l1'), phoneMedia.asked]).toEqual(['ينتظر الواي فاي: مقدمة الكتاب', []]);
   await tap('toast-action');
@@ -78,8 +83,54 @@ test('a section shows its size, waits for Wi-Fi, goes now if asked, and outlives
   expect(screen.getByTestId('downloads-row-l2')).toHaveTextContent(/25%/);
   finish();
   await pass(50);
-  expect(screen.getByTestId('downloads-total')).toHaveTextContent(/4 كيلوبايتملفان/);
-  expect(files()).toEqual(['l1.mp3', 'l2.mp3']);
+  expect(screen.getByTestId('downloads-total')).toHaveTextContent(/11 كيلوبايت4 ملفات/);
+  expect(
+    files()
+      .filter((name) => /mp3|pdf|pages/.test(name))
+      .join(' '),
+  ).toBe('b1-pages b1.pdf b3-pages b3.pdf l1.mp3 l2.mp3');
+});
+
+test('a download stops when Wi-Fi gives way to cellular, and resumes from the same byte', async () => {
+  const finish = phoneMedia.hold('/media/l1.mp3');
+  await launchApp('/tracks/t1');
+  await tap('download-l1');
+  await setNetwork('CELLULAR');
+  finish();
+  await pass(50);
+  expect([stateOf('l1'), phoneMedia.asked.length]).toEqual(['ينتظر الواي فاي: مقدمة الكتاب', 1]);
+
+  await setNetwork('WIFI');
+  expect(stateOf('l1')).toBe('منزَّل: مقدمة الكتاب');
+  expect([phoneMedia.resumedAt, files()]).toEqual([[500], ['l1.mp3']]);
+});
+
+test('a download that breaks off in the background is queued again, and ends on return', async () => {
+  const finish = phoneMedia.hold('/media/l1.mp3');
+  phoneMedia.fail('/media/l1.mp3', 'cut');
+  await launchApp('/tracks/t1');
+  await tap('download-l1');
+  await setAppState('background');
+  finish();
+  await pass(60_000);
+  expect(stateOf('l1')).toBe('ينتظر دوره: مقدمة الكتاب');
+
+  phoneMedia.fail('/media/l1.mp3');
+  await setAppState('active');
+  expect([stateOf('l1'), files()]).toEqual(['منزَّل: مقدمة الكتاب', ['l1.mp3']]);
+});
+
+test('a row opens its item, unless the publisher has withdrawn it', async () => {
+  const { downloads, connection } = await launchApp('/downloads');
+  await act(() => downloads.add('lesson', ['l1', 'l2']));
+  phone.server.publish({ removed: [{ kind: 'lesson', id: 'l2' }] });
+  await act(() => connection.check());
+  await pass(50);
+  expect(screen.getByTestId('downloads-row-l2')).toHaveTextContent(/سحبه الناشر/);
+  expect(screen.getByTestId('downloads-row-l2')).not.toHaveTextContent(/منزَّل/);
+  await tap('downloads-row-l1');
+  await pass(500);
+  expect(speaker.player).toMatchObject({ sounding: true, uri: `${FOLDER}l1.mp3` });
 });
 
 test('the Wi-Fi switch in Settings lets a waiting download go', async () => {
@@ -102,18 +153,17 @@ test('a tick of progress redraws no row', async () => {
   drawn.mockRestore();
 });
 
-test('each failure says its cause and leaves no file; retry, cancel and delete work', async () => {
+test('each failure says its cause; retry, cancel and delete work', async () => {
   phoneMedia.fail('/media/l1.mp3', 'cut');
   phoneMedia.fail('/media/l2.mp3', 'error');
   phoneMedia.fail('/media/l3.mp3', 'captive-portal');
   const { downloads } = await launchApp('/downloads');
   expect(screen.getByText('لا تنزيلات بعد')).toBeTruthy();
   await act(() => downloads.add('lesson', ['l1', 'l2', 'l3']));
-  await pass(50);
+  await pass(15_000);
   expect(screen.getByTestId('downloads-row-l1')).toHaveTextContent(/انقطع الاتصال/);
   expect(screen.getByTestId('downloads-row-l2')).toHaveTextContent(/لم يرسل الخادم/);
   expect(screen.getByTestId('downloads-row-l3')).toHaveTextContent(/تسجيل الدخول/);
-  expect(files()).toEqual([]);
 
   for (const id of ['l1', 'l2', 'l3']) phoneMedia.fail(`/media/${id}.mp3`);
   phoneMedia.hold('/media/l1.mp3');
@@ -142,7 +192,7 @@ test('under 200 MB of free space a download is refused with a message', async ()
   expect(phoneMedia.asked).toEqual([]);
 });
 
-test('a lesson whose file is replaced, then deleted, as it plays keeps its place', async () => {
+test('a lesson whose file is replaced, then deleted, as it plays keeps its place and frees the space', async () => {
   const { downloads, playback, connection } = await launchApp('/tracks/t1');
   await tap('download-l1');
   await act(async () => playback.play('l1', { atSec: 272 }));
@@ -153,7 +203,7 @@ test('a lesson whose file is replaced, then deleted, as it plays keeps its place
   await act(() => downloads.remove(['l1']));
   await pass(500);
   expectSoundingNear(272);
-  expect(phoneFiles.has(speaker.player.uri)).toBe(true);
+  expect([speaker.player.uri, files()]).toEqual([expect.stringMatching(/^http.*new.mp3/), []]);
 
   const again = await launchApp();
   expect(again.records.progress.find('l1').positionSec).toBeCloseTo(272, -1);
