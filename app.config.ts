@@ -41,6 +41,8 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // Lets the Fajr alarm sound through a Focus, such as Sleep.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: {
       CFBundleDevelopmentRegion: 'ar',
       // Otherwise iOS offers the precise location, and Fajr needs only the town.
@@ -77,6 +79,10 @@ const config: ExpoConfig = {
     // Plugins change a file in reverse order, so this one has the last word.
     './plugins/withoutPush',
     ['./plugins/withStorageRoom', { megabytes: 128 }],
+    './plugins/withPatches',
+    './plugins/withReleaseCheck',
+    // iOS 27 stops an app without scenes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportsRTL: true, forcesRTL: true, supportedLocales: ['ar'] }],
     [
       'expo-splash-screen',
@@ -85,7 +91,10 @@ const config: ExpoConfig = {
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false }],
     // Given any option, this one removes the background audio mode.
     'expo-video',
-    ['expo-notifications', { icon: './assets/notification.png', color: GREEN }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification.png', color: GREEN, sounds: ['./assets/fajr_alarm.wav'] },
+    ],
     [
       'expo-location',
       {
@@ -93,7 +102,8 @@ const config: ExpoConfig = {
           'يُستعمل موقعك التقريبي مرة واحدة لحساب وقت الفجر، ولا يغادر جهازك.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown. The library links the motion API, so the App Store demands a text for it.
+        motionUsagePermission: 'لا يستعمل التطبيق بيانات الحركة، ولا يطلبها.',
       },
     ],
     '@config-plugins/react-native-blob-util',

@@ -1,5 +1,6 @@
 // npm run build [-- server | web]. QUICK_BUILD=1 leaves the web app uncompressed.
 import { BUILD_TARGETS, build } from './build/index.mjs';
+import { applyPatches } from './lib/installPackages.mjs';
 import { setUp } from './lib/setUp.mjs';
 
 const targets = process.argv.slice(2);
@@ -11,7 +12,10 @@ if (unknown) {
 
 if (process.env.npm_lifecycle_event !== 'prepare') {
   await setUp(targets.length > 0 ? targets : BUILD_TARGETS);
+} else if (process.env.npm_command === 'exec') {
+  // `npx durus` makes an install too, and would sit silent through a web build.
+  await build(['server']);
 } else {
-  // Inside an install. `npx durus` makes one too, and would sit silent through a web build.
-  await build(process.env.npm_command === 'exec' ? ['server'] : BUILD_TARGETS);
+  await applyPatches();
+  await build(BUILD_TARGETS);
 }

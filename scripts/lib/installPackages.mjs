@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 
 import { ROOT, inProject, readJson } from './project.mjs';
-import { orExit, runNpm } from './run.mjs';
+import { orExit, runNpm, runTool } from './run.mjs';
 
 function matchesLockfile() {
   // npm writes this last, so an interrupted install lacks it.
@@ -25,7 +25,11 @@ export async function installPackages() {
   console.log('Installing packages. The first time takes a few minutes.');
   // Building needs the development packages, also where NODE_ENV is production.
   await orExit(runNpm(['ci', '--include=dev', '--ignore-scripts', '--no-audit', '--no-fund']));
+  await applyPatches();
 }
+
+/** Not a `postinstall` script, which would also run where only the server is installed. */
+export const applyPatches = () => orExit(runTool('patch-package', ['--error-on-fail']));
 
 /** Fetches or compiles SQLite's native module, unless it already loads in this version of Node. */
 export async function prepareSqlite() {

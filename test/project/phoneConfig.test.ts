@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 
@@ -17,9 +17,14 @@ const { manifest } = android.manifest;
 const [application] = manifest.application;
 const nameOf = (element) => element.$['android:name'];
 
+const resolved = {
+  android: askExpo('autolinking', 'resolve', '-p', 'android'),
+  apple: askExpo('autolinking', 'resolve', '-p', 'apple'),
+};
+
 /** The Android folders of every native library that the build links. */
 const linked = [
-  ...askExpo('autolinking', 'resolve', '-p', 'android').modules.flatMap(({ projects }) => projects),
+  ...resolved.android.modules.flatMap(({ projects }) => projects),
   ...Object.values(askExpo('autolinking', 'react-native-config', '-p', 'android').dependencies).map(
     ({ platforms }) => platforms.android,
   ),
@@ -32,6 +37,19 @@ test('the native libraries are linked, although they are development dependencie
       name,
     );
   }
+});
+
+test('each patched library is built from its source, not taken prebuilt', () => {
+  const patched = readdirSync(path.join(ROOT, 'patches')).map((file) => file.split('+')[0]);
+  for (const { configuration } of Object.values(resolved)) {
+    assert.deepEqual(configuration.buildFromSource, patched);
+  }
+  const projects = resolved.android.modules.flatMap(({ projects }) => projects);
+  for (const name of patched)
+    assert.ok(
+      projects.some((project) => project.name === name),
+      name,
+    );
 });
 
 test("Android asks for nothing that the app does not use, the libraries' own manifests included", () => {
@@ -79,12 +97,18 @@ test('Android plays in the background, keeps data out of the cloud, and has room
   assert.equal(room.value, '128');
 });
 
-test('iOS asks only for location while in use, in Arabic, and has no push entitlement', () => {
+test('iOS explains the location, and the motion API that comes linked with it, and has no push', () => {
   const asked = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
-  assert.deepEqual(asked, ['NSLocationWhenInUseUsageDescription']);
+  assert.deepEqual(asked.sort(), [
+    'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
+  ]);
   assert.match(ios.infoPlist[asked[0]], /الفجر/);
+  assert.match(ios.infoPlist[asked[1]], /الحركة/);
   assert.equal(ios.infoPlist.NSLocationDefaultAccuracyReduced, true);
-  assert.deepEqual(ios.entitlements, {});
+  assert.deepEqual(ios.entitlements, {
+    'com.apple.developer.usernotifications.time-sensitive': true,
+  });
   assert.deepEqual(ios.infoPlist.UIBackgroundModes, ['audio']);
   assert.ok(!ios.infoPlist.UIFileSharingEnabled);
   assert.ok(!ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads);
