@@ -1,4 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
+// The current API can write only on the thread that draws the app.
+import { writeAsStringAsync } from 'expo-file-system/legacy';
 
 import type { RecordMirror } from '@/domain/storage/ports';
 
@@ -30,15 +32,15 @@ export function createRecordMirror(): RecordMirror | undefined {
       return copies;
     },
     async write(entries) {
-      folder.create({ idempotent: true });
+      if (!folder.exists) folder.create();
       for (const [key, value] of entries) {
         const file = new File(folder, nameOf(key));
         const part = new File(folder, nameOf(key) + PART);
         if (value === undefined) {
           for (const old of [part, file]) if (old.exists) old.delete();
         } else {
-          part.write(value);
-          part.moveSync(file, { overwrite: true });
+          await writeAsStringAsync(part.uri, value);
+          await part.move(file, { overwrite: true });
         }
       }
     },

@@ -18,6 +18,9 @@ function reset() {
 reset();
 phone.onReset(reset);
 
+let launches = 0;
+phone.onKill(() => launches++);
+
 const parentOf = (uri: string) => uri.slice(0, uri.lastIndexOf('/'));
 
 class Entry {
@@ -117,6 +120,17 @@ export class File extends Entry {
     return content;
   }
 }
+
+/** `expo-file-system/legacy`. A call made by a process that has since been killed never comes back. */
+export const legacy = {
+  async writeAsStringAsync(uri: string, content: string) {
+    const caller = launches;
+    await Promise.resolve();
+    if (caller !== launches) await new Promise(() => {});
+    if (!phoneFiles.has(parentOf(uri))) throw new Error(`No folder for ${uri}`);
+    phoneFiles.set(uri, Buffer.from(content));
+  },
+};
 
 export class Directory extends Entry {
   /** What the learner picks. Undefined is a cancelled picker, which rejects. */
