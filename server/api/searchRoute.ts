@@ -1,10 +1,9 @@
 import type { FastifyError, FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
-import type { SearchReply } from '@/domain/search/hits';
+import { NOT_INDEXED, type SearchReply } from '@/domain/search/hits';
 import { MAX_QUERY_LENGTH } from '@/domain/search/matching/matcher';
 
-import { NOT_INDEXED } from '../search/searchIndex';
 import type { SearchJob } from './searchWorker';
 import { JobThread } from './jobThread';
 import type { LiveCatalog } from './liveCatalog';

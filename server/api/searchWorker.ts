@@ -1,8 +1,10 @@
 /** The thread that searches. See searchRoute. */
 import { parentPort } from 'node:worker_threads';
 
+import { NOT_INDEXED } from '@/domain/search/hits';
+
 import { openIndexReader, type IndexReader } from '../search/indexReader';
-import { NOT_INDEXED, searchIndex } from '../search/searchIndex';
+import { searchIndex } from '../search/searchIndex';
 
 export interface SearchJob {
   file: string;

@@ -8,8 +8,6 @@ import { windowsOf } from '@/domain/search/passages/passage';
 import { tokenOf } from './indexFile';
 import type { IndexReader, StoredPassage } from './indexReader';
 
-export const NOT_INDEXED: SearchReply = { hits: [], more: false, indexed: false };
-
 const MOST_HITS = 100;
 /** Of the windows that have every gram. A page may have several, in each of its readings. */
 const MOST_WHOLE_WINDOWS = 300;

@@ -13,9 +13,8 @@ import {
 
 export interface IndexSource {
   id: string;
-  /** Media is named by its content, so the same URLs mean the same text. */
   urls: string;
-  read(): Iterable<Passage[]>;
+  read(): Promise<Iterable<Passage[]>>;
 }
 
 const selectSources = (db: Database.Database) =>
@@ -36,7 +35,7 @@ export function indexedSources(file: string): Map<string, string> | undefined {
 }
 
 /** Makes the index in `draft`, a new file or a copy of the last one, hold just `sources`. */
-export function writeIndex(draft: string, sources: IndexSource[]): void {
+export async function writeIndex(draft: string, sources: IndexSource[]): Promise<void> {
   const db = new Database(draft);
   try {
     // A draft that is cut short is thrown away, and a whole one is flushed when it gets its name.
@@ -44,11 +43,13 @@ export function writeIndex(draft: string, sources: IndexSource[]): void {
     if (!isCurrentFormat(db)) db.exec(`${INDEX_TABLES} PRAGMA user_version = ${INDEX_FORMAT}`);
     const held = selectSources(db);
     const wanted = new Map(sources.map(({ id, urls }) => [id, urls]));
-    db.transaction(() => {
-      for (const [id, urls] of held) if (wanted.get(id) !== urls) remove(db, id);
-      for (const source of sources) if (held.get(source.id) !== source.urls) add(db, source);
-      countGrams(db);
-    })();
+    db.exec('BEGIN');
+    for (const [id, urls] of held) if (wanted.get(id) !== urls) remove(db, id);
+    for (const source of sources) {
+      if (held.get(source.id) !== source.urls) add(db, source, await source.read());
+    }
+    countGrams(db);
+    db.exec('COMMIT');
     // Besides saving room, this leaves no trace of a text that was withdrawn.
     db.exec('VACUUM');
   } finally {
@@ -66,12 +67,12 @@ function remove(db: Database.Database, id: string): void {
   db.prepare('DELETE FROM sources WHERE id = ?').run(id);
 }
 
-function add(db: Database.Database, { id, urls, read }: IndexSource): void {
+function add(db: Database.Database, { id, urls }: IndexSource, batches: Iterable<Passage[]>): void {
   const addPassage = db.prepare('INSERT INTO passages VALUES (?, ?, ?, ?, ?)');
   const addWindow = db.prepare('INSERT INTO windows (rowid, grams) VALUES (?, ?)');
   let next = Number(db.prepare(SELECT_NEXT_WINDOW).pluck().get() ?? 1);
   db.prepare('INSERT INTO sources VALUES (?, ?, ?)').run(id, urls, next);
-  for (const batch of read()) {
+  for (const batch of batches) {
     for (const passage of batch) {
       const { spelled, ...rest } = passage;
       const windows = windowsOf(passage);

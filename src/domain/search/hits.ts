@@ -7,7 +7,13 @@ import type { Matcher } from './matching/matcher';
 import type { PagePassage, Passage, SpokenPassage } from './passages/passage';
 import { snippetOf, writtenRanges } from './snippet';
 
-const ranked = { exact: z.boolean(), distance: z.number() };
+const ranked = {
+  exact: z.boolean(),
+  /** Lower is better. */
+  distance: z.number(),
+  /** It was found in a chapter's title, which `snippet` then is. */
+  title: z.literal(true).optional(),
+};
 
 const pageHitSchema = z.object({
   bookId: z.string(),
@@ -42,6 +48,8 @@ export type SpokenHit = z.infer<typeof spokenHitSchema>;
 export type Hit = PageHit | SpokenHit;
 export type SearchReply = z.infer<typeof searchReplySchema>;
 
+export const NOT_INDEXED: SearchReply = { hits: [], more: false, indexed: false };
+
 /** A match in a passage of the book or lesson `id`. */
 export interface Finding {
   id: string;
@@ -65,7 +73,8 @@ const LEAD_SEC = 1;
 /** Speech is uneven, so a place reckoned within a cue may be late by this share of the way to it. */
 const UNEVENNESS = 0.3;
 
-function secondOf({ text, times }: SpokenPassage, { parts }: Match): number {
+function secondOf({ text, times, title }: SpokenPassage, { parts }: Match): number {
+  if (title) return times[0]?.[0] ?? 0;
   const start = writtenRanges(text, parts)[0]?.start ?? 0;
   const before = text.slice(0, start).split('\n');
   const [from = 0, to = 0] = times[before.length - 1] ?? [];
@@ -79,7 +88,7 @@ function lettersOf({ spelled, turn }: PagePassage, { parts }: Match): string[] {
 }
 
 export function toHit({ id, passage, match }: Finding): Hit {
-  const rank = { exact: match.exact, distance: Math.round(match.distance * 1000) / 1000 };
+  const rank = { exact: match.exact, distance: Math.round(match.distance * 1000) / 1000, title: passage.title };
   if ('times' in passage) {
     const snippet = snippetOf(passage.text, match);
     return { lessonId: id, second: secondOf(passage, match), ...rank, snippet };
@@ -88,27 +97,23 @@ export function toHit({ id, passage, match }: Finding): Hit {
   return { bookId: id, page: passage.page, ...rank, letters: lettersOf(passage, match), ...quoted };
 }
 
-/** Passages of speech overlap, so the same words may be found in two. */
-function placeOf({ id, passage, match }: Finding): string {
-  return 'times' in passage ? `${id}@${secondOf(passage, match)}` : `${id}/${passage.page}`;
-}
-
-const startOf = (passage: Passage) =>
-  'times' in passage ? (passage.times[0]?.[0] ?? 0) : passage.page;
+const placeOf = ({ passage, match }: Finding) =>
+  'page' in passage ? passage.page : passage.offset + (passage.title ? 0 : match.parts[0].start);
 const isQuotable = ({ passage }: Finding) => 'quotable' in passage && passage.quotable;
 
-/** Best first, and each page or moment once. */
+/** Best first, equals in the order of the book or lesson, and each page or moment once. */
 export function rankFindings(findings: readonly Finding[]): Finding[] {
   const best = new Map<string, Finding>();
   const sorted = [...findings].sort(
     (a, b) =>
       a.match.distance - b.match.distance ||
-      startOf(a.passage) - startOf(b.passage) ||
+      Number(b.passage.title ?? 0) - Number(a.passage.title ?? 0) ||
+      placeOf(a) - placeOf(b) ||
       Number(isQuotable(b)) - Number(isQuotable(a)),
   );
   for (const finding of sorted) {
-    const place = placeOf(finding);
-    if (!best.has(place)) best.set(place, finding);
+    const key = `${finding.id} ${placeOf(finding)}`;
+    if (!best.has(key)) best.set(key, finding);
   }
   return [...best.values()];
 }

@@ -2,9 +2,9 @@ import { groupBy } from '@/core/groupBy';
 import type { Range } from '@/core/text/spelling';
 
 import { gramsIn, gramsOf, likeliestWindows } from './grams';
-import { matchPassage, type Finding } from './hits';
+import { matchPassage, rankFindings, type Finding } from './hits';
 import type { Matcher } from './matching/matcher';
-import { windowsOf, type Passage } from './passages/passage';
+import { windowsOf, type PagePassage, type Passage } from './passages/passage';
 import type { Steps } from './steps';
 
 /** A window has fewer grams than this many bits can count. */
@@ -53,7 +53,7 @@ export class TextIndex {
     return index;
   }
 
-  /** Every passage that has the phrase or its words, and those of the likeliest that come near. */
+  /** Best first: all that has the phrase or its words, and of the likeliest windows what comes near. */
   *find(matcher: Matcher): Steps<Finding[]> {
     const windowsByGram: number[][] = [];
     for (const gram of gramsOf(matcher.query)) {
@@ -72,7 +72,12 @@ export class TextIndex {
       if (match) findings.push({ id: this.id, passage, match });
       if (windows || n % PASSAGES_A_STEP === 0) yield;
     }
-    return findings;
+    return rankFindings(findings);
+  }
+
+  /** The pages that have any text. */
+  pagesWithText(): PagePassage[] {
+    return this.passages.filter((passage) => 'page' in passage).filter(({ title, spelled }) => !title && /[^ \d]/.test(spelled));
   }
 
   private add(passage: Passage): void {

@@ -1,6 +1,7 @@
 import { spell } from '@/core/text/spelling';
 
 import type { BookText, SecondText } from '../../reading/bookFiles';
+import type { Chapter } from '../../reading/chapters';
 import { layerReadings } from './layerReadings';
 import { linesOf, turnsAfter } from './pageTurns';
 import type { PagePassage, Passage } from './passage';
@@ -9,6 +10,7 @@ import { inspectLayer, layerMender, type InspectedLayer } from './textLayer';
 export interface BookWords {
   text: BookText;
   second?: SecondText;
+  chapters?: readonly Chapter[];
   /** What the book's layout says of its text layer; one published without a layout has no verdict. */
   soundText?: boolean;
 }
@@ -50,7 +52,10 @@ class Reading {
 }
 
 /** Everything that is searched in a book, in steps that each take about a page's work. */
-export function* bookPassages({ text, second, soundText = true }: BookWords): Generator<Passage[]> {
+export function* bookPassages({ text, second, chapters = [], soundText = true }: BookWords): Generator<Passage[]> {
+  for (const { title, page } of chapters) {
+    yield [{ page, text: title, spelled: spell(title), quotable: true, title: true }];
+  }
   const layers: InspectedLayer[] = [];
   for (const page of text.pages) {
     layers.push(inspectLayer(page.layer));

@@ -4,6 +4,8 @@ interface Words {
   text: string;
   /** Word for word, what `spell` makes of `text`, or of a mended reading of it. */
   spelled: string;
+  /** It is a chapter's title, as the publisher gave it. */
+  title?: true;
 }
 
 /** One reading of a page, or the lines on both sides of a page turn. */
@@ -19,6 +21,8 @@ export interface PagePassage extends Words {
 export interface SpokenPassage extends Words {
   /** The first and last second of each line of `text`. */
   times: [number, number][];
+  /** Where `spelled` begins in the whole lesson's. Passages overlap, so this tells a hit's place. */
+  offset: number;
 }
 
 export type Passage = PagePassage | SpokenPassage;

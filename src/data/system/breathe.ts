@@ -1,0 +1,1 @@
+export const breathe = () => new Promise<void>((resolve) => setTimeout(resolve, 0));

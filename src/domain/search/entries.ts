@@ -1,0 +1,59 @@
+import { spell } from '@/core/text/spelling';
+
+import type { Mark } from '../bookmarks/mark';
+import type { Catalog } from '../catalog/catalog';
+import type { Term } from '../catalog/schema';
+import { copyOf } from '../downloads/rules';
+import type { Download } from '../downloads/record';
+import type { Matcher } from './matching/matcher';
+import { urlsOf, type TextSource } from './passages/readPassages';
+import type { Entry, NamedResult } from './results';
+import type { Steps } from './steps';
+
+const ENTRIES_A_STEP = 25;
+/** Parts a title from the name of its teacher or author, in an entry's text. */
+export const BY = ' · ';
+
+const titled = (title: string, name?: string) => (name ? title + BY + name : title);
+
+/** The notes and names that the device holds. */
+export function entriesOf(catalog: Catalog, marks: Iterable<Mark>, terms: Iterable<Term>): Entry[] {
+  const sections = catalog.tracks.flatMap(({ id }) => catalog.sectionsOf(id));
+  const lessons = catalog.tracks.flatMap(({ id }) => catalog.lessonsOfTrack(id));
+  return [
+    ...[...marks].map((item): Entry => ({ kind: 'note', item, text: item.note })),
+    ...sections.map((item): Entry => ({ kind: 'section', item, text: titled(item.title, item.teacher) })),
+    ...lessons.map((item): Entry => ({ kind: 'lesson', item, text: item.title })),
+    ...catalog.videos.map((item): Entry => ({ kind: 'video', item, text: item.title })),
+    ...catalog.books.map((item): Entry => ({ kind: 'book', item, text: titled(item.title, item.author) })),
+    ...[...terms].map((item): Entry => ({ kind: 'term', item, text: item.term })),
+  ];
+}
+
+/** By the item, which is replaced whenever it changes. */
+const spellings = new WeakMap<object, string>();
+
+function matchEntry(entry: Entry, matcher: Matcher) {
+  let spelled = spellings.get(entry.item);
+  if (spelled === undefined) spellings.set(entry.item, (spelled = spell(entry.text)));
+  return matcher.inWriting(spelled);
+}
+
+export function* findEntries(entries: readonly Entry[], matcher: Matcher): Steps<NamedResult[]> {
+  const results: NamedResult[] = [];
+  for (const [n, entry] of entries.entries()) {
+    const match = matchEntry(entry, matcher);
+    if (match) results.push({ ...entry, match });
+    if (n % ENTRIES_A_STEP === 0) yield;
+  }
+  return results;
+}
+
+/** The downloaded books and lessons that have words, as they were downloaded. */
+export function textsOnDevice(downloads: Iterable<Download>): TextSource[] {
+  return [...downloads].flatMap((download) => {
+    const copy = copyOf(download);
+    const source = copy?.book ?? { id: download.itemId, ...copy?.lessonFiles };
+    return urlsOf(source) === '' ? [] : [source];
+  });
+}
