@@ -1,37 +1,22 @@
 import Database from 'better-sqlite3';
-import { readFileSync } from 'node:fs';
-import { copyFile } from 'node:fs/promises';
+import { copyFile, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { Book, Lesson } from '@/domain/catalog/schema';
-import { timedWordsSchema } from '@/domain/following/timedWords';
-import { bookLayoutSchema, bookTextSchema, secondTextSchema } from '@/domain/reading/bookFiles';
-import { bookPassages } from '@/domain/search/passages/bookPassages';
-import { spokenPassages } from '@/domain/search/passages/spokenPassages';
+import { readPassages, urlsOf, type TextSource } from '@/domain/search/passages/readPassages';
 
 import type { WantedItem } from '../db/reviseCatalog';
 import { indexedSources, writeIndex, type IndexSource } from '../search/writeIndex';
 import type { Workspace } from './workspace/workspace';
 
 function sourcesOf(items: WantedItem[], dataDir: string): IndexSource[] {
-  const json = (url: string): unknown => JSON.parse(readFileSync(path.join(dataDir, url), 'utf8'));
-  return items.flatMap(({ kind, id, fields }): IndexSource[] => {
-    if (kind === 'lesson') {
-      const { wordsUrl } = JSON.parse(fields ?? '{}') as Lesson;
-      if (!wordsUrl) return [];
-      const read = () => spokenPassages(timedWordsSchema.parse(json(wordsUrl)).cues);
-      return [{ id, urls: wordsUrl, read }];
-    }
-    if (kind !== 'book' || fields === null) return [];
-    const { textUrl, secondTextUrl, layoutUrl } = JSON.parse(fields) as Book;
-    const read = () =>
-      bookPassages({
-        text: bookTextSchema.parse(json(textUrl)),
-        second: secondTextUrl ? secondTextSchema.parse(json(secondTextUrl)) : undefined,
-        soundText: layoutUrl ? bookLayoutSchema.parse(json(layoutUrl)).soundText : undefined,
-      });
-    return [{ id, urls: [textUrl, secondTextUrl, layoutUrl].join(), read }];
-  });
+  const readJson = (url: string) => readFile(path.join(dataDir, url), 'utf8').then(JSON.parse);
+  return items
+    .filter(({ kind }) => kind === 'book' || kind === 'lesson')
+    .map(({ id, fields }) => {
+      const source: TextSource = { ...JSON.parse(fields ?? '{}'), id };
+      return { id, urls: urlsOf(source), read: () => readPassages(source, readJson) };
+    })
+    .filter(({ urls }) => urls !== '');
 }
 
 /** The URL of an index of `items`: the last one if no text has changed, or else an updated copy. */
@@ -50,7 +35,7 @@ export async function publishSearchIndex(
   const draft = workspace.draftPath('db');
   if (last && held) await copyFile(last, draft);
   try {
-    writeIndex(draft, sources);
+    await writeIndex(draft, sources);
   } catch (error) {
     const isDamaged = error instanceof Database.SqliteError && error.code.includes('CORRUPT');
     if (held && isDamaged) return publishSearchIndex(workspace, items, undefined);

@@ -8,8 +8,10 @@ import { createDownloadDevices } from './downloads';
 import { createAudioEngine } from './playback/audioEngine';
 import { locator } from './reminders/locator';
 import { createScheduler } from './reminders/scheduler';
+import { createSearchApi } from './search/searchApi';
 import { createKeyValueStore } from './storage/keyValueStore';
 import { createRecordMirror } from './storage/recordMirror';
+import { breathe } from './system/breathe';
 import { clock } from './system/clock';
 import { haptics } from './system/haptics';
 import { lifecycle } from './system/lifecycle';
@@ -19,6 +21,7 @@ import { newId } from './system/newId';
 export function createDevices(): Devices {
   return {
     clock,
+    breathe,
     newId,
     lifecycle,
     network,
@@ -27,6 +30,7 @@ export function createDevices(): Devices {
     mirror: createRecordMirror(),
     serverUrl,
     catalogApi: createCatalogApi(serverUrl),
+    searchApi: createSearchApi(serverUrl),
     ...createDownloadDevices(),
     audioEngine: createAudioEngine(),
     scheduler: createScheduler(),

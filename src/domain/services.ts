@@ -12,8 +12,10 @@ import type { FoundationDevices } from './ports';
 import { ReadingService } from './reading/readingService';
 import type { Locator, Scheduler } from './reminders/ports';
 import { ReminderService } from './reminders/reminderService';
+import type { SearchDevices } from './search/ports';
+import { SearchService } from './search/searchService';
 
-export interface Devices extends FoundationDevices, DownloadDevices {
+export interface Devices extends FoundationDevices, DownloadDevices, SearchDevices {
   audioEngine: AudioEngine;
   scheduler: Scheduler;
   locator: Locator;
@@ -30,6 +32,7 @@ export async function startServices(devices: Devices) {
     playback: new PlaybackService(stored),
     reading: new ReadingService(stored),
     reminders: new ReminderService(stored),
+    search: new SearchService(stored),
     certificates: new CertificateService(stored),
   };
   return {

@@ -22,10 +22,18 @@ export function entriesOf(catalog: Catalog, marks: Iterable<Mark>, terms: Iterab
   const lessons = catalog.tracks.flatMap(({ id }) => catalog.lessonsOfTrack(id));
   return [
     ...[...marks].map((item): Entry => ({ kind: 'note', item, text: item.note })),
-    ...sections.map((item): Entry => ({ kind: 'section', item, text: titled(item.title, item.teacher) })),
+    ...sections.map((item): Entry => ({
+      kind: 'section',
+      item,
+      text: titled(item.title, item.teacher),
+    })),
     ...lessons.map((item): Entry => ({ kind: 'lesson', item, text: item.title })),
     ...catalog.videos.map((item): Entry => ({ kind: 'video', item, text: item.title })),
-    ...catalog.books.map((item): Entry => ({ kind: 'book', item, text: titled(item.title, item.author) })),
+    ...catalog.books.map((item): Entry => ({
+      kind: 'book',
+      item,
+      text: titled(item.title, item.author),
+    })),
     ...[...terms].map((item): Entry => ({ kind: 'term', item, text: item.term })),
   ];
 }

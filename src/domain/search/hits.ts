@@ -88,7 +88,11 @@ function lettersOf({ spelled, turn }: PagePassage, { parts }: Match): string[] {
 }
 
 export function toHit({ id, passage, match }: Finding): Hit {
-  const rank = { exact: match.exact, distance: Math.round(match.distance * 1000) / 1000, title: passage.title };
+  const rank = {
+    exact: match.exact,
+    distance: Math.round(match.distance * 1000) / 1000,
+    title: passage.title,
+  };
   if ('times' in passage) {
     const snippet = snippetOf(passage.text, match);
     return { lessonId: id, second: secondOf(passage, match), ...rank, snippet };

@@ -52,7 +52,12 @@ export interface ResultGroup {
 }
 
 /** Undefined for what the catalog on this device does not have. */
-function textResult(catalog: Catalog, id: string, isPage: boolean, rest: Pick<TextResult, 'match' | 'hit'>): TextResult[] {
+function textResult(
+  catalog: Catalog,
+  id: string,
+  isPage: boolean,
+  rest: Pick<TextResult, 'match' | 'hit'>,
+): TextResult[] {
   const item = isPage ? catalog.book(id) : catalog.lesson(id);
   return item ? [{ kind: isPage ? 'page' : 'speech', item, ...rest }] : [];
 }
@@ -67,7 +72,10 @@ export function resultsOfFindings(catalog: Catalog, findings: readonly Finding[]
 
 export function resultsOfHits(catalog: Catalog, hits: readonly Hit[]): TextResult[] {
   return hits.flatMap((hit) =>
-    textResult(catalog, 'page' in hit ? hit.bookId : hit.lessonId, 'page' in hit, { match: hit, hit: () => hit }),
+    textResult(catalog, 'page' in hit ? hit.bookId : hit.lessonId, 'page' in hit, {
+      match: hit,
+      hit: () => hit,
+    }),
   );
 }
 
@@ -84,7 +92,11 @@ export function sectionIdOf(catalog: Catalog, result: Result): string | undefine
 }
 
 /** Best first within each group, and a group with nothing exact after those that have something. */
-export function groupResults(catalog: Catalog, results: readonly Result[], { kind, sectionId }: Narrowing): ResultGroup[] {
+export function groupResults(
+  catalog: Catalog,
+  results: readonly Result[],
+  { kind, sectionId }: Narrowing,
+): ResultGroup[] {
   const byKind = groupBy(
     sectionId ? results.filter((result) => sectionIdOf(catalog, result) === sectionId) : results,
     (result) => result.kind,

@@ -1,9 +1,10 @@
 import type { MediaService } from '../downloads/mediaService';
 import type { Foundation } from '../foundation';
 import type { SearchReply } from './hits';
+import { readPassages, type TextSource } from './passages/readPassages';
 import type { SearchDevices } from './ports';
-import { runInSlices, type Pace, type Steps } from './steps';
-import { TextShelf } from './textShelf';
+import { runInSlices, type Steps } from './steps';
+import { TextIndex } from './textIndex';
 
 type Deps = Pick<Foundation, 'clock' | 'connection'> & SearchDevices & { media: MediaService };
 
@@ -11,17 +12,31 @@ export type LibraryAnswer = SearchReply | 'busy' | 'unreachable';
 
 /** Searches on the device a slice at a time, and asks the server only when told to. */
 export class SearchService {
-  readonly texts: TextShelf;
-  private readonly pace: Pace;
+  private lastInTurn: Promise<unknown> = Promise.resolve();
 
-  constructor(private readonly deps: Deps) {
-    this.pace = { now: () => deps.clock.now(), breathe: deps.breathe };
-    this.texts = new TextShelf((url) => deps.media.readJson(url), deps.clock, this.pace);
-  }
+  constructor(private readonly deps: Deps) {}
 
   /** Rejects once `signal` is aborted. */
   run<T>(steps: Steps<T>, signal: AbortSignal): Promise<T> {
-    return runInSlices(steps, this.pace, signal);
+    const { clock, breathe } = this.deps;
+    return runInSlices(steps, { now: () => clock.now(), breathe }, signal);
+  }
+
+  async openText(source: TextSource, signal: AbortSignal): Promise<TextIndex> {
+    const passages = signal.aborted
+      ? []
+      : await readPassages(source, (url) => this.deps.media.readJson(url));
+    return this.run(TextIndex.build(source.id, passages), signal);
+  }
+
+  /** For one of many, whose slices would add up to more than a frame. */
+  openTextInTurn(source: TextSource, signal: AbortSignal): Promise<TextIndex> {
+    const opened = this.lastInTurn.then(() => this.openText(source, signal));
+    this.lastInTurn = opened.then(
+      () => undefined,
+      () => undefined,
+    );
+    return opened;
   }
 
   async askLibrary(query: string): Promise<LibraryAnswer> {

@@ -77,7 +77,9 @@ export class TextIndex {
 
   /** The pages that have any text. */
   pagesWithText(): PagePassage[] {
-    return this.passages.filter((passage) => 'page' in passage).filter(({ title, spelled }) => !title && /[^ \d]/.test(spelled));
+    return this.passages
+      .filter((passage) => 'page' in passage)
+      .filter(({ title, spelled }) => !title && /[^ \d]/.test(spelled));
   }
 
   private add(passage: Passage): void {

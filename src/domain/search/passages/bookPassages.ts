@@ -52,7 +52,12 @@ class Reading {
 }
 
 /** Everything that is searched in a book, in steps that each take about a page's work. */
-export function* bookPassages({ text, second, chapters = [], soundText = true }: BookWords): Generator<Passage[]> {
+export function* bookPassages({
+  text,
+  second,
+  chapters = [],
+  soundText = true,
+}: BookWords): Generator<Passage[]> {
   for (const { title, page } of chapters) {
     yield [{ page, text: title, spelled: spell(title), quotable: true, title: true }];
   }

@@ -1,7 +1,12 @@
 import type { Book, Lesson } from '../../catalog/schema';
 import { lessonMapSchema } from '../../following/lessonMap';
 import { timedWordsSchema } from '../../following/timedWords';
-import { bookLayoutSchema, bookOutlineSchema, bookTextSchema, secondTextSchema } from '../../reading/bookFiles';
+import {
+  bookLayoutSchema,
+  bookOutlineSchema,
+  bookTextSchema,
+  secondTextSchema,
+} from '../../reading/bookFiles';
 import { bookPassages } from './bookPassages';
 import type { Passage } from './passage';
 import { spokenPassages } from './spokenPassages';

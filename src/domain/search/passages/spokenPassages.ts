@@ -16,10 +16,14 @@ function cueAfter(cues: readonly Cue[], from: number, length: number): number {
   return index;
 }
 
-const textOf = (cues: readonly Cue[]) => cues.map((cue) => cue.text.replaceAll('\n', ' ')).join('\n');
+const textOf = (cues: readonly Cue[]) =>
+  cues.map((cue) => cue.text.replaceAll('\n', ' ')).join('\n');
 
 /** Each passage runs on into the next, so that no phrase is cut in two. */
-export function* spokenPassages(cues: readonly Cue[], chapters: readonly LessonChapter[]): Generator<Passage[]> {
+export function* spokenPassages(
+  cues: readonly Cue[],
+  chapters: readonly LessonChapter[],
+): Generator<Passage[]> {
   yield chapters.map(({ title: text, second }): Passage => {
     return { text, spelled: spell(text), title: true, times: [[second, second]], offset: second };
   });
@@ -27,7 +31,9 @@ export function* spokenPassages(cues: readonly Cue[], chapters: readonly LessonC
     const next = cueAfter(cues, first, OWN_LENGTH);
     const taken = cues.slice(first, cueAfter(cues, next, MAX_QUERY_LENGTH));
     const text = textOf(taken);
-    yield [{ text, spelled: spell(text), times: taken.map((cue) => [cue.second, cue.endSec]), offset }];
+    yield [
+      { text, spelled: spell(text), times: taken.map((cue) => [cue.second, cue.endSec]), offset },
+    ];
     offset += spell(textOf(cues.slice(first, next))).length + 1;
     first = next;
   }
