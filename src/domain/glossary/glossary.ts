@@ -1,6 +1,7 @@
-import { foldArabic } from '@/core/text/fold';
+import { spell } from '@/core/text/spelling';
 
 import type { Term } from '../catalog/schema';
+import { createMatcher } from '../search/matching/matcher';
 
 const ARTICLE = 'ال';
 // An alef with a hamza belongs to the word: إلحاد، آلة، أَلَم.
@@ -11,15 +12,15 @@ const NAME_OF_GOD = /^(الله|اللهم)( |$)/;
 
 interface Entry {
   term: Term;
-  /** Folded, as it is written. */
+  /** Spelled, as it is written. */
   name: string;
-  /** Folded, less its article. */
+  /** Spelled, less its article. */
   stem: string;
 }
 
 function entryOf(term: Term): Entry {
   const written = term.term.normalize('NFKC').replace(/^[^\p{L}\p{N}]+/u, '');
-  const name = foldArabic(written);
+  const name = spell(written);
   const hasArticle =
     WRITTEN_ARTICLE.test(written) &&
     !SOUNDED_LAM.test(written) &&
@@ -28,7 +29,7 @@ function entryOf(term: Term): Entry {
   return { term, name, stem: hasArticle ? name.slice(ARTICLE.length) : name };
 }
 
-// Once folded, the Arabic letters stand in Unicode in the order of the alphabet.
+// Once spelled, the Arabic letters stand in Unicode in the order of the alphabet.
 const compare = (a: string, b: string) => (a < b ? -1 : Number(a > b));
 
 /** Terms in Arabic order, ignoring a leading ال, and the search among them. */
@@ -45,24 +46,25 @@ export class Glossary {
 
   /**
    * Best first: the term itself, then those that begin with the query, have a word that does,
-   * or hold it anywhere. An article on either side does not count.
+   * hold it anywhere, or have its words in some form. An article on either side does not count.
    */
   search(typed: string): readonly Term[] {
-    const query = foldArabic(typed);
-    if (query === '') return this.terms;
+    if (typed.trim() === '') return this.terms;
+    const matcher = createMatcher(typed);
+    if (!matcher) return [];
+    const { query } = matcher;
     const bare = query.startsWith(ARTICLE) ? query.slice(ARTICLE.length) || query : query;
     const wordStarts = [` ${bare}`, ` ${ARTICLE}${bare}`];
-    const ranks: Term[][] = [[], [], [], [], []];
+    const ranks: Term[][] = [[], [], [], [], [], []];
     const rankOf = ({ name, stem }: Entry) => {
       if (name === query || stem === query) return 0;
       if (stem === bare) return 1;
       if (name.startsWith(query) || stem.startsWith(query) || stem.startsWith(bare)) return 2;
       if (wordStarts.some((start) => name.includes(start))) return 3;
-      return name.includes(query) ? 4 : -1;
+      const match = matcher.inWriting(name);
+      return match ? 5 - Number(match.exact) : -1;
     };
-    for (const entry of this.entries) {
-      if (entry.name.includes(bare)) ranks[rankOf(entry)]?.push(entry.term);
-    }
+    for (const entry of this.entries) ranks[rankOf(entry)]?.push(entry.term);
     return ([] as Term[]).concat(...ranks);
   }
 }
