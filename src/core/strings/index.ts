@@ -4,6 +4,7 @@ import { calendar } from './calendar';
 import { certificate } from './certificate';
 import { common } from './common';
 import { downloads } from './downloads';
+import { following } from './following';
 import { glossary } from './glossary';
 import { home } from './home';
 import { library } from './library';
@@ -23,6 +24,7 @@ export const strings = {
   calendar,
   certificate,
   downloads,
+  following,
   glossary,
   home,
   library,

@@ -2,7 +2,6 @@ import type { Book } from '../catalog/schema';
 import type { Foundation } from '../foundation';
 import type { Moment } from '../moment';
 import type { PlaybackService } from '../playback/playbackService';
-import { isTextOf } from '../reading/margin';
 
 /** Long enough to pause the teacher, find the line and mark it. */
 export const JUST_PAUSED_MS = 2 * 60_000;
@@ -30,6 +29,8 @@ export class PageMoment {
     const moment = { lessonId: lesson.id, timeSec: playback.positionSec() };
     const isFresh =
       this.played?.lessonId === lesson.id && clock.now() - this.played.untilMs <= JUST_PAUSED_MS;
-    return isFresh && isTextOf(lesson, book) ? { tied: moment } : { offered: moment };
+    return isFresh && catalog.current?.isTextOf(lesson, book)
+      ? { tied: moment }
+      : { offered: moment };
   }
 }

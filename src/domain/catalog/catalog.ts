@@ -29,6 +29,8 @@ export class Catalog {
   readonly videos: readonly Video[];
   private readonly sectionsByTrack: Map<string, Section[]>;
   private readonly lessonsBySection: Map<string, Lesson[]>;
+  private readonly volumesBySection: Map<string | undefined, Book[]>;
+  private readonly transcriptsByLesson: Map<string | undefined, Book[]>;
   private readonly lessonsByTrack: Map<string, Lesson[]>;
 
   constructor(
@@ -40,6 +42,11 @@ export class Catalog {
     this.videos = inOrder(items.videos.values());
     this.sectionsByTrack = groupBy(inOrder(items.sections.values()), (s) => s.trackId);
     this.lessonsBySection = groupBy(inOrder(items.lessons.values()), (l) => l.sectionId);
+    this.transcriptsByLesson = groupBy(this.books, (book) => book.lessonId);
+    this.volumesBySection = groupBy(
+      this.books.filter((book) => !book.lessonId),
+      (b) => b.sectionId,
+    );
     this.lessonsByTrack = new Map(
       this.tracks.map(({ id }) => [id, this.sectionsOf(id).flatMap((s) => this.lessonsOf(s.id))]),
     );
@@ -94,12 +101,28 @@ export class Catalog {
     return lessons[lessons.indexOf(located.lesson) + step];
   }
 
-  /** A lesson's transcripts, then the volumes of its section's text. */
+  /** The text that a section explains, in the order of its volumes. */
+  volumesOf(sectionId: string): readonly Book[] {
+    return this.volumesBySection.get(sectionId) ?? NONE;
+  }
+
+  transcriptsOf(lessonId: string): readonly Book[] {
+    return this.transcriptsByLesson.get(lessonId) ?? NONE;
+  }
+
+  /** The volumes of a lesson's section, then its own transcripts. */
   textsOf(lesson: Lesson): Book[] {
-    return [
-      ...this.books.filter((book) => book.lessonId === lesson.id),
-      ...this.books.filter((book) => !book.lessonId && book.sectionId === lesson.sectionId),
-    ];
+    return [...this.volumesOf(lesson.sectionId), ...this.transcriptsOf(lesson.id)];
+  }
+
+  isTextOf(lesson: Lesson, book: Pick<Book, 'id'>): boolean {
+    return this.textsOf(lesson).some(({ id }) => id === book.id);
+  }
+
+  /** Those that a book is the text or the transcript of. */
+  lessonsOfBook(book: Book): Lesson[] {
+    const sectionId = this.lesson(book.lessonId ?? '')?.sectionId ?? book.sectionId ?? '';
+    return this.lessonsOf(sectionId).filter((lesson) => this.isTextOf(lesson, book));
   }
 
   lessonsUsing(termId: string): Lesson[] {

@@ -48,7 +48,7 @@ export function explanationsOf(
 }
 
 /** Where the explaining begins. */
-export function mainExplanation(explanations: readonly Explanation[]): Explanation | undefined {
+export function mainExplanation<T extends Explanation>(explanations: readonly T[]): T | undefined {
   const longest = Math.max(...explanations.map(lengthOf));
   return explanations.find((it) => lengthOf(it) >= longest * READ_THROUGH_SHARE);
 }

@@ -1,4 +1,4 @@
-import type { Book, Lesson } from '../catalog/schema';
+import type { Book } from '../catalog/schema';
 import type { Foundation } from '../foundation';
 import type { Unsubscribe } from '../observable';
 import {
@@ -95,15 +95,10 @@ export class ReadingService {
     return stop;
   }
 
-  /** A lesson's transcript and its section's volumes, with the one used last in front. */
-  textsFor(lesson: Lesson): Book[] {
-    const { catalog, records } = this.deps;
-    const texts = catalog.state.get().catalog?.textsOf(lesson) ?? [];
-    const usedAt = (book: Book) => records.reading.find(book.id)?.updatedAt ?? '';
-    const [first, ...rest] = texts;
-    if (!first) return [];
-    const last = rest.reduce((best, book) => (usedAt(book) > usedAt(best) ? book : best), first);
-    return [last, ...texts.filter((book) => book !== last)];
+  lastReadFirst(books: readonly Book[]): Book[] {
+    const usedAt = (book: Book) => this.deps.records.reading.find(book.id)?.updatedAt ?? '';
+    const [last] = [...books].sort((a, b) => usedAt(b).localeCompare(usedAt(a)));
+    return last ? [last, ...books.filter((book) => book !== last)] : [];
   }
 
   private countPage(book: Book, page: number, guided: boolean): void {

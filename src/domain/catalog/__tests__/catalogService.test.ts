@@ -139,7 +139,10 @@ test('the catalog knows where a lesson stands, and what goes with it', async () 
   expect(catalog.neighbourOf('l2', 1).id).toBe('l3');
   expect(catalog.neighbourOf('l3', 1)).toBeUndefined();
   expect(catalog.neighbourOf('l1', -1)).toBeUndefined();
-  expect(idsOf(catalog.textsOf(catalog.lesson('l1')))).toEqual(['b3', 'b1']);
+  expect(idsOf(catalog.textsOf(catalog.lesson('l1')))).toEqual(['b1', 'b3']);
+  expect(idsOf(catalog.lessonsOfBook(catalog.book('b1')))).toEqual(['l1', 'l2']);
+  expect(idsOf(catalog.lessonsOfBook(catalog.book('b3')))).toEqual(['l1']);
+  expect(catalog.lessonsOfBook(catalog.book('b2'))).toEqual([]);
   expect(idsOf(catalog.lessonsUsing('w1'))).toEqual(['l1']);
 });
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { counted } from '@/core/format/count';
 import { strings } from '@/core/strings';
@@ -7,6 +7,7 @@ import { nouns } from '@/core/strings/nouns';
 import type { Book, Lesson } from '@/domain/catalog/schema';
 
 import { useCanOpen } from '../../hooks/downloads/useCanOpen';
+import { useOpenText } from '../../hooks/following/useOpenText';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useServices } from '../../hooks/useServices';
 import { Row } from '../common/layout/Row';
@@ -15,31 +16,30 @@ import { BookCover } from '../library/BookCover';
 
 interface Props {
   lesson: Lesson;
-  /** `open` is undefined where the lesson has no text. */
-  children(open: (() => void) | undefined): ReactNode;
+  /** `openText` opens the book, or else the transcript; `openTranscript` is for a lesson with both. */
+  children(openText?: () => void, openTranscript?: () => void): ReactNode;
 }
 
-/** Opens a lesson's text, with a choice where it has several. */
+/** Opens a lesson's text, with a choice only where nothing says which volume is meant. */
 export function OpenTextControl({ lesson, children }: Props) {
   const navigation = useNavigation();
   const catalog = useCatalog();
   const { reading } = useServices();
+  const openText = useOpenText(lesson);
   const [choices, setChoices] = useState<Book[]>();
-  const hasText = useMemo(() => Boolean(catalog?.textsOf(lesson).length), [catalog, lesson]);
+  const kinds = [catalog?.volumesOf(lesson.sectionId), catalog?.transcriptsOf(lesson.id)];
+  const openers = kinds.flatMap((books = []) =>
+    books.length > 0 ? () => openText(books) || setChoices(reading.lastReadFirst(books)) : [],
+  );
 
   const read = (book: Book) => {
     setChoices(undefined);
     navigation.navigate('Reader', { id: book.id }, { pop: true });
   };
-  const open = () => {
-    const texts = reading.textsFor(lesson);
-    if (texts.length > 1) setChoices(texts);
-    else if (texts[0]) read(texts[0]);
-  };
 
   return (
     <>
-      {children(hasText ? open : undefined)}
+      {children(...openers)}
       {choices && (
         <Sheet title={strings.reader.texts.title} onClose={() => setChoices(undefined)}>
           {choices.map((book) => (

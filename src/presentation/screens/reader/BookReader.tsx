@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Book } from '@/domain/catalog/schema';
 import type { Step } from '@/domain/reading/viewport';
 
+import { FollowingProvider } from '../../components/following/FollowingProvider';
 import { useNightPage } from '../../hooks/reader/useNightPage';
 import { ReaderContext, type Reader } from '../../hooks/reader/useReader';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -44,32 +45,34 @@ export function BookReader({ book, link }: { book: Book; link: Link }) {
 
   return (
     <ReaderContext value={reader}>
-      <ThemeScope scheme={night ? 'dark' : scheme}>
-        {night && inFront && <StatusBar style="light" />}
-        <View
-          className="flex-1 flex-row bg-card"
-          style={{
-            paddingTop: top,
-            paddingBottom: bottom,
-            paddingHorizontal: Math.max(left, right),
-          }}
-        >
-          <ReaderBars
-            {...{ place, whole }}
-            hidden={barsHidden}
-            onShow={() => setBarsHidden(false)}
-            onPrevious={turnBy(-1)}
-            onNext={turnBy(1)}
+      <FollowingProvider>
+        <ThemeScope scheme={night ? 'dark' : scheme}>
+          {night && inFront && <StatusBar style="light" />}
+          <View
+            className="flex-1 flex-row bg-card"
+            style={{
+              paddingTop: top,
+              paddingBottom: bottom,
+              paddingHorizontal: Math.max(left, right),
+            }}
           >
-            <ReaderStage
-              {...{ place, whole, highlights }}
-              {...stage}
-              onMiddleTap={() => setBarsHidden((hidden) => !hidden)}
-            />
-          </ReaderBars>
-          <LessonPane />
-        </View>
-      </ThemeScope>
+            <ReaderBars
+              {...{ place, whole }}
+              hidden={barsHidden}
+              onShow={() => setBarsHidden(false)}
+              onPrevious={turnBy(-1)}
+              onNext={turnBy(1)}
+            >
+              <ReaderStage
+                {...{ place, whole, highlights }}
+                {...stage}
+                onMiddleTap={() => setBarsHidden((hidden) => !hidden)}
+              />
+            </ReaderBars>
+            <LessonPane />
+          </View>
+        </ThemeScope>
+      </FollowingProvider>
     </ReaderContext>
   );
 }

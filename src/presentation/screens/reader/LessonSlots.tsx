@@ -1,8 +1,15 @@
+import { FollowToggle } from '../../components/following/FollowToggle';
+import { PageExplained } from '../../components/following/PageExplained';
 import type { PageArea } from '../../hooks/reader/useReader';
 
 /** At the start of the footer's line with the page number. */
 export function LessonControls() {
-  return null;
+  return (
+    <>
+      <FollowToggle />
+      <PageExplained />
+    </>
+  );
 }
 
 /** In the row of actions for the lines that were long-pressed. */

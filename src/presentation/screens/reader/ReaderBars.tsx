@@ -4,7 +4,6 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { strings } from '@/core/strings';
 import { chapterAt, type Chapter } from '@/domain/reading/chapters';
-import { isTextOf } from '@/domain/reading/margin';
 import { isPhoneOnItsSide } from '@/domain/reading/spreads';
 
 import { Touchable } from '../../components/common/controls/Touchable';
@@ -12,7 +11,7 @@ import { AppText } from '../../components/common/display/AppText';
 import { MiniPlayer } from '../../components/player/MiniPlayer';
 import { useAddPageBookmark } from '../../hooks/bookmarks/useBookmarkEditor';
 import { useBookBookmarks } from '../../hooks/bookmarks/useBookmarks';
-import { useHeldLesson } from '../../hooks/player/usePlayback';
+import { useLessonOfBook } from '../../hooks/following/useLessonsOfBook';
 import { useOutline } from '../../hooks/reader/useBookFiles';
 import { usePrintedPages } from '../../hooks/reader/usePageLabel';
 import { useReader } from '../../hooks/reader/useReader';
@@ -40,9 +39,9 @@ export function ReaderBars({ place, hidden, onShow, children, ...footer }: Props
   const { book, page, pagesShown } = useReader();
   const inFront = useIsFocused();
   const addMark = useAddPageBookmark();
-  const lesson = useHeldLesson();
+  const { lesson } = useLessonOfBook();
   // The mini player's bookmark takes the page too, if its lesson is about this book.
-  const sharedPage = lesson && isTextOf(lesson, book) ? { bookId: book.id, page } : undefined;
+  const sharedPage = lesson ? { bookId: book.id, page } : undefined;
   const marks = useBookBookmarks(book.id).filter((mark) => pagesShown.includes(mark.page ?? 0));
   const chapters = useOutline(book).data?.chapters ?? NO_CHAPTERS;
   const printed = usePrintedPages(book);
