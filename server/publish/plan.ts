@@ -1,8 +1,9 @@
 import type { ItemRow } from '../db/catalogFile';
 import type { StoredCatalog } from '../db/catalogStore';
 import { droppedRows, type WantedItem } from '../db/reviseCatalog';
+import { findCompanions, type Companions } from './companions';
 import type { Source } from './folder/source';
-import { Identities } from './ids/identities';
+import { Identities, originOf } from './ids/identities';
 import type { StageContext } from './pipeline/stage';
 import { withHistory } from './versions/history';
 import { findReplacements, type Replacements } from './versions/replacements';
@@ -13,6 +14,7 @@ export interface Plan {
   ids: Identities;
   removals: ItemRow[];
   replacements: Replacements;
+  companions: Map<string, Companions>;
 }
 
 /** Writes nothing. */
@@ -30,12 +32,16 @@ export async function planChanges(
   const ids = new Identities(source, (file) => hashes.of(file), rows, published.twins);
   const replacements = await findReplacements(source, ids, sounds, context);
   findings.refuseIfProblems();
-  return { ids, removals: droppedRows(previous, ids.all()), replacements };
+  const companions = await findCompanions(source, ids, hashes);
+  return { ids, removals: droppedRows(previous, ids.all()), replacements, companions };
 }
 
+/** The items with their earlier versions, and with what the next plan needs to know of them. */
 export function withHistories(items: WantedItem[], plan: Plan, stamp: string): WantedItem[] {
   const rows = new Map(plan.ids.all().map(({ id, row }) => [id, row]));
-  return items.map((item) => {
+  return items.map((bare) => {
+    const origin = JSON.stringify({ ...originOf(bare), companions: plan.companions.get(bare.id) });
+    const item = { ...bare, origin };
     const row = rows.get(item.id);
     const replacement = plan.replacements.get(item.id);
     return row ? withHistory(item, { row, replacement, stamp }) : item;

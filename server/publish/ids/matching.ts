@@ -1,6 +1,8 @@
 import { addTo, groupBy } from '@/core/groupBy';
 import type { EarlierVersion } from '@/domain/catalog/schema';
 
+import type { Companions } from '../companions';
+
 /** With the content hash of the file that it was made from. */
 export type RecordedVersion = EarlierVersion & { source: string };
 
@@ -15,6 +17,7 @@ export interface Origin {
   /** A file's content hash, or those of a folder's lessons. */
   contents: string[];
   earlier?: RecordedVersion[];
+  companions?: Companions;
 }
 
 export interface Known extends Origin {

@@ -108,7 +108,10 @@ export const audioConverter: Converter<AudioFields> = {
     else if (distanceOf(heard) > TOLERANCE_LU.published) {
       return { reason: `levelled from ${heard.lufs.toFixed(0)} to ${TARGET_LUFS} LUFS` };
     }
-    return { keep: async () => ({ ...fields, soundUrl: await storeSound(workspace, heard) }) };
+    return {
+      keep: async () => ({ ...fields, soundUrl: await storeSound(workspace, heard) }),
+      reason: 'its pauses are listed; its audio stays',
+    };
   },
 
   async convert(job) {

@@ -15,8 +15,12 @@ export interface ConversionJob {
   complain(cause: string): void;
 }
 
-/** What is published for a source can stay, or is converted again for a reason. */
-export type Verdict<Fields> = { keep(): Promise<Fields> } | { reason: string };
+export interface Verdict<Fields> {
+  /** Missing if the source must be converted again. */
+  keep?(): Promise<Fields>;
+  /** What changes, for the report. */
+  reason?: string;
+}
 
 export const DAMAGED = { reason: 'converted again, since its file in media/ was lost or damaged' };
 

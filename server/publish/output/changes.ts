@@ -2,7 +2,9 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { formatClock } from '@/core/format/time';
 
+import type { ItemRow } from '../../db/catalogFile';
 import type { WantedItem } from '../../db/reviseCatalog';
+import type { Companions } from '../companions';
 import { originOf, type Identity, type SourceItem } from '../ids/identities';
 import type { PublishedMedia } from '../pipeline/publishedMedia';
 import type { Plan } from '../plan';
@@ -16,7 +18,7 @@ type Fields = Record<string, unknown>;
 const TYPED = ['title', 'description', 'teacher', 'ongoing', 'author', 'edition', 'definition'];
 /** Fields that follow from a move or a new file, which has its own line. */
 const DERIVED =
-  /^(order|kind|normalized|earlier|pages|waveform|sizeBytes|durationSec|\w+Id|(audio|video|thumb|pdf|sound)Url)$/;
+  /^(order|kind|normalized|earlier|pages|waveform|\w+Bytes|durationSec|\w+Id|(audio|video|thumb|pdf|sound|ownOutline)Url)$/;
 const FIELD_NAMES: Record<string, string> = {
   termIds: 'glossary links',
   mapUrl: 'chapters and pages',
@@ -51,19 +53,26 @@ function replacementOf(replacement: Replacement): [verb: string, detail: string]
   ];
 }
 
-function changedFields(old: Fields, item: SourceItem, converted?: WantedItem): string[] {
-  const fields = (converted ? JSON.parse(converted.fields!) : item) as Fields;
-  const keys = converted ? Object.keys({ ...old, ...fields }) : TYPED;
-  return keys.filter(
-    (key) => !DERIVED.test(key) && !isDeepStrictEqual(old[key] || '', fields[key] || ''),
-  );
+const differing = (old: Fields, fresh: Fields, keys = Object.keys({ ...old, ...fresh })) =>
+  keys.filter((key) => !isDeepStrictEqual(old[key] || '', fresh[key] || ''));
+
+function changedFields(row: ItemRow, converted: WantedItem): string[] {
+  const keys = differing(JSON.parse(row.fields!), JSON.parse(converted.fields!));
+  return keys.filter((key) => !DERIVED.test(key));
+}
+
+function fieldsToChange(row: ItemRow, item: SourceItem, companions: Companions = {}): string[] {
+  const old = JSON.parse(row.fields!) as Fields;
+  // 1.0.0 kept no companions, and had none but the glossary.
+  const before = originOf(row).companions ?? { termIds: String(old.termIds ?? '') };
+  return [...differing(old, { ...item }, TYPED), ...differing(before, companions)];
 }
 
 const fileName = (shown: string) => shown.split('/').at(-1);
 
 /** Every change but the removals, by name. A dry run has no `items`. */
 export function changeLines(
-  { ids, replacements }: Plan,
+  { ids, replacements, companions }: Plan,
   { redone }: PublishedMedia,
   items?: WantedItem[],
 ): string[] {
@@ -89,9 +98,10 @@ export function changeLines(
     if (replacement) detailed(...replacementOf(replacement));
     else if (reason) detailed('changed', reason);
 
-    const names = changedFields(JSON.parse(row.fields), item, converted.get(id))
+    const made = converted.get(id);
+    const names = (made ? changedFields(row, made) : fieldsToChange(row, item, companions.get(id)))
       .filter((key) => !(hasMoved && /^(title|term)$/.test(key)))
-      .filter((key) => !(replacement && key.endsWith('Url')))
+      .filter((key) => !(made && replacement && key.endsWith('Url')))
       .map((key) => FIELD_NAMES[key] ?? key.replace(/Url$/, ''));
     if (names.length > 0) detailed('changed', [...new Set(names)].join(', '));
     return lines;

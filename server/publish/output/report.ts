@@ -57,8 +57,13 @@ export function removalLines(heading: string, rows: ItemRow[]): string[] {
 
 /** A purge lists each file, for a script to evict. Otherwise a folder of pages is one line. */
 export function deletionLines(urls: string[], purge?: boolean): string[] {
-  const folded = urls.map((url) => url.replace(/^(\/media\/[^/]+\/).+/, '$1*'));
-  return block('Deleted. Evict these from any cache or CDN:', purge ? urls : [...new Set(folded)]);
+  // The search index is withdrawn by most publishes, and nobody ever fetched it.
+  const fetched = urls.filter((url) => !url.endsWith('.db'));
+  const folded = fetched.map((url) => url.replace(/^(\/media\/[^/]+\/).+/, '$1*'));
+  return block(
+    'Deleted. Evict these from any cache or CDN:',
+    purge ? fetched : [...new Set(folded)],
+  );
 }
 
 export function contentsLine(source: Source): string {

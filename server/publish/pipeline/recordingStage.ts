@@ -29,14 +29,13 @@ export function recordingStage<Fields extends object>(
 
       async function review(job: ConversionJob) {
         const verdict = inCatalog && (await converter.review(job, inCatalog));
-        if (verdict && 'keep' in verdict) return verdict;
-        if (verdict) published.redone.set(hash, verdict.reason);
-        return undefined;
+        if (verdict?.reason) published.redone.set(hash, verdict.reason);
+        return verdict;
       }
 
       async function produce(job: ConversionJob) {
-        const kept = await review(job);
-        const fields = await (kept?.keep() ?? converter.convert(job));
+        const verdict = await review(job);
+        const fields = await (verdict?.keep?.() ?? converter.convert(job));
         if (!(await hashes.isUnchanged(source))) throw new Error(CHANGED_MEANWHILE);
         await workspace.writeRecord(record, { fields, media: workspace.stateOfMedia(fields) });
         return fields;

@@ -1,6 +1,6 @@
 import type { Stretch } from '@/domain/catalog/schema';
 
-import { blockMeans, FRAMES_PER_SEC, smoothed, type Energies } from '../media/sound/frames';
+import { blockMeans, FRAMES_PER_SEC, meanOf, smoothed, type Energies } from '../media/sound/frames';
 import { correlation, bestOffsets, spreadOf } from './correlation';
 
 /** Frames of the older recording that lie `by` frames later in the newer. */
@@ -33,7 +33,7 @@ class Contour {
   constructor(energies: Energies) {
     this.values = smoothed(energies).map((energy) => energy ** 0.25);
     this.coarse = blockMeans(this.values, COARSE);
-    this.stillBelow = spreadOf(this.values) * 0.15;
+    this.stillBelow = Math.max(spreadOf(this.values) * 0.15, meanOf(this.values) * 0.01);
   }
 
   get length(): number {

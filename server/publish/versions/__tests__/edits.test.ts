@@ -80,3 +80,23 @@ test('a lesson that is edited again and again', async (t) => {
     assert.deepEqual(markAt40(), { at: 23, fits: true });
   });
 });
+
+test('a dry run and the publish name the same changes beside the recordings', async (t) => {
+  const site = new TestSite(t).write({
+    'tracks/t/1 a.wav': wav(1, 3),
+    'glossary.csv': 'term,definition,lessons\nسند,طريق,',
+  });
+  await site.publish();
+  site.write({
+    'tracks/t/description.txt': 'وصف',
+    'tracks/t/1 a.chapters.txt': '0:01 باب',
+    'glossary.csv': 'term,definition,lessons\nسند,طريق المتن,a\nمتن,نص,',
+  });
+  for (const dryRun of [true, false]) {
+    const printed = await site.publish({ dryRun });
+    assert.match(printed, /changed +track: tracks\/t \(description\)/);
+    assert.match(printed, /changed +lesson: .*a\.wav \(glossary links, chapters and pages\)/);
+    assert.match(printed, /changed +term: سند \(definition\)\s+added +term: متن/);
+  }
+  assert.doesNotMatch(await site.publish({ dryRun: true }), /Would change/);
+});
