@@ -23,7 +23,17 @@ async function openFixture(fixture: object = STORE_V1, place: 'values' | 'mirror
 
 /** A field that a migration has renamed or reshaped is put back here as it was stored. */
 const asVersion1 = { downloads: (download) => ({ ...download, edition: download.wanted }) };
-const inFirstShape = (name: string, record: object) => asVersion1[name]?.(record) ?? record;
+/** Version 2 keeps the places of `listening` in two lists, and without their reasons. */
+function placesOf({ lessonId, detours = [], returnPoints }) {
+  const places = [...returnPoints, ...detours.map(({ from }) => from)];
+  return {
+    lessonId,
+    places: places.map((p) => `${p.lessonId} ${p.timeSec ?? p.positionSec}`).sort(),
+  };
+}
+const comparable = (name: string, record) => (name === 'listening' ? placesOf(record) : record);
+const inFirstShape = (name: string, record: object) =>
+  comparable(name, asVersion1[name]?.(record) ?? record);
 
 test.each([
   ['store', STORE_V1, 'values'],
@@ -39,7 +49,7 @@ test.each([
   for (const [key, text] of saved) {
     const [, name, id] = key.split('/');
     const opened = inFirstShape(name, collectionOf(records, name).find(id));
-    expect({ [key]: opened }).toMatchObject({ [key]: JSON.parse(text).data });
+    expect({ [key]: opened }).toMatchObject({ [key]: comparable(name, JSON.parse(text).data) });
   }
 });
 
@@ -47,7 +57,9 @@ test("1.0.0's backup opens with all that it held", () => {
   const opened = parseBackup(JSON.stringify(BACKUP_V1));
   for (const name of KIND_NAMES.filter((name) => name in BACKUP_V1)) {
     const saved = kindNamed(name).defaults ? [BACKUP_V1[name]] : BACKUP_V1[name];
-    expect(opened[name].map((record) => inFirstShape(name, record))).toMatchObject(saved);
+    expect(opened[name].map((record) => inFirstShape(name, record))).toMatchObject(
+      saved.map((record) => comparable(name, record)),
+    );
   }
   expect(opened).toMatchObject({ setAside: BACKUP_V1.setAside });
 });

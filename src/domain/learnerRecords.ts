@@ -5,7 +5,7 @@ import { bookmarksRule } from './bookmarks/backupRule';
 import { bookmarkSchema, deletedMarkSchema } from './bookmarks/record';
 import { certificateSchema } from './certificates/record';
 import { downloadFromVersion1, downloadSchema } from './downloads/record';
-import { listeningSchema, NOT_LISTENING } from './playback/record';
+import { listeningFromVersion1, listeningSchema, NOT_LISTENING } from './playback/record';
 import { lessonProgressSchema } from './progress/record';
 import { readingMigrations, readingStateSchema } from './reading/record';
 import { DEFAULT_FAJR, fajrSettingsSchema, reminderSchema } from './reminders/record';
@@ -34,7 +34,7 @@ const one = <T>(kind: Declared<T> & { defaults: T }) => kind;
 export const RECORD_KINDS = {
   progress: many({
     schema: lessonProgressSchema,
-    migrations: [],
+    migrations: [addsFields],
     backup: rules.progressRule,
   }),
   bookmarks: many({
@@ -80,13 +80,13 @@ export const RECORD_KINDS = {
   }),
   listening: one({
     schema: listeningSchema,
-    migrations: [],
+    migrations: [listeningFromVersion1],
     defaults: NOT_LISTENING,
     backup: rules.listeningRule,
   }),
   settings: one({
     schema: settingsSchema,
-    migrations: [],
+    migrations: [addsFields],
     defaults: DEFAULT_SETTINGS,
     backup: rules.settingsRule,
   }),

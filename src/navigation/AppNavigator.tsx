@@ -18,6 +18,7 @@ import { OriginalScreen } from '@/presentation/screens/reader/original/OriginalS
 import { ReaderScreen } from '@/presentation/screens/reader/ReaderScreen';
 import { FajrScreen } from '@/presentation/screens/reminders/FajrScreen';
 import { RemindersScreen } from '@/presentation/screens/reminders/RemindersScreen';
+import { RevisionScreen } from '@/presentation/screens/revision/RevisionScreen';
 import { PrivacyScreen } from '@/presentation/screens/settings/PrivacyScreen';
 import { CrashScreen } from '@/presentation/screens/system/CrashScreen';
 import { NotFoundScreen } from '@/presentation/screens/system/NotFoundScreen';
@@ -66,6 +67,7 @@ function RootStack() {
         // A swipe back would take over a drag along the waveform.
         options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
       />
+      <Stack.Screen name="Revision" component={RevisionScreen} />
       <Stack.Screen name="Night" component={NightScreen} options={{ animation: 'fade' }} />
       <Stack.Screen name="Reader" component={ReaderScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="Original" component={OriginalScreen} />

@@ -8,8 +8,15 @@ function withKnownQuery(link: string): string {
   const [path = '', query] = link.split('#')[0]?.split('?') ?? [];
   const given = new URLSearchParams(query);
   const wholeNumber = (name: string) => parseWholeNumber(given.get(name)?.split('.')[0] ?? '');
+  // A passage's ends settle on pauses in speech, which fall between whole seconds.
+  function tenths(name: string): number | undefined {
+    const whole = wholeNumber(name);
+    const tenth = parseWholeNumber(given.get(name)?.split('.')[1]?.charAt(0) ?? '') ?? 0;
+    return whole === undefined ? undefined : whole + tenth / 10;
+  }
   const known = Object.entries({
-    t: wholeNumber('t'),
+    t: given.has('end') ? tenths('t') : wholeNumber('t'),
+    end: tenths('end'),
     page: wholeNumber('page'),
     certificateId: given.get('certificateId')?.match(/^[\w-]+$/)?.[0],
   }).flatMap(([name, value]) => (value === undefined ? [] : [`${name}=${value}`]));
@@ -33,7 +40,8 @@ export const linking: LinkingOptions<RootRoutes> = {
           Settings: 'settings',
         },
       },
-      Player: { path: 'lesson/:id', parse: { t: Number } },
+      Player: { path: 'lesson/:id', parse: { t: Number, end: Number } },
+      Revision: 'notebook/listen',
       Night: 'night',
       // An area means nothing in an address, and is cleared with the page.
       Reader: { path: 'read/:id', parse: { page: Number }, stringify: { area: () => '' } },

@@ -18,8 +18,9 @@ export type TabRoutes = {
 
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  /** `t` is a second to jump to. The screen applies it once, then clears it. */
-  Player: { id: string; t?: number };
+  /** `t` is a second to jump to, and `end` makes it a passage. The screen applies them once. */
+  Player: { id: string; t?: number; end?: number };
+  Revision: undefined;
   Night: undefined;
   /**
    * `page` is a page to jump to, with `area` in view, and marked if it is a search's `hit`. A

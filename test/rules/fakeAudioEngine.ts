@@ -8,8 +8,6 @@ import type {
 
 import { settle, type World } from './world';
 
-const TICK_MS = 500;
-
 /** A player in memory. Make a new one for each launch; `run` is what lets time pass. */
 export class FakeAudioEngine implements AudioEngine {
   uri?: string;
@@ -18,11 +16,13 @@ export class FakeAudioEngine implements AudioEngine {
   rate = 1;
   volume = 1;
   stalled = false;
+  /** Half the real pace keeps long tests quick. Those of timing set `STATUS_EVERY_MS`. */
+  tickMs = 500;
   /** Every source fails as soon as it is loaded. */
   failing = false;
   nowPlaying?: NowPlaying;
   readonly loads: string[] = [];
-  /** Every half second that reached the ear. */
+  /** Every tick that reached the ear. */
   readonly heard: { uri: string; sec: number; volume: number }[] = [];
   readonly commands = new Signal<RemoteCommand>();
   private readonly status = new Signal<EngineStatus>();
@@ -35,6 +35,7 @@ export class FakeAudioEngine implements AudioEngine {
     if (this.failing) void Promise.resolve().then(() => this.uri === uri && this.report('failed'));
   }
   unload = () => void Object.assign(this, { uri: undefined, playing: false });
+  standBy = this.unload;
   play = () => this.setPlaying(true);
   pause = () => this.setPlaying(false);
   seek(toSec: number) {
@@ -50,11 +51,11 @@ export class FakeAudioEngine implements AudioEngine {
   /** Lets wall-clock seconds pass, in which audio plays if it can. */
   async run(seconds: number) {
     await settle();
-    for (let ms = 0; ms < seconds * 1000; ms += TICK_MS) {
+    for (let ms = 0; ms < seconds * 1000; ms += this.tickMs) {
       const sounded = this.sounding;
-      if (sounded) this.sec = Math.min(this.duration, this.sec + (TICK_MS / 1000) * this.rate);
+      if (sounded) this.sec = Math.min(this.duration, this.sec + (this.tickMs / 1000) * this.rate);
       if (sounded) this.heard.push({ uri: this.uri, sec: this.sec, volume: this.volume });
-      this.world.clock.advance(TICK_MS);
+      this.world.clock.advance(this.tickMs);
       if (sounded && this.sounding) this.report(this.sec < this.duration ? 'playing' : 'ended');
       await settle();
     }

@@ -2,11 +2,12 @@ import { createAudioPlayer, setAudioModeAsync, type AudioStatus } from 'expo-aud
 import { Platform } from 'react-native';
 
 import { Signal, type Unsubscribe } from '@/domain/observable';
-import type {
-  AudioEngine,
-  EngineStatus,
-  NowPlaying,
-  RemoteCommand,
+import {
+  STATUS_EVERY_MS,
+  type AudioEngine,
+  type EngineStatus,
+  type NowPlaying,
+  type RemoteCommand,
 } from '@/domain/playback/audioEngine';
 
 import { clock } from '../system/clock';
@@ -27,17 +28,23 @@ const claimAudio = () =>
 
 /** expo-audio's events name no source and may be overtaken by our calls, hence the stages. */
 class PhoneAudioEngine implements AudioEngine {
-  // Otherwise iOS gives up the audio session between two lessons.
-  private readonly player = createAudioPlayer(null, { keepAudioSessionActive: true });
+  private readonly player = createAudioPlayer(null, {
+    updateInterval: STATUS_EVERY_MS,
+    // Otherwise iOS gives up the audio session between two lessons.
+    keepAudioSessionActive: true,
+  });
   private readonly lockScreen = new LockScreen(this.player);
   private readonly status = new Signal<EngineStatus>();
   private readonly commands = new Signal<RemoteCommand>();
-  private stage: 'empty' | 'loading' | 'seeking' | 'starting' | 'settled' = 'empty';
+  private stage: 'empty' | 'standing-by' | 'loading' | 'seeking' | 'starting' | 'settled' = 'empty';
   /** Counts loads and seeks, so that one that was overtaken does not go on. */
   private turn = 0;
   private targetSec = 0;
   private wantsToPlay = false;
   private rate = 1;
+  private volume = 1;
+  /** A new source runs silently from its start, until it has been moved to the second asked for. */
+  private muted = false;
   /** Undefined after a call of ours, until a status has been confirmed. */
   private activity?: Activity;
   private cancelWatch?: Unsubscribe;
@@ -51,13 +58,20 @@ class PhoneAudioEngine implements AudioEngine {
   }
 
   load(uri: string, atSec: number): void {
-    this.unload();
+    this.standBy();
     this.stage = 'loading';
     this.targetSec = atSec;
     this.player.replace({ uri });
   }
 
-  /** The native player cannot be emptied. Left playing, it would start its next source at 0. */
+  standBy(): void {
+    this.turn++;
+    this.stage = 'standing-by';
+    this.activity = undefined;
+    this.mute(true);
+  }
+
+  /** The native player cannot be emptied, only paused. */
   unload(): void {
     this.turn++;
     this.stage = 'empty';
@@ -69,6 +83,8 @@ class PhoneAudioEngine implements AudioEngine {
     // Android starts a service here, which it allows only while the app is in front.
     this.lockScreen.activate();
     if (this.stage === 'settled') void this.start();
+    // A locked phone may suspend a paused app before the source has loaded.
+    else if (this.stage === 'loading' || this.stage === 'seeking') this.keepRunning();
   }
 
   pause(): void {
@@ -79,7 +95,7 @@ class PhoneAudioEngine implements AudioEngine {
 
   seek(toSec: number): void {
     this.targetSec = toSec;
-    if (this.stage !== 'empty' && this.stage !== 'loading') void this.goToTarget();
+    if (['seeking', 'starting', 'settled'].includes(this.stage)) void this.goToTarget();
   }
 
   setRate(rate: number): void {
@@ -88,7 +104,8 @@ class PhoneAudioEngine implements AudioEngine {
   }
 
   setVolume(volume: number): void {
-    this.player.volume = volume;
+    this.volume = volume;
+    this.mute(this.muted);
   }
 
   describe(nowPlaying: NowPlaying | undefined): void {
@@ -103,6 +120,21 @@ class PhoneAudioEngine implements AudioEngine {
     return this.commands.subscribe(listener);
   }
 
+  private mute(muted: boolean): void {
+    this.muted = muted;
+    this.player.volume = muted ? 0 : this.volume;
+  }
+
+  private keepRunning(): void {
+    this.mute(true);
+    void claimAudio();
+    try {
+      this.player.play();
+    } catch {
+      // iOS refuses during a phone call, which `start` will report.
+    }
+  }
+
   private async goToTarget(): Promise<void> {
     const turn = ++this.turn;
     this.stage = 'seeking';
@@ -112,6 +144,7 @@ class PhoneAudioEngine implements AudioEngine {
     if (turn !== this.turn) return;
     this.stage = 'settled';
     this.activity = undefined;
+    this.mute(false);
     if (this.wantsToPlay) await this.start();
   }
 
@@ -138,6 +171,8 @@ class PhoneAudioEngine implements AudioEngine {
   private take(event: AudioStatus): void {
     if (this.stage === 'empty') {
       this.passOnPlay(event);
+    } else if (this.stage === 'standing-by') {
+      return;
     } else if (event.error) {
       this.status.emit({ activity: 'failed', positionSec: event.currentTime });
     } else if (this.stage === 'loading') {
@@ -159,10 +194,12 @@ class PhoneAudioEngine implements AudioEngine {
 
   private finish(positionSec: number): void {
     const { turn } = this;
-    this.pause();
+    // Whether it pauses here or goes on to another lesson is the listener's to say.
     this.status.emit({ activity: 'ended', positionSec });
     // Left at its end, the lesson could not be played again from the lock screen.
-    if (turn === this.turn) this.seek(0);
+    if (turn !== this.turn) return;
+    this.pause();
+    this.seek(0);
   }
 
   private report(status: AudioStatus): void {

@@ -29,6 +29,12 @@ export function createAudioEngine(): AudioEngine {
     if (pendingSec === undefined && toSec !== audio.currentTime) audio.currentTime = toSec;
   }
 
+  function unload(): void {
+    audio.removeAttribute('src');
+    // Called during a tap, this also lets Safari play the source that is found a moment later.
+    audio.load();
+  }
+
   for (const event of STATUS_EVENTS) audio.addEventListener(event, report);
   audio.addEventListener('loadedmetadata', () => {
     // The length is known before this event comes, so a seek in between has been made already.
@@ -45,11 +51,8 @@ export function createAudioEngine(): AudioEngine {
       pendingSec = atSec;
       audio.src = uri;
     },
-    unload() {
-      audio.removeAttribute('src');
-      // Called during a tap, this also lets Safari play the source that is found a moment later.
-      audio.load();
-    },
+    unload,
+    standBy: unload,
     // Where autoplay is blocked, the status says that the lesson is still paused.
     play: () => void audio.play().catch((error: Error) => error.name !== 'AbortError' && report()),
     pause: () => audio.pause(),
@@ -59,7 +62,11 @@ export function createAudioEngine(): AudioEngine {
       audio.defaultPlaybackRate = rate;
       audio.playbackRate = rate;
     },
-    setVolume: (volume) => void (audio.volume = volume),
+    setVolume(volume) {
+      audio.volume = volume;
+      // Safari on iOS ignores the volume.
+      audio.muted = volume === 0;
+    },
     describe: describeToBrowser,
     onStatus: (listener) => status.subscribe(listener),
     onCommand: listenToBrowser,

@@ -49,7 +49,7 @@ export class LockScreen {
   }
 
   private metadata(): AudioMetadata {
-    const { title = strings.appName, section, track } = this.nowPlaying ?? {};
-    return { title, artist: section, albumTitle: track, artworkUrl: this.artworkUrl };
+    const { title = strings.appName, by, from, coverUri } = this.nowPlaying ?? {};
+    return { title, artist: by, albumTitle: from, artworkUrl: coverUri ?? this.artworkUrl };
   }
 }

@@ -21,9 +21,9 @@ export function describeToBrowser(nowPlaying: NowPlaying | undefined): void {
   session.metadata = nowPlaying
     ? new MediaMetadata({
         title: nowPlaying.title,
-        artist: nowPlaying.section,
-        album: nowPlaying.track,
-        artwork: [{ src: artworkAsset().uri, type: 'image/png' }],
+        artist: nowPlaying.by,
+        album: nowPlaying.from,
+        artwork: [{ src: nowPlaying.coverUri ?? artworkAsset().uri }],
       })
     : null;
 }

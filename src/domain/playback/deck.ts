@@ -2,11 +2,12 @@ import type { Lesson } from '../catalog/schema';
 import { Signal, State } from '../observable';
 import type { Clock } from '../ports';
 import type { AudioEngine, EngineStatus } from './audioEngine';
+import { revisesAfter, type Move, type MoveReason } from './moves';
 import { Playhead } from './playhead';
-import { seekable, type Moment } from './rules';
+import type { Recording } from './recording';
+import { seekable } from './rules';
 import { SourceLoader, type LessonMedia } from './sourceLoader';
-
-export type SeekReason = 'resume' | 'skip' | 'scrub' | 'jump' | 'return' | 'outside';
+import { Volume } from './volume';
 
 export interface PlaybackState {
   lessonId: string | null;
@@ -15,25 +16,33 @@ export interface PlaybackState {
   buffering: boolean;
   /** The stream broke, and nothing has been heard since. */
   interrupted: boolean;
+  /** The server answers, and yet the lesson's file will not play. */
+  unplayable: boolean;
+  /** A passage is held, so the playhead is not the learner's place. */
+  revising: boolean;
 }
 
-const EMPTY = { lessonId: null, playing: false, buffering: false, interrupted: false };
+const UNBROKEN = { interrupted: false, unplayable: false };
+const EMPTY = { ...UNBROKEN, lessonId: null, playing: false, buffering: false, revising: false };
 
 /** Holds one lesson on the engine, and tells the units that listen to it what happens. */
 export class Deck {
   readonly state = new State<PlaybackState>(EMPTY);
   readonly playhead: Playhead;
   readonly loader: SourceLoader;
+  readonly volume: Volume;
   /** The sound has stopped, for good or for a seek. The playhead is still where it stopped. */
   readonly halted = new Signal();
-  /** `fromSec` is undefined where the lesson has just been opened. */
-  readonly moved = new Signal<{ reason: SeekReason; fromSec?: number }>();
-  readonly left = new Signal<Moment>();
+  /** The place has been saved, and the playhead is about to leave it. */
+  readonly moving = new Signal<Move>();
+  readonly moved = new Signal<Move>();
+  /** Audio is playing, and what was heard has been counted. A listener may seek. */
+  readonly ticked = new Signal();
   readonly ended = new Signal<Lesson>();
   readonly broke = new Signal();
   /** A play or a seek from the lock screen or a headset. */
   readonly usedFromOutside = new Signal();
-  lesson?: Lesson;
+  recording?: Recording;
   private finished = false;
   /** The playhead was moved without the engine, which follows when it next plays. */
   private cued = false;
@@ -43,58 +52,57 @@ export class Deck {
     this.engine = deps.audioEngine;
     this.playhead = new Playhead(deps.clock);
     this.loader = new SourceLoader(deps);
+    this.volume = new Volume(this.engine);
     this.engine.onStatus((status) => this.take(status));
+  }
+
+  get lesson(): Lesson | undefined {
+    return this.recording?.lesson;
   }
 
   get playing(): boolean {
     return this.state.get().playing;
   }
 
-  open(lesson: Lesson, atSec: number, how: { reason: SeekReason; playing: boolean }): void {
-    this.leave();
-    this.lesson = lesson;
-    this.playhead.moveTo(seekable(lesson, atSec));
-    this.state.patch({ ...EMPTY, lessonId: lesson.id, playing: how.playing });
-    this.moved.emit({ reason: how.reason });
+  get revising(): boolean {
+    return this.state.get().revising;
+  }
+
+  /** Goes to a second of any recording. A lesson that is playing goes on playing. */
+  goTo(recording: Recording, atSec: number, reason: MoveReason): void {
+    const toSec = seekable(recording, atSec);
+    if (recording.lesson.id === this.lesson?.id && recording.version === this.recording?.version) {
+      return this.seek(toSec, reason);
+    }
+    this.halt();
+    this.move({ reason, recording, toSec });
     this.load();
   }
 
   close(): void {
-    this.leave();
+    this.halt();
+    this.drop();
+  }
+
+  /** Closes without saving the place. */
+  drop(): void {
+    this.recording = undefined;
+    this.finished = false;
+    this.loader.unload();
     this.playhead.moveTo(0);
     this.state.patch(EMPTY);
   }
 
-  /** Closes, and tells nothing that would be saved. */
-  drop(): void {
-    this.lesson = undefined;
-    this.finished = false;
-    this.loader.unload();
-    this.close();
-  }
-
-  /** Takes the catalog's newer version of the lesson. Its old recording may be gone. */
-  replace(lesson: Lesson): void {
-    const rerecorded = lesson.audioUrl !== this.lesson?.audioUrl;
-    if (rerecorded) this.halt();
-    this.lesson = lesson;
-    if (!rerecorded) return;
-    // Held at the end of a shorter recording, it would complete unheard.
-    const { sec } = this.playhead;
-    this.move(sec < lesson.durationSec ? seekable(lesson, sec) : 0, 'resume');
-    this.load();
-  }
-
   /** Fetches the lesson's audio afresh, at the playhead. */
   load(): void {
-    const { lesson } = this;
-    if (!lesson) return;
+    const { recording } = this;
+    if (!recording) return;
     this.halt();
     this.state.patch({ buffering: this.playing });
-    this.loader.load(lesson, {
+    this.loader.load(recording.lesson, {
       onReady: (uri) => {
         this.cued = false;
-        this.engine.load(uri, seekable(lesson, this.playhead.sec));
+        this.engine.load(uri, seekable(recording, this.playhead.sec));
         if (this.playing) this.engine.play();
       },
       onFailure: () => this.breakOff(),
@@ -119,16 +127,27 @@ export class Deck {
     this.halt();
   }
 
-  seek(toSec: number, reason: SeekReason): void {
-    if (!this.lesson) return;
-    this.move(seekable(this.lesson, toSec), reason);
-    if (this.loader.stage === 'loaded') this.seekEngine();
+  seek(toSec: number, reason: MoveReason): void {
+    const { recording, finished } = this;
+    if (!recording) return;
+    this.moveWithin(recording, seekable(recording, toSec), reason);
+    if (this.loader.stage !== 'loaded') return;
+    this.seekEngine();
+    // An engine stops by itself at the end of its source.
+    if (finished && this.playing) this.engine.play();
   }
 
   /** Shows a paused lesson at a place that was saved elsewhere, and fetches nothing. */
   cue(atSec: number): void {
+    if (!this.recording) return;
     this.cued = true;
-    this.move(atSec, 'resume');
+    this.moveWithin(this.recording, atSec, 'resume');
+  }
+
+  /** Counts and saves all that has been heard so far. */
+  halt(): void {
+    this.playhead.halt();
+    this.halted.emit();
   }
 
   /** Gives up the stream, and keeps the place. */
@@ -140,62 +159,57 @@ export class Deck {
   }
 
   private take({ activity, positionSec }: EngineStatus): void {
-    if (this.loader.stage !== 'loaded') return;
+    const { recording } = this;
+    if (!recording || this.loader.stage !== 'loaded') return;
     if (activity === 'failed') return this.breakOff();
-    if (activity === 'ended') return this.end();
+    if (activity === 'ended') return this.end(recording);
     const playing = activity !== 'paused';
     if (!playing && (this.finished || this.cued)) return;
     const started = playing && !this.playing;
     const moved = !this.playhead.couldReach(positionSec);
     if (started || moved) this.usedFromOutside.emit();
     const sounding = activity === 'playing';
-    this.state.patch({
-      playing,
-      buffering: activity === 'buffering',
-      ...(sounding && { interrupted: false }),
-    });
+    this.state.patch({ playing, buffering: activity === 'buffering', ...(sounding && UNBROKEN) });
     if (this.cued) return this.seekEngine();
-    if (moved || this.finished) this.move(positionSec, this.finished ? 'resume' : 'outside');
+    if (moved || this.finished) {
+      const restarts = this.finished && !this.revising;
+      this.moveWithin(recording, positionSec, restarts ? 'resume' : 'outside');
+    }
     this.playhead.advance(positionSec, sounding);
     if (!sounding) this.halted.emit();
+    else if (this.playing) this.ticked.emit();
   }
 
-  private end(): void {
-    const { lesson } = this;
-    if (!lesson || !this.playing) return;
+  private end({ lesson, durationSec }: Recording): void {
+    if (!this.playing) return;
     // A stream that is cut short may look like an ending.
-    if (!this.playhead.couldReach(lesson.durationSec)) return this.breakOff();
+    if (!this.playhead.couldReach(durationSec)) return this.breakOff();
     this.finished = true;
-    this.playhead.advance(Math.max(lesson.durationSec, this.playhead.sec), false);
+    this.playhead.advance(Math.max(durationSec, this.playhead.sec), false);
     this.ended.emit(lesson);
     if (this.finished) this.pause();
   }
 
-  private move(toSec: number, reason: SeekReason): void {
+  private moveWithin(recording: Recording, toSec: number, reason: MoveReason): void {
     this.halt();
-    const fromSec = this.playhead.sec;
+    this.move({ reason, recording, toSec, fromSec: this.playhead.sec });
+  }
+
+  private move(move: Move): void {
+    this.moving.emit(move);
+    this.recording = move.recording;
     this.finished = false;
-    this.playhead.moveTo(toSec);
-    this.moved.emit({ reason, fromSec });
+    this.playhead.moveTo(move.toSec);
+    this.state.patch({
+      ...(move.fromSec === undefined && UNBROKEN),
+      lessonId: move.recording.lesson.id,
+      revising: revisesAfter(move.reason, this.revising),
+    });
+    this.moved.emit(move);
   }
 
   private seekEngine(): void {
     this.cued = false;
     this.engine.seek(this.playhead.sec);
-  }
-
-  private halt(): void {
-    this.playhead.halt();
-    this.halted.emit();
-  }
-
-  private leave(): void {
-    const { lesson } = this;
-    if (!lesson) return;
-    this.halt();
-    this.loader.unload();
-    this.lesson = undefined;
-    this.finished = false;
-    this.left.emit({ lessonId: lesson.id, positionSec: this.playhead.sec });
   }
 }

@@ -1,7 +1,11 @@
 import type { Foundation } from '../foundation';
+import { furthestIn, placeIn } from '../progress/place';
 import { isPastCompletion } from '../progress/rules';
 import type { Deck } from './deck';
-import { resumeSecond, savedPlace } from './rules';
+import { goesToOwnPlace } from './moves';
+import type { Heard } from './playhead';
+import type { Recording } from './recording';
+import { resumeSecond } from './rules';
 
 /** With whole seconds stored, and a second between statuses at 2x, this keeps within 5 s. */
 const SAVE_EVERY_SEC = 3;
@@ -16,6 +20,7 @@ export class PlaceKeeper {
   /** The record's position as last seen, to tell another writer's change from our own. */
   private recordSec?: number;
   private heardSinceSave = false;
+  private listenedMs = 0;
   /** Unmarked while playing its last tenth: saving there would complete it again. */
   private unmarked = false;
 
@@ -23,12 +28,12 @@ export class PlaceKeeper {
     private readonly deck: Deck,
     private readonly deps: Deps,
   ) {
-    deck.playhead.heard.subscribe(() => this.takeHeard());
+    deck.playhead.heard.subscribe((heard) => this.takeHeard(heard));
     deck.halted.subscribe(() => this.save());
     deck.ended.subscribe(() => this.save());
-    deck.moved.subscribe(({ reason, fromSec }) => {
-      if (fromSec === undefined || !this.isPastCompletion(deck.playhead.sec)) this.unmarked = false;
-      this.takeMove(reason === 'resume');
+    deck.moved.subscribe(({ reason, fromSec, toSec }) => {
+      if (fromSec === undefined || !this.isPastCompletion(toSec)) this.unmarked = false;
+      this.takeMove(goesToOwnPlace(reason));
     });
     deps.lifecycle.onChange(() => this.save());
     deps.records.progress.touched.subscribe(() => this.followRecord());
@@ -37,59 +42,71 @@ export class PlaceKeeper {
     });
   }
 
-  placeSec(): number {
-    return Math.floor(Math.max(this.deck.playhead.sec, this.resumedSec));
+  /** Undefined while a passage is held, which moves no place. */
+  private get studied(): Recording | undefined {
+    return this.deck.revising ? undefined : this.deck.recording;
   }
 
   private get record() {
     return this.deck.lesson && this.deps.records.progress.find(this.deck.lesson.id);
   }
 
-  private takeHeard(): void {
+  private placeSec(): number {
+    return Math.floor(Math.max(this.deck.playhead.sec, this.resumedSec));
+  }
+
+  private takeHeard({ fromMs, toMs }: Heard): void {
+    const { studied, record } = this;
+    if (!studied) return;
+    this.listenedMs += toMs - fromMs;
     if (this.deck.playhead.sec < this.resumedSec) return;
     this.heardSinceSave = true;
     const place = this.placeSec();
     const completes =
-      this.isPastCompletion(place) && !this.isPastCompletion(this.record?.maxPositionSec ?? 0);
+      this.isPastCompletion(place) &&
+      !record?.completed &&
+      !this.isPastCompletion(record ? furthestIn(studied.lesson, record, studied.version) : 0);
     if (completes || place - this.savedSec >= SAVE_EVERY_SEC) this.save();
   }
 
   private takeMove(resumed: boolean): void {
-    const { lesson } = this.deck;
-    if (!lesson) return;
+    const { studied, record } = this;
+    if (!studied) return;
     this.heardSinceSave = false;
-    this.recordSec = this.record?.positionSec;
-    const saved = savedPlace(lesson, this.record);
-    const atSavedPlace = resumed && this.deck.playhead.sec === resumeSecond(lesson, this.record);
-    this.resumedSec = atSavedPlace ? saved : 0;
+    this.listenedMs = 0;
+    this.recordSec = record?.positionSec;
+    const atSavedPlace = resumed && this.deck.playhead.sec === resumeSecond(studied, record);
+    this.resumedSec = atSavedPlace ? placeIn(studied, record) : 0;
     this.savedSec = resumed ? this.placeSec() : -1;
     this.save();
   }
 
   private save(): void {
-    const { lesson } = this.deck;
+    const { studied, heardSinceSave: heard, listenedMs } = this;
     const place = this.placeSec();
-    const heard = this.heardSinceSave;
-    if (!lesson || (place === this.savedSec && !heard)) return;
+    if (!studied || (place === this.savedSec && !heard)) return;
     if (this.unmarked && !this.record?.completed) return;
+    const { lesson, version, durationSec } = studied;
     this.savedSec = place;
-    this.recordSec = Math.min(place, lesson.durationSec);
+    this.recordSec = Math.min(place, durationSec);
     this.heardSinceSave = false;
-    void this.deps.progress.savePosition(lesson, place, { heard });
+    this.listenedMs = 0;
+    const listenedSec = Math.round(listenedMs) / 1000;
+    void this.deps.progress.savePosition(lesson, place, { heard, version, listenedSec });
   }
 
   /** Another tab, a restored backup or unmarking may move the place of a lesson that is paused. */
   private followRecord(): void {
-    const { deck, record } = this;
-    if (!deck.lesson || !record || record.positionSec === this.recordSec) return;
+    const { deck, studied, record } = this;
+    if (!studied || !record || record.positionSec === this.recordSec) return;
     this.recordSec = record.positionSec;
     if (deck.playing) return;
     this.savedSec = this.placeSec();
     this.heardSinceSave = false;
-    deck.cue(resumeSecond(deck.lesson, record));
+    deck.cue(resumeSecond(studied, record));
   }
 
   private isPastCompletion(sec: number): boolean {
-    return isPastCompletion(sec, this.deck.lesson?.durationSec ?? Infinity);
+    return isPastCompletion(sec, this.deck.recording?.durationSec ?? Infinity);
   }
 }

@@ -1,16 +1,25 @@
 import type { Lesson } from '../catalog/schema';
+import type { Version } from '../catalog/versions';
 import type { Foundation } from '../foundation';
+import type { Moment } from '../moment';
 import type { Observable } from '../observable';
 import type { AudioEngine, RemoteCommand } from './audioEngine';
-import { Deck, type PlaybackState, type SeekReason } from './deck';
-import { preferDownloadedCopy } from './downloadedCopy';
+import { Deck, type PlaybackState } from './deck';
+import { DetourKeeper } from './detourKeeper';
+import { followRecording } from './followRecording';
 import { countListeningTime } from './listeningTime';
+import type { MoveReason } from './moves';
+import { showNowPlaying } from './nowPlaying';
+import type { Passage } from './passage';
 import { PlaceKeeper } from './placeKeeper';
-import { ReturnPoints } from './returnPoints';
+import type { Recording } from './recording';
+import { Revision } from './revision';
 import { nextSpeed, resumeSecond, SKIP_SEC } from './rules';
+import { skipSilence } from './skipSilence';
 import { SleepTimer } from './sleepTimer';
 import type { LessonMedia } from './sourceLoader';
 import { StreamRecovery } from './streamRecovery';
+import { WayBack } from './wayBack';
 
 export type PlaybackDeps = Foundation & { audioEngine: AudioEngine; media: LessonMedia };
 
@@ -20,60 +29,96 @@ export class PlaybackService {
   /** Changes several times a second, so it is kept apart from `state`. */
   readonly position: Observable<{ sec: number }>;
   readonly sleepTimer: SleepTimer;
+  readonly revision: Revision;
   private readonly deck: Deck;
-  private readonly place: PlaceKeeper;
-  private readonly returnPoints: ReturnPoints;
+  private readonly way: WayBack;
+  private readonly detours: DetourKeeper;
 
   constructor(private readonly deps: PlaybackDeps) {
     const deck = (this.deck = new Deck(deps));
     this.state = deck.state;
     this.position = deck.playhead.position;
-    this.place = new PlaceKeeper(deck, deps);
-    this.returnPoints = new ReturnPoints(deck, deps);
+    // The place is saved before any other unit hears of a move.
+    new PlaceKeeper(deck, deps);
+    this.way = new WayBack(deps);
+    this.detours = new DetourKeeper(deck, this.way, deps);
     this.sleepTimer = new SleepTimer(deck, deps);
-    countListeningTime(deck, deps);
-    preferDownloadedCopy(deck, deps);
+    this.revision = new Revision(deck, {
+      recordingOf: (lessonId) => this.way.recordingOf(lessonId),
+      canOpen: (lessonId) => deps.media.canOpen(lessonId),
+    });
     new StreamRecovery(deck, deps);
+    countListeningTime(deck, deps);
+    followRecording(deck, deps);
+    skipSilence(deck, deps);
+    showNowPlaying(deck, deps);
 
-    this.sleepTimer.slept.subscribe((moment) => this.returnPoints.keepSleep(moment));
+    this.sleepTimer.fadeBegan.subscribe(() => this.detours.beginFade());
+    this.sleepTimer.fadeEnded.subscribe(({ asleep }) => this.detours.endFade(asleep));
     deck.ended.subscribe((lesson) => this.advanceFrom(lesson));
-    deck.moved.subscribe(({ fromSec }) => fromSec === undefined && this.describe());
     deps.audioEngine.onCommand((command) => this.obey(command));
     deps.records.settings.subscribe(() => this.applySpeed());
     deps.catalog.state.subscribe(() => this.followCatalog());
-    let lastLessonId = deps.records.listening.get().lessonId;
+    let lastLessonId = this.way.listening.lessonId;
     deps.records.listening.subscribe(({ lessonId }) => {
-      // A restored backup, or another tab, may give an empty player its lesson.
-      const changed = lessonId !== lastLessonId;
+      // A restored backup, or another tab, may give an idle player its lesson.
+      const changed = lessonId !== lastLessonId && lessonId !== deck.lesson?.id;
       lastLessonId = lessonId;
-      if (changed && !deck.lesson) this.followCatalog();
+      if (changed && !deck.playing && !deck.revising) this.holdStudied();
     });
     deps.storage.erasing.subscribe(() => {
       this.sleepTimer.forget();
       deck.drop();
-      this.describe();
     });
     this.applySpeed();
-    this.followCatalog();
+    this.holdStudied();
   }
 
   /** The exact second now. */
   positionSec(): number {
-    return Math.min(this.deck.playhead.exactSec(), this.deck.lesson?.durationSec ?? 0);
+    return Math.min(this.deck.playhead.exactSec(), this.deck.recording?.durationSec ?? 0);
   }
 
-  /** Plays from the learner's place or, for a note or link, from `atSec` exactly. */
-  play(lessonId: string, { atSec }: { atSec?: number } = {}): void {
+  /** The whole second now, with the version of the audio that it is a second of. */
+  moment(): (Moment & { version: Version }) | undefined {
+    const { recording } = this.deck;
+    const timeSec = Math.floor(this.positionSec());
+    return recording && { lessonId: recording.lesson.id, timeSec, version: recording.version };
+  }
+
+  /** Plays from the learner's place or, for a note or link, from `atSec` exactly, up to `endSec`. */
+  play(lessonId: string, { atSec, endSec }: { atSec?: number; endSec?: number | null } = {}): void {
+    if (atSec !== undefined && endSec && endSec > atSec) {
+      return void this.playPassage({ lessonId, timeSec: atSec, endSec });
+    }
     const { deck } = this;
-    const lesson = this.deps.catalog.current?.lesson(lessonId);
-    if (!lesson) return;
+    const recording = this.way.recordingOf(lessonId);
+    if (!recording) return;
     this.sleepTimer.noticeLearner();
-    if (atSec !== undefined) {
-      const from = deck.lesson && { lessonId: deck.lesson.id, positionSec: this.place.placeSec() };
-      this.returnPoints.keepJump(from, lesson, atSec);
-      this.goTo(lesson, atSec, 'jump', true);
-    } else if (deck.lesson?.id === lessonId && deck.playing) deck.play();
-    else this.resume(lesson, true);
+    const held = deck.lesson?.id === lessonId && !deck.revising;
+    if (atSec !== undefined) deck.goTo(recording, atSec, 'jump');
+    else if (!held || !deck.playing) this.goToPlace(recording, held ? 'resume' : 'switch');
+    this.playOn();
+  }
+
+  /** Moves neither the learner's place nor completion. False if none of them can be played. */
+  playPassages(passages: readonly Passage[]): boolean {
+    this.sleepTimer.noticeLearner();
+    return this.revision.start(passages);
+  }
+
+  playPassage(passage: Passage): boolean {
+    return this.playPassages([passage]);
+  }
+
+  /** Returns, paused, to where the learner was studying. */
+  leavePassages(): void {
+    const { deck } = this;
+    if (!deck.revising || !deck.recording) return;
+    deck.pause();
+    // Someone who came by a shared link has no lesson of their own yet, and is left with this one.
+    if (this.way.listening.lessonId === null) this.goToPlace(deck.recording, 'resume');
+    else this.holdStudied();
   }
 
   toggle(): void {
@@ -89,24 +134,34 @@ export class PlaybackService {
     this.obey({ type: 'play' });
   }
 
-  /** Saves the place, and empties the player. */
+  /** Saves the place, and empties the player. Continue still offers the lesson. */
   stop(): void {
+    this.sleepTimer.cancel();
     this.deck.close();
-    this.describe();
-    this.remember();
+    this.way.store({ closed: true });
   }
 
   skip(way: keyof typeof SKIP_SEC): void {
-    this.seek(this.positionSec() + (way === 'back' ? -SKIP_SEC.back : SKIP_SEC.forward), 'skip');
+    this.sleepTimer.noticeLearner();
+    const toSec = this.positionSec() + (way === 'back' ? -SKIP_SEC.back : SKIP_SEC.forward);
+    if (this.deck.revising) this.revision.seek(toSec);
+    else this.deck.seek(toSec, 'skip');
   }
 
+  /** A scrub out of a held passage is a jump, like any other to a moment of the lesson. */
   scrubTo(sec: number): void {
-    this.seek(sec, 'scrub');
+    const { passage } = this.revision.state.get();
+    this.sleepTimer.noticeLearner();
+    if (passage && sec >= passage.timeSec && sec <= passage.endSec) return this.revision.seek(sec);
+    this.deck.seek(sec, passage ? 'jump' : 'scrub');
+    this.remember();
   }
 
   playNeighbour(step: 1 | -1): void {
-    const neighbour = this.deck.lesson && this.playableNeighbour(this.deck.lesson, step);
-    if (neighbour) this.play(neighbour.id);
+    const { lesson } = this.deck;
+    if (this.revision.state.get().passages.length > 1) return this.revision.step(step);
+    const neighbour = lesson && this.deps.catalog.current?.neighbourOf(lesson.id, step);
+    if (neighbour && this.deps.media.canOpen(neighbour.id)) this.play(neighbour.id);
   }
 
   cycleSpeed(): void {
@@ -114,47 +169,40 @@ export class PlaybackService {
     void settings.patch({ speed: nextSpeed(settings.get().speed) });
   }
 
-  /** Goes to the place that `offeredPoint` names. */
+  /** Goes to the place that `offerOf` names, and undoes what was done since it was left. */
   goBack(): void {
-    const point = this.returnPoints.take();
-    const lesson = point && this.deps.catalog.current?.lesson(point.lessonId);
-    if (lesson) this.goTo(lesson, point.positionSec, 'return', this.deck.playing);
+    this.detours.goBack((recording, atSec) => {
+      this.deck.goTo(recording, atSec, 'return');
+      this.remember();
+    });
   }
 
   stayHere(): void {
-    this.returnPoints.dismiss();
+    this.way.dismiss();
   }
 
-  private seek(toSec: number, reason: SeekReason): void {
-    this.sleepTimer.noticeLearner();
-    this.deck.seek(toSec, reason);
-  }
-
-  private resume(lesson: Lesson, playing: boolean): void {
-    const atSec = resumeSecond(lesson, this.deps.records.progress.find(lesson.id));
-    this.goTo(lesson, atSec, 'resume', playing);
-  }
-
-  private goTo(lesson: Lesson, atSec: number, reason: SeekReason, playing: boolean): void {
-    const { deck } = this;
-    if (deck.lesson?.id !== lesson.id) deck.open(lesson, atSec, { reason, playing });
-    else {
-      // A lesson that is ready at its place must not lose its buffer to a seek.
-      if (reason !== 'resume' || atSec !== deck.playhead.sec) deck.seek(atSec, reason);
-      if (playing) deck.play();
-    }
+  private playOn(): void {
+    if (this.deck.revising) return this.revision.play();
+    this.deck.play();
     this.remember();
   }
 
-  private advanceFrom(lesson: Lesson): void {
-    if (this.sleepTimer.endWithLesson() || !this.deck.playing) return;
-    const next = this.playableNeighbour(lesson, 1);
-    if (next && this.deps.records.settings.get().autoAdvance) this.resume(next, true);
+  private goToPlace(recording: Recording, reason: MoveReason): void {
+    const { deck } = this;
+    const atSec = resumeSecond(recording, this.deps.records.progress.find(recording.lesson.id));
+    // A lesson that is ready at its place must not lose its buffer to a seek.
+    const ready = deck.lesson?.id === recording.lesson.id && atSec === deck.playhead.sec;
+    if (!ready || deck.revising) deck.goTo(recording, atSec, reason);
   }
 
-  private playableNeighbour(lesson: Lesson, step: 1 | -1): Lesson | undefined {
-    const neighbour = this.deps.catalog.current?.neighbourOf(lesson.id, step);
-    return neighbour && this.deps.media.canOpen(neighbour.id) ? neighbour : undefined;
+  /** Offline too: the next lesson then says that it waits for the connection, and starts with it. */
+  private advanceFrom(lesson: Lesson): void {
+    const { deck, deps } = this;
+    if (deck.revising || this.sleepTimer.endWithLesson() || !deck.playing) return;
+    const next = this.way.recordingOf(deps.catalog.current?.neighbourOf(lesson.id, 1)?.id);
+    if (!next || !deps.records.settings.get().autoAdvance) return;
+    this.goToPlace(next, 'advance');
+    this.remember();
   }
 
   private obey(command: RemoteCommand): void {
@@ -164,15 +212,13 @@ export class PlaybackService {
     else if (command.type !== 'play') this.playNeighbour(command.type === 'next' ? 1 : -1);
     else {
       this.sleepTimer.noticeLearner();
-      this.deck.play();
-      this.remember();
+      this.playOn();
     }
   }
 
   private remember(): void {
-    const { listening } = this.deps.records;
-    const lessonId = this.deck.lesson?.id ?? null;
-    if (listening.get().lessonId !== lessonId) void listening.patch({ lessonId });
+    const { lesson, revising } = this.deck;
+    if (lesson && !revising) this.way.store({ lessonId: lesson.id, closed: undefined });
   }
 
   private applySpeed(): void {
@@ -182,26 +228,18 @@ export class PlaybackService {
     this.deps.audioEngine.setRate(speed);
   }
 
-  /** Takes up the last lesson once the catalog has it, and follows a publisher's changes to it. */
-  private followCatalog(): void {
-    const { deck } = this;
-    const held = deck.lesson;
-    const lessonId = held?.id ?? this.deps.records.listening.get().lessonId;
-    const lesson = lessonId === null ? undefined : this.deps.catalog.current?.lesson(lessonId);
-    if (!lesson) deck.close();
-    else if (!held) this.resume(lesson, false);
-    else deck.replace(lesson);
-    this.describe();
+  /** Holds the lesson being studied, ready at its place. */
+  private holdStudied(): void {
+    const { lessonId, closed } = this.way.listening;
+    const recording = closed ? undefined : this.way.recordingOf(lessonId);
+    if (recording) this.goToPlace(recording, 'resume');
+    else if (this.deck.lesson) this.deck.close();
   }
 
-  private describe(): void {
-    const place = this.deck.lesson && this.deps.catalog.current?.locate(this.deck.lesson.id);
-    this.deps.audioEngine.describe(
-      place && {
-        title: place.lesson.title,
-        section: place.section.title,
-        track: place.track.title,
-      },
-    );
+  /** The catalog may bring the last lesson after the launch, or take away the one that is held. */
+  private followCatalog(): void {
+    const { lesson } = this.deck;
+    if (lesson && !this.deps.catalog.current?.lesson(lesson.id)) this.deck.close();
+    if (!this.deck.lesson) this.holdStudied();
   }
 }

@@ -2,12 +2,15 @@ import { clamp } from '@/core/numbers';
 
 import type { Foundation } from '../foundation';
 import { Signal, State, type Unsubscribe } from '../observable';
-import type { AudioEngine } from './audioEngine';
 import type { Deck } from './deck';
-import type { Moment } from './rules';
 
 export const SLEEP_MINUTES = [15, 30, 45, 60, 90] as const;
 const FADE_SEC = 300;
+/** A timer may begin inside its fade, and the touches that follow setting it must not cancel it. */
+const GRACE_MS = 10_000;
+/** "End of lesson" lapses once nothing has played for this long. */
+const UNUSED_MS = 60 * 60_000;
+const RENEW_EVERY_MS = 5 * 60_000;
 
 export type SleepChoice = (typeof SLEEP_MINUTES)[number] | 'end';
 
@@ -21,51 +24,57 @@ export interface SleepState {
 
 const OFF: SleepState = { endsAtMs: null, endOfLesson: false, choice: null, fading: false };
 
-type Deps = Pick<Foundation, 'records' | 'clock' | 'lifecycle'> & { audioEngine: AudioEngine };
-
 /**
  * Fades the lesson out and stops it. It runs on the engine's statuses, since Android stops timers.
  * The settings only carry it over a relaunch: another tab must not clear it under a sleeper.
  */
 export class SleepTimer {
   readonly state = new State(OFF);
-  /** The timer stopped a lesson. Tells where the fade began. */
-  readonly slept = new Signal<Moment>();
+  readonly fadeBegan = new Signal();
+  readonly fadeEnded = new Signal<{ asleep: boolean }>();
+  /** A touch has cancelled the timer. */
   readonly woken = new Signal();
   private fadeSec = FADE_SEC;
-  private fadeBegan?: Moment;
+  private setAtMs = -Infinity;
+  private lapsesAtMs = 0;
   private cancelAlarm?: Unsubscribe;
 
   constructor(
     private readonly deck: Deck,
-    private readonly deps: Deps,
+    private readonly deps: Pick<Foundation, 'records' | 'clock' | 'lifecycle'>,
   ) {
+    // For "end of lesson", `endsAt` is when it lapses.
     const { endsAt, endOfLesson } = deps.records.settings.get().sleepTimer;
+    this.lapsesAtMs = endsAt ? Date.parse(endsAt) : 0;
     if (endOfLesson) this.run({ endOfLesson, choice: 'end' });
     else if (endsAt) this.run({ endsAtMs: Date.parse(endsAt) });
+    this.dropIfLapsed();
 
     deck.playhead.heard.subscribe(() => this.review());
     deck.loader.starting.subscribe(() => this.review());
     deps.lifecycle.onChange(() => this.review());
     deck.usedFromOutside.subscribe(() => this.noticeLearner());
-    deck.moved.subscribe(() => {
-      if (this.state.get().endOfLesson) this.run(this.state.get());
+    deck.moved.subscribe(({ reason }) => {
+      if (this.state.get().endOfLesson && reason !== 'silence') this.runToLessonEnd();
     });
   }
 
   start(choice: SleepChoice): void {
-    if (choice === 'end') this.run({ endOfLesson: true, choice });
-    else this.run({ endsAtMs: this.deps.clock.now() + choice * 60_000, choice });
+    this.setAtMs = this.deps.clock.now();
+    this.lapsesAtMs = this.setAtMs + UNUSED_MS;
+    if (choice === 'end') this.runToLessonEnd();
+    else this.run({ endsAtMs: this.setAtMs + choice * 60_000, choice });
     this.store();
   }
 
   cancel(): void {
-    this.forget();
+    this.run(OFF);
     this.store();
   }
 
   /** Stops the timer and stores nothing. */
   forget(): void {
+    this.state.patch(OFF);
     this.run(OFF);
   }
 
@@ -78,9 +87,11 @@ export class SleepTimer {
 
   /** The learner is awake, so a fade must not go on. */
   noticeLearner(): void {
+    this.dropIfLapsed();
     const left = this.leftSec();
     const { fading, endOfLesson } = this.state.get();
     if (left === undefined || !(fading || (!endOfLesson && left <= FADE_SEC))) return;
+    if (this.deps.clock.now() - this.setAtMs < GRACE_MS) return;
     this.cancel();
     if (left > 0) this.woken.emit();
   }
@@ -92,49 +103,83 @@ export class SleepTimer {
     return endOfLesson;
   }
 
+  /** A repeated passage never comes to the lesson's end, so it gets the time that that would take. */
+  private runToLessonEnd(): void {
+    this.run({ endOfLesson: true, choice: 'end' });
+    if (!this.deck.revising) return;
+    const endsAtMs = this.deps.clock.now() + Math.ceil(this.remainingSec() ?? 0) * 1000;
+    this.run({ endsAtMs, choice: 'end' });
+    this.store();
+  }
+
   private run(timer: Partial<SleepState>): void {
-    const { clock, audioEngine } = this.deps;
-    this.cancelAlarm?.();
-    this.fadeBegan = undefined;
+    if (this.state.get().fading) this.fadeEnded.emit({ asleep: false });
     this.state.patch({ ...OFF, ...timer, fading: false });
     this.fadeSec = clamp(this.leftSec() ?? FADE_SEC, 1, FADE_SEC);
-    audioEngine.setVolume(1);
-    const { endsAtMs } = this.state.get();
-    // For a lesson that is paused or stalled, and so sends no status.
-    if (endsAtMs) this.cancelAlarm = clock.after(endsAtMs - clock.now(), () => this.review());
+    this.deck.volume.fade(1);
+    this.setAlarm();
+  }
+
+  /** For a lesson that is paused or stalled, and so sends no status. */
+  private setAlarm(): void {
+    const { clock } = this.deps;
+    const atMs = this.deadlineMs();
+    this.cancelAlarm?.();
+    if (atMs !== null) this.cancelAlarm = clock.after(atMs - clock.now(), () => this.review());
+  }
+
+  private deadlineMs(): number | null {
+    const { endsAtMs, endOfLesson } = this.state.get();
+    return endOfLesson ? this.lapsesAtMs : endsAtMs;
   }
 
   /** For the end of a lesson, these are seconds of audio. */
   private leftSec(): number | undefined {
     const { endsAtMs, endOfLesson } = this.state.get();
     if (endsAtMs !== null) return (endsAtMs - this.deps.clock.now()) / 1000;
-    const { lesson, playhead } = this.deck;
-    return endOfLesson && lesson ? lesson.durationSec - playhead.sec : undefined;
+    const { recording, playhead } = this.deck;
+    return endOfLesson && recording ? recording.durationSec - playhead.sec : undefined;
+  }
+
+  private dropIfLapsed(): void {
+    if (this.state.get().endOfLesson && this.deps.clock.now() >= this.lapsesAtMs) this.cancel();
   }
 
   private review(): void {
+    this.dropIfLapsed();
     const left = this.leftSec();
-    const { lesson, playhead, playing } = this.deck;
+    const { endOfLesson, fading } = this.state.get();
     if (left === undefined) return;
-    if (left <= 0 && !this.state.get().endOfLesson) return this.finish();
-    if (left > this.fadeSec || !lesson || !playing) return;
-    this.fadeBegan ??= { lessonId: lesson.id, positionSec: Math.floor(playhead.sec) };
+    if (left <= 0 && !endOfLesson) return this.finish();
+    if (!this.deck.playing) return;
+    if (endOfLesson) this.renew();
+    if (left > this.fadeSec) return;
     this.state.patch({ fading: true });
-    this.deps.audioEngine.setVolume(clamp(left / this.fadeSec, 0, 1));
+    if (!fading) this.fadeBegan.emit();
+    this.deck.volume.fade(clamp(left / this.fadeSec, 0, 1));
+  }
+
+  private renew(): void {
+    const lapsesAtMs = this.deps.clock.now() + UNUSED_MS;
+    if (lapsesAtMs - this.lapsesAtMs < RENEW_EVERY_MS) return;
+    this.lapsesAtMs = lapsesAtMs;
+    this.setAlarm();
+    this.store();
   }
 
   private finish(): void {
-    const { fadeBegan } = this;
+    const { fading } = this.state.get();
     // Pausing reports the last moment heard, which must find no timer to review.
     this.state.patch(OFF);
     this.deck.pause();
+    if (fading) this.fadeEnded.emit({ asleep: true });
     this.cancel();
-    if (fadeBegan) this.slept.emit(fadeBegan);
   }
 
   private store(): void {
-    const { endsAtMs, endOfLesson } = this.state.get();
-    const endsAt = endsAtMs === null ? null : new Date(endsAtMs).toISOString();
+    const atMs = this.deadlineMs();
+    const endsAt = atMs === null ? null : new Date(atMs).toISOString();
+    const { endOfLesson } = this.state.get();
     void this.deps.records.settings.patch({ sleepTimer: { endsAt, endOfLesson } });
   }
 }

@@ -2,14 +2,22 @@ import type { Lesson } from '../catalog/schema';
 import { Signal } from '../observable';
 import type { AudioEngine } from './audioEngine';
 
-interface Source {
+export interface Source {
   uri: string;
+  local: boolean;
   release(): void;
+}
+
+interface Outcomes {
+  onReady(uri: string): void;
+  onFailure(): void;
 }
 
 export interface LessonMedia {
   canOpen(lessonId: string): boolean;
   sourceOf(lesson: Lesson): Promise<Source>;
+  pictureOf(path: string): Promise<Source>;
+  readJson(path: string): Promise<unknown>;
 }
 
 /** Finds a lesson's audio. Of several requests in quick succession, only the last is answered. */
@@ -21,9 +29,10 @@ export class SourceLoader {
 
   constructor(private readonly deps: { audioEngine: AudioEngine; media: LessonMedia }) {}
 
-  load(lesson: Lesson, then: { onReady(uri: string): void; onFailure(): void }): void {
-    this.unload();
+  load(lesson: Lesson, then: Outcomes): void {
     this.stage = 'finding';
+    this.deps.audioEngine.standBy();
+    this.letGo();
     this.starting.emit();
     const { turn } = this;
     this.deps.media.sourceOf(lesson).then(
@@ -38,9 +47,13 @@ export class SourceLoader {
   }
 
   unload(): void {
-    this.turn++;
     this.stage = 'empty';
     this.deps.audioEngine.unload();
+    this.letGo();
+  }
+
+  private letGo(): void {
+    this.turn++;
     this.source?.release();
     this.source = undefined;
   }

@@ -17,7 +17,7 @@ type Deps = Pick<Foundation, 'connection' | 'clock'> & { media: LessonMedia };
 export class StreamRecovery {
   private brokeAtMs?: number;
   private attempts = 0;
-  /** Stalled with the server out of reach. It is left to wait: iOS suspends an app that pauses. */
+  /** Stalled with the server out of reach. The engine keeps waiting: iOS suspends a paused app. */
   private starved = false;
   private stallTimers: Unsubscribe[] = [];
   private cancelRetry?: Unsubscribe;
@@ -28,7 +28,7 @@ export class StreamRecovery {
   ) {
     deck.broke.subscribe(() => void this.takeBreak());
     deck.playhead.heard.subscribe(() => this.reset());
-    deck.left.subscribe(() => this.reset());
+    deck.moved.subscribe(({ fromSec }) => fromSec === undefined && this.reset());
     deck.state.subscribe(({ playing, buffering }) => {
       if (!playing) this.reset();
       this.watchStall(buffering);
@@ -61,11 +61,16 @@ export class StreamRecovery {
   private async takeBreak(): Promise<void> {
     if (!this.deck.playing) return;
     this.brokeAtMs ??= this.deps.clock.now();
-    // The first attempt waits for no timer, since none runs while an Android phone is locked.
-    const first = this.attempts === 0;
-    if (!first) this.retryLater();
-    await this.deps.connection.check();
-    if (first) this.retry();
+    // The first two attempts wait for no timer, since none runs while a phone is locked.
+    const { attempts, deck } = this;
+    const { lesson } = deck;
+    if (attempts === 0) this.retry();
+    else this.retryLater();
+    const online = await this.deps.connection.check();
+    if (deck.lesson?.id !== lesson?.id || !deck.state.get().interrupted) return;
+    // It failed twice over with the server in reach, so the connection is not to blame.
+    deck.state.patch({ unplayable: online && attempts > 1 });
+    if (attempts === 1) this.retry();
   }
 
   private followConnection(): void {

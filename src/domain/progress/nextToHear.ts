@@ -1,4 +1,6 @@
 import type { Catalog, LessonInTrack } from '../catalog/catalog';
+import { recordingOf } from '../playback/recording';
+import { positionIn } from './place';
 import { currentLesson, type ProgressLookup } from './rules';
 
 /** A lesson counts as complete at 90%, but the learner may still want its end. */
@@ -17,9 +19,10 @@ export function nextToHear(
 ): NextToHear | undefined {
   const last = lastLessonId === null ? undefined : catalog.locate(lastLessonId);
   if (last) {
-    const { completed = false, positionSec = 0 } = progress.get(last.lesson.id) ?? {};
+    const record = progress.get(last.lesson.id);
+    const positionSec = positionIn(recordingOf(last.lesson), record);
     const midway = positionSec > 0 && positionSec < last.lesson.durationSec - HEARD_OUT_SEC;
-    if (!completed || midway) return { located: last, reason: 'resume' };
+    if (!record?.completed || midway) return { located: last, reason: 'resume' };
   }
   for (const track of last ? [last.track, ...catalog.tracks] : catalog.tracks) {
     const lesson = currentLesson(catalog.lessonsOfTrack(track.id), progress);

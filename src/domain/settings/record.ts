@@ -10,7 +10,11 @@ export const settingsSchema = z.object({
   speed: z.literal(SPEEDS),
   /** Whether the next lesson starts when one ends. */
   autoAdvance: z.boolean(),
+  skipSilence: z.boolean().default(false),
+  /** With `endOfLesson`, `endsAt` is when an unused timer lapses. */
   sleepTimer: z.object({ endsAt: z.iso.datetime().nullable(), endOfLesson: z.boolean() }),
+  /** The hint that a book turns with its lesson has done its work. */
+  knowsFollowing: z.boolean().optional(),
   pageFit: z.enum(['width', 'page']),
   nightPage: z.enum(['theme', 'on', 'off']),
 });
@@ -24,6 +28,7 @@ export const DEFAULT_SETTINGS: Settings = {
   wifiOnly: true,
   speed: 1,
   autoAdvance: true,
+  skipSilence: false,
   sleepTimer: { endsAt: null, endOfLesson: false },
   pageFit: 'page',
   nightPage: 'theme',

@@ -14,6 +14,7 @@ export function createStore(services: Services) {
     connection: connection.state,
     storage: storage.health,
     playback: playback.state,
+    revision: playback.revision.state,
     sleepTimer: playback.sleepTimer.state,
     downloadProgress: downloads.progress,
     notifications: reminders.state,

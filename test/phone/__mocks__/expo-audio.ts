@@ -1,9 +1,8 @@
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { phone } from '../phone';
 
 const IOS = Platform.OS === 'ios';
-const TICK_MS = 500;
 
 /** The phone's side of expo-audio, for tests to read and to act on. */
 export const speaker = {
@@ -44,7 +43,11 @@ class Player {
   /** What Android reports while it buffers. A pause made meanwhile does not change it. */
   private lastPlayed = false;
 
-  constructor(readonly options: object) {}
+  private locked = false;
+
+  constructor(readonly options: { updateInterval?: number }) {
+    AppState.addEventListener('change', (state) => (this.locked = state === 'background'));
+  }
 
   get isLoaded() {
     return this.state === 'ready' || this.state === 'ended';
@@ -86,10 +89,13 @@ class Player {
   replace({ uri }: { uri: string }) {
     // A status of the old source is still on its way.
     this.emit();
+    if (IOS && !this.sounding) this.playWhenReady = false;
     Object.assign(this, { uri, currentTime: 0, state: 'loading', stalled: false });
     this.keepsPitch = !IOS;
     process.nextTick(() => {
       if (this.uri !== uri || this.state !== 'loading') return;
+      // Loading takes time, and a locked phone suspends an app whose player is paused.
+      if (this.locked && !this.playWhenReady) return;
       if (uri.startsWith('http') && (phone.network === 'NONE' || phone.server.fault)) {
         return this.fail();
       }
@@ -132,12 +138,12 @@ class Player {
     if (this.lockScreen) this.lockScreen.metadata = metadata;
   }
 
-  /** Half a second passes. No status comes unless audio plays. */
-  tick() {
-    jest.setSystemTime(Date.now() + TICK_MS);
+  /** Time passes until a status, which comes only if audio plays. Tests of timing pass the real gap. */
+  tick(ms = 500) {
+    jest.setSystemTime(Date.now() + ms);
     if (!this.sounding) return;
     const { uri, volume, currentTime: fromSec } = this;
-    this.currentTime = Math.min(this.duration, fromSec + (TICK_MS / 1000) * this.rate);
+    this.currentTime = Math.min(this.duration, fromSec + (ms / 1000) * this.rate);
     speaker.heard.push({ uri, fromSec, toSec: this.currentTime, volume });
     if (this.currentTime < this.duration) return this.emit();
     this.state = 'ended';

@@ -13,9 +13,10 @@ test('a version 1 backup opens whole, and lasts', async () => {
   const phone = await aDevice();
   expect(await phone.restore(VERSION_1)).toMatchObject({ changed: true, newBookmarks: 3 });
   const { createdAt, version, days, ...rest } = saved;
+  const listening = { lessonId: 'l2', detours: [{ from: { lessonId: 'l2', timeSec: 1865 } }] };
   const { origin, ...day } = days[0];
   const again = await (await aDevice(phone.world)).backUp();
-  expect(JSON.parse(again)).toMatchObject({ ...rest, days: [day] });
+  expect(JSON.parse(again)).toMatchObject({ ...rest, days: [day], listening });
   expect(await phone.restore(VERSION_1)).toMatchObject({ changed: false, newBookmarks: 0 });
 });
 

@@ -3,8 +3,8 @@ import { MemoryFiles } from '@test/rules/memoryFiles';
 import { settle, World } from '@test/rules/world';
 
 import { createDownloadServices } from '../../downloads';
+import { offerOf } from '../detours';
 import { PlaybackService } from '../playbackService';
-import { offeredPoint } from '../returnPoints';
 
 /** A device that plays lessons. Each `start` is a relaunch, or another tab. */
 export class Listener extends World {
@@ -30,13 +30,14 @@ export class Listener extends World {
       saved: (id: string) =>
         JSON.parse(this.disk.values.get(`learner/progress/${id}`) ?? '{}').data,
       listened: (date = '2027-01-06') => records.days.find(date)?.listenSec ?? 0,
-      offered: () => offeredPoint(records.listening.get().returnPoints, catalog.current),
+      offered: () => offerOf(records.listening.get(), catalog.current)?.point,
+      completedToday: () => records.days.find('2027-01-06')?.lessonsCompleted ?? 0,
       /** Plays a lesson from a second, with nothing to go back to. */
       async listenAt(id: string, sec: number) {
         playback.play(id);
         playback.scrubTo(sec);
         await settle();
-        await records.listening.patch({ returnPoints: [] });
+        await records.listening.patch({ detours: [], returnPoints: [] });
       },
     };
   }

@@ -6,9 +6,10 @@ import { percentOf } from '@/core/numbers';
 import { strings } from '@/core/strings';
 import type { BookmarkAnchor } from '@/domain/bookmarks/record';
 import type { Lesson } from '@/domain/catalog/schema';
-import { SKIP_SEC } from '@/domain/playback/rules';
 
-import { useHeldLesson, useMarkMoment, usePositionSec } from '../../hooks/player/usePlayback';
+import { useMarkButton } from '../../hooks/player/useMarkMoment';
+import { useHeldLesson, usePositionSec } from '../../hooks/player/usePlayback';
+import { useRecording } from '../../hooks/player/useRecording';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
 import { IconButton } from '../common/controls/IconButton';
@@ -16,6 +17,8 @@ import { Touchable } from '../common/controls/Touchable';
 import { AppText } from '../common/display/AppText';
 import { PlayButton } from './PlayButton';
 import { PLAYER_CONTROLS } from './playerControls';
+import { repeatStatus } from './RepeatControls';
+import { SkipButton } from './SkipButton';
 
 const words = strings.player;
 
@@ -32,12 +35,14 @@ export function MiniPlayer({ page }: Props) {
 function Bar({ lesson, page }: Props & { lesson: Lesson }) {
   const navigation = useNavigation();
   const { playback } = useServices();
-  const markMoment = useMarkMoment(lesson.id, page);
+  const markButton = useMarkButton(page);
+  const { durationSec } = useRecording(lesson);
+  const revising = useAppSelector((state) => state.playback.revising);
   return (
     <View testID="mini-player" className="border-t border-border bg-card" {...PLAYER_CONTROLS}>
       <View className="w-full max-w-column self-center">
-        <PlayedStrip lesson={lesson} />
-        <View className="flex-row items-center gap-1 px-2">
+        <PlayedStrip durationSec={durationSec} />
+        <View className="flex-row items-center px-1">
           <PlayButton look="mini" />
           <Touchable
             testID="player-open"
@@ -48,20 +53,23 @@ function Bar({ lesson, page }: Props & { lesson: Lesson }) {
             <AppText variant="label" numberOfLines={1}>
               {lesson.title}
             </AppText>
-            <Caption lesson={lesson} />
+            <Caption durationSec={durationSec} />
           </Touchable>
           <IconButton
             testID="mini-bookmark"
             icon="bookmark"
             tone="mark"
             label={words.addBookmark}
-            onPress={markMoment}
+            {...markButton}
           />
+          <SkipButton way="back" look="mini" />
           <IconButton
-            testID="skip-back"
-            icon="undo"
-            label={words.back(SKIP_SEC.back)}
-            onPress={() => playback.skip('back')}
+            testID="mini-close"
+            icon="times"
+            size={15}
+            tone="secondary"
+            label={revising ? words.passage.leave : words.close}
+            onPress={() => (revising ? playback.leavePassages() : playback.stop())}
           />
         </View>
       </View>
@@ -69,17 +77,20 @@ function Bar({ lesson, page }: Props & { lesson: Lesson }) {
   );
 }
 
-function PlayedStrip({ lesson }: { lesson: Lesson }) {
-  const percent = Math.min(100, percentOf(usePositionSec(), lesson.durationSec));
+function PlayedStrip({ durationSec }: { durationSec: number }) {
+  const percent = Math.min(100, percentOf(usePositionSec(), durationSec));
   return <View className="h-[3px] bg-brand" style={{ width: `${percent}%` }} />;
 }
 
-function Caption({ lesson }: { lesson: Lesson }) {
+function Caption({ durationSec }: { durationSec: number }) {
   const interrupted = useAppSelector(({ playback }) => playback.interrupted);
-  const place = strings.outOf(formatClock(usePositionSec()), formatClock(lesson.durationSec));
+  const place = strings.outOf(formatClock(usePositionSec()), formatClock(durationSec));
+  const ofPassage = useAppSelector(
+    ({ revision }) => revision.passage && (repeatStatus(revision) ?? words.passage.name),
+  );
   return (
     <AppText variant="caption" tone={interrupted ? 'error' : 'secondary'} numberOfLines={1}>
-      {interrupted ? words.interruptedPaused : place}
+      {interrupted ? words.interrupted : (ofPassage ?? place)}
     </AppText>
   );
 }

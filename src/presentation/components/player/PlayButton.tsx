@@ -12,7 +12,7 @@ import { Touchable } from '../common/controls/Touchable';
 import { Icon } from '../common/display/Icon';
 
 const LOOKS = {
-  hero: { shape: 'h-[76px] w-[76px] bg-primary', tone: 'on-primary', size: 26 },
+  hero: { shape: 'h-[64px] w-[64px] bg-primary', tone: 'on-primary', size: 22 },
   mini: { shape: 'h-[48px] w-[48px]', tone: 'primary', size: 18 },
   night: { shape: 'h-[120px] w-[120px] border border-border', tone: 'secondary', size: 38 },
 } satisfies Record<string, { shape: string; tone: ColorToken; size: number }>;

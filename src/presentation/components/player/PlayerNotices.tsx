@@ -9,18 +9,21 @@ import { useServices } from '../../hooks/useServices';
 import { useTrackProgress } from '../../hooks/useTrackProgress';
 import { Notice } from '../common/feedback/Notice';
 
+/** Blames the connection only when it is gone, and the file only when the server answers. */
 export function InterruptionNotice() {
   const { playback } = useServices();
-  const interrupted = useAppSelector((state) => state.playback.interrupted);
-  const playing = useAppSelector((state) => state.playback.playing);
+  const { interrupted, unplayable, playing } = useAppSelector((state) => state.playback);
+  const online = useAppSelector((state) => state.connection.online);
   const testID = useFocusedTestID('retry');
   if (!interrupted) return null;
+  const words = strings.player;
+  const waiting = playing && !online ? words.waitingForConnection : words.interrupted;
   return (
     <Notice
       testID="playback-interrupted"
       tint="error"
-      icon="wifi"
-      message={playing ? strings.player.interrupted : strings.player.interruptedPaused}
+      icon={online ? 'exclamation-circle' : 'wifi'}
+      message={unplayable && online ? words.unplayable : waiting}
       action={{ label: strings.retry, onPress: () => playback.retry(), testID }}
     />
   );

@@ -2,7 +2,6 @@ import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 
 import type { Lesson } from '@/domain/catalog/schema';
 
-import { useAddBookmark } from '../bookmarks/useBookmarkEditor';
 import { useAppSelector } from '../useAppSelector';
 import { useServices } from '../useServices';
 
@@ -35,12 +34,4 @@ export function useIsBuffering(): boolean {
     };
   }, [buffering, clock]);
   return buffering && noticeable;
-}
-
-/** Bookmarks the second of the call, together with a page if one is given. */
-export function useMarkMoment(lessonId: string, page?: { bookId: string; page: number }) {
-  const { playback } = useServices();
-  const addBookmark = useAddBookmark();
-  return () =>
-    addBookmark({ moment: { lessonId, timeSec: Math.floor(playback.positionSec()) }, page });
 }

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { formatClock } from '@/core/format/time';
 import { percentOf } from '@/core/numbers';
 import { strings } from '@/core/strings';
-import type { Catalog } from '@/domain/catalog/catalog';
+import type { Catalog, LessonInTrack } from '@/domain/catalog/catalog';
 import { nextToHear, type NextToHear } from '@/domain/progress/nextToHear';
 
-import { ButtonFace } from '../../components/common/controls/Button';
+import { Button, ButtonFace } from '../../components/common/controls/Button';
 import { Touchable } from '../../components/common/controls/Touchable';
 import { AppText } from '../../components/common/display/AppText';
 import { IconChip } from '../../components/common/display/IconChip';
@@ -17,34 +17,93 @@ import { StateView } from '../../components/common/feedback/StateView';
 import { HeroCard } from '../../components/common/layout/HeroCard';
 import { useCanOpen } from '../../hooks/downloads/useCanOpen';
 import { useOpenLesson } from '../../hooks/player/useOpenLesson';
+import { usePositionSec } from '../../hooks/player/usePlayback';
+import { useRecording, useSavedPosition } from '../../hooks/player/useRecording';
+import { useWayBack, type WayBack } from '../../hooks/player/useWayBack';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useServices } from '../../hooks/useServices';
 import { useTrackProgress } from '../../hooks/useTrackProgress';
 
 export function ContinueCard({ catalog }: { catalog: Catalog }) {
   const progress = useAppSelector((state) => state.progress);
   const lastLessonId = useAppSelector((state) => state.listening.lessonId);
+  const playing = useAppSelector((state) => state.playback.playing && !state.playback.revising);
+  const way = useWayBack();
   const next = useMemo(
     () => nextToHear(catalog, progress, lastLessonId),
     [catalog, progress, lastLessonId],
   );
-  if (next) return <LessonHero {...next} />;
+  if (way?.afterSleep && !playing) return <AfterSleep {...way} />;
+  if (next) return <NextLesson {...next} />;
   return (
     <StateView icon="headphones" title={strings.tracks.empty} hint={strings.tracks.emptyHint} />
   );
 }
 
-function LessonHero({ located: { lesson, track, number }, reason }: NextToHear) {
+function NextLesson({ located, reason }: NextToHear) {
+  const { lesson } = located;
   const openLesson = useOpenLesson();
-  const canOpen = useCanOpen(lesson.id);
+  const saved = useSavedPosition(lesson).positionSec;
+  const held = useAppSelector(
+    ({ playback }) => playback.lessonId === lesson.id && !playback.revising,
+  );
+  // The mini player shows the held lesson too, and the two must agree.
+  const positionSec = usePositionSec();
+  return (
+    <LessonHero
+      located={located}
+      positionSec={reason !== 'resume' ? 0 : held ? positionSec : saved}
+      onPress={() => openLesson(lesson.id)}
+      {...strings.home[reason]}
+    />
+  );
+}
+
+/** Offers where the fade began. Taking it undoes what was played to a sleeper. */
+function AfterSleep({ located, timeSec }: WayBack) {
+  const { playback } = useServices();
+  const openLesson = useOpenLesson();
+  const { status, action, dismiss } = strings.player.afterSleep;
+  function resume(): void {
+    playback.goBack();
+    playback.toggle();
+    openLesson(located.lesson.id);
+  }
+  return (
+    <View>
+      <LessonHero {...{ located, status, action }} positionSec={timeSec} onPress={resume} />
+      <Button
+        testID="sleep-dismiss"
+        look="plain"
+        label={dismiss}
+        onPress={() => playback.stayHere()}
+      />
+    </View>
+  );
+}
+
+interface HeroProps {
+  located: LessonInTrack;
+  positionSec: number;
+  status: string;
+  action: string;
+  onPress(): void;
+}
+
+function LessonHero({ located, positionSec, status, action, onPress }: HeroProps) {
+  const { lesson, section, track, number } = located;
+  const { durationSec } = useRecording(lesson);
   const { percent } = useTrackProgress(track.id);
-  const savedSec = useAppSelector((state) => state.progress.get(lesson.id)?.positionSec ?? 0);
-  const positionSec = reason === 'resume' ? savedSec : 0;
-  const { status, action } = strings.home[reason];
+  // A stream plays on from its buffer after the connection has gone.
+  const sounding = useAppSelector(
+    ({ playback }) => playback.lessonId === lesson.id && playback.playing && !playback.interrupted,
+  );
+  const canOpen = useCanOpen(lesson.id) || sounding;
   return (
     <Touchable
       testID="continue-listening"
       disabled={!canOpen}
-      onPress={() => openLesson(lesson.id)}
+      onPress={onPress}
       className="rounded-3xl"
     >
       <HeroCard>
@@ -55,6 +114,9 @@ function LessonHero({ located: { lesson, track, number }, reason }: NextToHear) 
             <AppText variant="title" numberOfLines={2}>
               {strings.tracks.numbered(number, lesson.title)}
             </AppText>
+            <AppText variant="caption" numberOfLines={2}>
+              {strings.player.seriesBy(section.title, section.teacher)}
+            </AppText>
             <View className="flex-row gap-1">
               <AppText variant="caption" tone="secondary" numberOfLines={1} className="shrink">
                 {track.title}
@@ -64,11 +126,11 @@ function LessonHero({ located: { lesson, track, number }, reason }: NextToHear) 
               </AppText>
             </View>
             <AppText variant="label" tone="primary">
-              {strings.outOf(formatClock(positionSec), formatClock(lesson.durationSec))}
+              {strings.outOf(formatClock(positionSec), formatClock(durationSec))}
             </AppText>
           </View>
         </View>
-        <ProgressBar percent={percentOf(positionSec, lesson.durationSec)} />
+        <ProgressBar percent={percentOf(positionSec, durationSec)} />
         <ButtonFace
           icon={canOpen ? 'play' : 'wifi'}
           label={canOpen ? action : strings.requiresConnection}

@@ -10,14 +10,17 @@ import { Button } from '../../components/common/controls/Button';
 import { IconButton } from '../../components/common/controls/IconButton';
 import { AppText } from '../../components/common/display/AppText';
 import { StateView } from '../../components/common/feedback/StateView';
+import { LeftToRight } from '../../components/common/layout/LeftToRight';
 import { SleepRemaining, useSleepTimerIsOn } from '../../components/night/SleepRemaining';
 import { PlayButton } from '../../components/player/PlayButton';
 import { PLAYER_CONTROLS } from '../../components/player/playerControls';
+import { SkipButton } from '../../components/player/SkipButton';
 import { useHeldLesson } from '../../hooks/player/usePlayback';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useServices } from '../../hooks/useServices';
 import { ThemeScope } from '../../theme/ThemeScope';
+import { NightMark } from './NightMark';
 import { SleepChoices } from './SleepChoices';
 
 const words = strings.player.night;
@@ -70,14 +73,21 @@ function NightControls({ lesson, onDone }: { lesson: Lesson; onDone(): void }) {
       contentContainerClassName="grow flex-row flex-wrap content-around items-center gap-6 px-4 pb-2"
       {...PLAYER_CONTROLS}
     >
-      <View className="grow basis-[240px] items-center gap-5">
+      <View className="grow basis-[320px] items-center gap-5">
         <AppText variant="heading" tone="secondary" align="center" numberOfLines={2}>
           {lesson.title}
         </AppText>
-        <PlayButton look="night" />
+        <LeftToRight>
+          <View className="flex-row items-center gap-4">
+            <SkipButton way="back" look="night" />
+            <PlayButton look="night" />
+            <SkipButton way="forward" look="night" />
+          </View>
+        </LeftToRight>
+        <NightMark />
         {interrupted && (
           <AppText variant="caption" tone="secondary" align="center">
-            {strings.player.interruptedPaused}
+            {strings.player.interrupted}
           </AppText>
         )}
       </View>

@@ -5,17 +5,12 @@ import { SLEEP_MINUTES, type SleepChoice } from '@/domain/playback/sleepTimer';
 
 import { Touchable } from '../../components/common/controls/Touchable';
 import { AppText } from '../../components/common/display/AppText';
+import { pressedState } from '../../components/player/playerControls';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
 
 const words = strings.player.night;
 const CHOICES: SleepChoice[] = [...SLEEP_MINUTES, 'end'];
-
-// The first is read on phones, the second in browsers.
-const chosenState = (selected: boolean) => ({
-  accessibilityState: { selected },
-  'aria-pressed': selected,
-});
 
 export function SleepChoices({ onChosen }: { onChosen(): void }) {
   const { sleepTimer } = useServices().playback;
@@ -26,7 +21,7 @@ export function SleepChoices({ onChosen }: { onChosen(): void }) {
         <Touchable
           key={choice}
           testID={`sleep-${choice}`}
-          {...chosenState(choice === chosen)}
+          {...pressedState(choice === chosen)}
           onPress={() => {
             sleepTimer.start(choice);
             onChosen();

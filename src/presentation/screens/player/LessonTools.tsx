@@ -7,10 +7,13 @@ import type { Lesson } from '@/domain/catalog/schema';
 
 import { Touchable } from '../../components/common/controls/Touchable';
 import { AppText } from '../../components/common/display/AppText';
+import { Icon } from '../../components/common/display/Icon';
 import { IconChip } from '../../components/common/display/IconChip';
 import { LessonTermsSheet } from '../../components/glossary/LessonTermsSheet';
 import { SleepRemaining, useSleepTimerIsOn } from '../../components/night/SleepRemaining';
+import { pressedState } from '../../components/player/playerControls';
 import { OpenTextControl } from '../../components/reader/OpenTextControl';
+import { useLessonFiles } from '../../hooks/downloads/useLessonFiles';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
 
@@ -33,6 +36,7 @@ export function LessonTools({ lesson }: { lesson: Lesson }) {
         <IconChip icon="scroll" />
         <Caption>{words.terms}</Caption>
       </Tool>
+      <SilenceTool lesson={lesson} />
       <NightTool />
       {showingTerms && <LessonTermsSheet lesson={lesson} onClose={() => setShowingTerms(false)} />}
     </View>
@@ -54,6 +58,28 @@ function SpeedTool() {
   );
 }
 
+/** Left out for a lesson whose pauses were never listed. */
+function SilenceTool({ lesson }: { lesson: Lesson }) {
+  const { records } = useServices();
+  const on = useAppSelector(({ settings }) => settings.skipSilence);
+  if (!useLessonFiles(lesson).soundUrl) return null;
+  return (
+    <Tool
+      testID="skip-silence"
+      label={words.skipSilence}
+      on={on}
+      onPress={() => void records.settings.patch({ skipSilence: !on })}
+    >
+      <View
+        className={`h-[44px] w-[44px] items-center justify-center rounded-xl ${on ? 'bg-primary' : 'bg-tint'}`}
+      >
+        <Icon name="forward" tone={on ? 'on-primary' : 'primary'} />
+      </View>
+      <Caption>{words.skipSilence}</Caption>
+    </Tool>
+  );
+}
+
 function NightTool() {
   const navigation = useNavigation();
   const timerIsOn = useSleepTimerIsOn();
@@ -65,7 +91,7 @@ function NightTool() {
     >
       <IconChip icon="moon" tint={timerIsOn ? 'mark' : 'primary'} />
       {timerIsOn ? (
-        <SleepRemaining variant="label" tone="mark" />
+        <SleepRemaining variant="tinyStrong" tone="mark" />
       ) : (
         <Caption>{words.night.title}</Caption>
       )}
@@ -77,15 +103,18 @@ interface ToolProps {
   label: string;
   /** Without it the tool is disabled. */
   onPress?(): void;
+  /** Makes it a switch. */
+  on?: boolean;
   testID?: string;
   children: ReactNode;
 }
 
-function Tool({ label, onPress, testID, children }: ToolProps) {
+function Tool({ label, onPress, on, testID, children }: ToolProps) {
   return (
     <Touchable
       testID={testID}
       aria-label={label}
+      {...(on !== undefined && pressedState(on))}
       disabled={!onPress}
       onPress={onPress}
       className="flex-1 items-center gap-1 rounded-xl"
@@ -97,7 +126,7 @@ function Tool({ label, onPress, testID, children }: ToolProps) {
 
 function Caption({ children }: { children: string }) {
   return (
-    <AppText variant="caption" tone="secondary" align="center">
+    <AppText variant="tiny" tone="secondary" align="center">
       {children}
     </AppText>
   );

@@ -1,40 +1,39 @@
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { strings } from '@/core/strings';
 import type { LessonInTrack } from '@/domain/catalog/catalog';
 
 import { LessonBookmarks } from '../../components/bookmarks/LessonBookmarks';
-import { Button } from '../../components/common/controls/Button';
-import { IconButton } from '../../components/common/controls/IconButton';
-import { AppText } from '../../components/common/display/AppText';
+import { ButtonFace } from '../../components/common/controls/Button';
+import { Touchable } from '../../components/common/controls/Touchable';
+import { IconChip } from '../../components/common/display/IconChip';
 import { CatalogGate } from '../../components/common/feedback/CatalogGate';
 import { NotFoundView } from '../../components/common/feedback/NotFoundView';
-import { HeroCard } from '../../components/common/layout/HeroCard';
-import { Screen, ScreenScroll } from '../../components/common/layout/Screen';
-import { DownloadButton } from '../../components/downloads/DownloadButton';
+import { Screen } from '../../components/common/layout/Screen';
+import { LessonPanel } from '../../components/following/LessonPanel';
+import { WhereInLesson } from '../../components/following/WhereInLesson';
 import { DarkForSleep } from '../../components/night/DarkForSleep';
+import { PlayerCard } from '../../components/player/PlayerCard';
 import { PLAYER_CONTROLS } from '../../components/player/playerControls';
 import { CertificateOffer, InterruptionNotice } from '../../components/player/PlayerNotices';
-import { useMarkMoment } from '../../hooks/player/usePlayback';
+import { WayBackPill } from '../../components/player/WayBackPill';
+import { useMarkButton } from '../../hooks/player/useMarkMoment';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useFocusedTestID } from '../../hooks/useFocusedTestID';
-import { useGoBack } from '../../hooks/useGoBack';
 import type { ScreenProps } from '../../routes';
 import { LessonTools } from './LessonTools';
-import { StatusLine } from './StatusLine';
-import { Timeline } from './Timeline';
-import { Transport } from './Transport';
+import { PassageBar } from './PassageBar';
+import { PlayerHeader } from './PlayerHeader';
 import { useLessonLink } from './useLessonLink';
 
 const words = strings.player;
-/** Below this height, as on a phone held sideways, the title and bookmark move into the header. */
+/** Below this height, as on a phone held sideways, the bookmark button moves into the header. */
 const COMPACT_HEIGHT = 500;
 
 export function PlayerScreen(props: ScreenProps<'Player'>) {
   useLessonLink(props);
-  const goBack = useGoBack();
   const compact = useWindowDimensions().height < COMPACT_HEIGHT;
   const catalog = useCatalog();
   const heldId = useAppSelector(({ playback }) => playback.lessonId);
@@ -43,22 +42,9 @@ export function PlayerScreen(props: ScreenProps<'Player'>) {
   return (
     <DarkForSleep>
       <Screen>
-        <View className="min-h-[56px] flex-row items-center gap-2 px-2">
-          <IconButton icon="chevron-down" label={words.minimise} onPress={goBack} />
-          <AppText
-            variant={compact ? 'heading' : 'caption'}
-            tone={compact ? 'ink' : 'secondary'}
-            align="center"
-            numberOfLines={1}
-            className="flex-1"
-          >
-            {compact ? located?.lesson.title : located?.track.title}
-          </AppText>
-          {located && compact && <MarkButton lessonId={located.lesson.id} iconOnly />}
-          <View className="min-w-[44px]">
-            {located && <DownloadButton type="lesson" id={located.lesson.id} />}
-          </View>
-        </View>
+        <PlayerHeader located={located}>
+          {located && compact && <MarkButton iconOnly />}
+        </PlayerHeader>
         <CatalogGate>
           {() => (located ? <Player located={located} compact={compact} /> : <NotFoundView />)}
         </CatalogGate>
@@ -68,43 +54,53 @@ export function PlayerScreen(props: ScreenProps<'Player'>) {
 }
 
 function Player({ located, compact }: { located: LessonInTrack; compact: boolean }) {
-  const { lesson, section, track, number, count } = located;
+  const { lesson, track } = located;
   const { bottom } = useSafeAreaInsets();
+  const passage = useAppSelector(({ revision }) => revision.passage);
+  // What comes and goes takes its room from the panel, so that no button moves under a finger.
   return (
     <View className="flex-1" style={{ paddingBottom: bottom }} {...PLAYER_CONTROLS}>
-      <ScreenScroll>
-        <HeroCard className={compact ? 'px-4 pb-2' : 'p-4'}>
-          {!compact && (
-            <>
-              <AppText role="heading" variant="title" align="center" numberOfLines={3}>
-                {lesson.title}
-              </AppText>
-              <AppText variant="caption" tone="secondary" align="center" numberOfLines={2}>
-                {words.lessonOf(section.title, number, count)}
-              </AppText>
-            </>
-          )}
-          <Timeline lesson={lesson} compact={compact} />
-          <StatusLine lesson={lesson} />
-          <Transport lessonId={lesson.id} />
-        </HeroCard>
-        <InterruptionNotice />
+      <ScrollView contentContainerClassName="grow gap-3 px-4 pt-1">
+        <PlayerCard lesson={lesson}>
+          <WhereInLesson lesson={lesson} />
+        </PlayerCard>
         <LessonTools lesson={lesson} />
+        <InterruptionNotice />
         <CertificateOffer track={track} />
-        <LessonBookmarks lessonId={lesson.id} />
-      </ScreenScroll>
-      {!compact && <MarkButton lessonId={lesson.id} />}
+        <View className="min-h-[200px] grow">
+          <View style={StyleSheet.absoluteFill}>
+            <LessonPanel
+              lesson={lesson}
+              bookmarks={
+                <ScrollView nestedScrollEnabled>
+                  <LessonBookmarks lessonId={lesson.id} />
+                </ScrollView>
+              }
+            />
+          </View>
+        </View>
+      </ScrollView>
+      <View className={compact ? 'px-4' : 'gap-2 px-4 pb-3 pt-2'}>
+        {passage ? <PassageBar passage={passage} /> : <WayBackPill heldId={lesson.id} />}
+        {!compact && <MarkButton />}
+      </View>
     </View>
   );
 }
 
-function MarkButton({ lessonId, iconOnly }: { lessonId: string; iconOnly?: boolean }) {
-  const button = {
-    testID: useFocusedTestID('bookmark-add'),
-    icon: 'bookmark',
-    label: words.addBookmark,
-    onPress: useMarkMoment(lessonId),
-  } as const;
-  if (iconOnly) return <IconButton tone="mark" className="bg-mark-tint" {...button} />;
-  return <Button look="mark" className="mx-4 mb-3 mt-2" {...button} />;
+function MarkButton({ iconOnly }: { iconOnly?: boolean }) {
+  return (
+    <Touchable
+      testID={useFocusedTestID('bookmark-add')}
+      aria-label={words.addBookmark}
+      className="rounded-2xl"
+      {...useMarkButton()}
+    >
+      {iconOnly ? (
+        <IconChip icon="bookmark" tint="mark" />
+      ) : (
+        <ButtonFace look="mark" icon="bookmark" label={words.addBookmark} />
+      )}
+    </Touchable>
+  );
 }

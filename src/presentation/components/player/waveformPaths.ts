@@ -1,8 +1,9 @@
 import { clamp } from '@/core/numbers';
 
-export const WAVE = { markerHeight: 20, barsHeight: 64, barWidth: 3 };
+export const WAVE = { markerHeight: 20, barsHeight: 56, barWidth: 3 };
 const BAR_STEP = 5;
 const MARKER_WIDTH = 10;
+const SHORTEST_SPAN = 4;
 
 /** As many bars as fit, each the mean of its share of the peaks, as one path to be stroked. */
 export function barsPath(peaks: readonly number[], width: number): string {
@@ -34,4 +35,15 @@ export function markersPath(sortedFractions: readonly number[], width: number): 
     path += `M${x.toFixed(1)} 3h${MARKER_WIDTH}v14l-5-4l-5 4z`;
   }
   return path;
+}
+
+/** A band behind the bars for each passage, as one path. The shortest is still wide enough to see. */
+export function spansPath(spans: readonly (readonly [number, number])[], width: number): string {
+  return spans
+    .map(([from, to]) => {
+      const length = Math.max(SHORTEST_SPAN, (Math.min(1, to) - from) * width).toFixed(1);
+      const x = clamp(from * width, 0, width - SHORTEST_SPAN).toFixed(1);
+      return `M${x} ${WAVE.markerHeight}h${length}v${WAVE.barsHeight}h-${length}z`;
+    })
+    .join('');
 }

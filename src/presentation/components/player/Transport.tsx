@@ -1,17 +1,13 @@
 import { View } from 'react-native';
 
 import { strings } from '@/core/strings';
-import { SKIP_SEC } from '@/domain/playback/rules';
 
-import { IconButton } from '../../components/common/controls/IconButton';
-import { Touchable } from '../../components/common/controls/Touchable';
-import { AppText } from '../../components/common/display/AppText';
-import { Icon } from '../../components/common/display/Icon';
-import { LeftToRight } from '../../components/common/layout/LeftToRight';
-import { PlayButton } from '../../components/player/PlayButton';
+import { IconButton } from '../common/controls/IconButton';
+import { LeftToRight } from '../common/layout/LeftToRight';
+import { PlayButton } from './PlayButton';
+import { SkipButton } from './SkipButton';
 import { useCanOpen } from '../../hooks/downloads/useCanOpen';
 import { useCatalog } from '../../hooks/useCatalog';
-import { useFocusedTestID } from '../../hooks/useFocusedTestID';
 import { useServices } from '../../hooks/useServices';
 
 const words = strings.player;
@@ -21,29 +17,12 @@ export function Transport({ lessonId }: { lessonId: string }) {
     <LeftToRight>
       <View className="w-full max-w-[400px] flex-row items-center justify-between self-center">
         <NeighbourButton lessonId={lessonId} step={-1} />
-        <SkipButton way="back" />
+        <SkipButton way="back" look="hero" />
         <PlayButton look="hero" />
-        <SkipButton way="forward" />
+        <SkipButton way="forward" look="hero" />
         <NeighbourButton lessonId={lessonId} step={1} />
       </View>
     </LeftToRight>
-  );
-}
-
-function SkipButton({ way }: { way: keyof typeof SKIP_SEC }) {
-  const { playback } = useServices();
-  return (
-    <Touchable
-      testID={useFocusedTestID(`skip-${way}`)}
-      aria-label={words[way](SKIP_SEC[way])}
-      onPress={() => playback.skip(way)}
-      className="min-h-[56px] w-[52px] items-center justify-center rounded-xl pt-2"
-    >
-      <Icon name={way === 'back' ? 'undo' : 'redo'} size={24} />
-      <AppText variant="caption" tone="secondary" align="center">
-        {SKIP_SEC[way]}
-      </AppText>
-    </Touchable>
   );
 }
 

@@ -4,22 +4,23 @@ import { View, type AccessibilityActionEvent } from 'react-native';
 import { formatClock } from '@/core/format/time';
 import { clamp } from '@/core/numbers';
 import { strings } from '@/core/strings';
-import type { Lesson } from '@/domain/catalog/schema';
+import type { Recording } from '@/domain/playback/recording';
 
-import { AppText } from '../../components/common/display/AppText';
-import { LeftToRight } from '../../components/common/layout/LeftToRight';
+import { AppText } from '../common/display/AppText';
+import { LeftToRight } from '../common/layout/LeftToRight';
 import { usePositionSec } from '../../hooks/player/usePlayback';
 import { useFocusedTestID } from '../../hooks/useFocusedTestID';
 import { useServices } from '../../hooks/useServices';
+import { LessonStatus } from './LessonStatus';
 import { Waveform } from './Waveform';
 
 const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 const BUBBLE_WIDTH = 68;
 
-/** The large clock and the waveform. During a drag both show the second under the finger. */
-export function Timeline({ lesson, compact }: { lesson: Lesson; compact: boolean }) {
+/** The waveform and its clock. During a drag both show the second under the finger. */
+export function Timeline({ recording }: { recording: Recording }) {
   const { playback } = useServices();
-  const { durationSec } = lesson;
+  const { durationSec } = recording;
   const [width, setWidth] = useState(0);
   const [dragged, setDragged] = useState<number>();
   const positionSec = usePositionSec();
@@ -33,15 +34,6 @@ export function Timeline({ lesson, compact }: { lesson: Lesson; compact: boolean
 
   return (
     <LeftToRight>
-      <AppText
-        testID={useFocusedTestID('position')}
-        variant={compact ? 'title' : 'timer'}
-        tone="primary"
-        align="center"
-        maxFontSizeMultiplier={1.4}
-      >
-        {shown}
-      </AppText>
       <View
         testID={useFocusedTestID('waveform')}
         accessible
@@ -56,7 +48,7 @@ export function Timeline({ lesson, compact }: { lesson: Lesson; compact: boolean
         aria-valuetext={strings.outOf(formatClock(positionSec), formatClock(durationSec))}
         onLayout={({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last)}
       >
-        <Waveform lesson={lesson} width={width} onDrag={setDragged} onScrub={scrub} />
+        <Waveform recording={recording} width={width} onDrag={setDragged} onScrub={scrub} />
         {dragged !== undefined && (
           <View
             testID="scrub-time"
@@ -75,12 +67,19 @@ export function Timeline({ lesson, compact }: { lesson: Lesson; compact: boolean
           </View>
         )}
       </View>
-      <View aria-hidden className="flex-row justify-between">
-        {[0, durationSec].map((sec, end) => (
-          <AppText key={end} variant="caption" tone="secondary">
-            {formatClock(sec)}
-          </AppText>
-        ))}
+      <View className="flex-row items-center gap-2">
+        <AppText
+          testID={useFocusedTestID('position')}
+          variant="heading"
+          tone="primary"
+          maxFontSizeMultiplier={1.4}
+        >
+          {shown}
+        </AppText>
+        <LessonStatus recording={recording} />
+        <AppText aria-hidden variant="caption" tone="secondary" maxFontSizeMultiplier={1.4}>
+          {formatClock(durationSec)}
+        </AppText>
       </View>
     </LeftToRight>
   );
