@@ -19,6 +19,7 @@ import { ReaderScreen } from '@/presentation/screens/reader/ReaderScreen';
 import { FajrScreen } from '@/presentation/screens/reminders/FajrScreen';
 import { RemindersScreen } from '@/presentation/screens/reminders/RemindersScreen';
 import { RevisionScreen } from '@/presentation/screens/revision/RevisionScreen';
+import { SearchScreen } from '@/presentation/screens/search/SearchScreen';
 import { PrivacyScreen } from '@/presentation/screens/settings/PrivacyScreen';
 import { CrashScreen } from '@/presentation/screens/system/CrashScreen';
 import { NotFoundScreen } from '@/presentation/screens/system/NotFoundScreen';
@@ -74,6 +75,7 @@ function RootStack() {
       <Stack.Screen name="Video" component={VideoScreen} options={{ animation: 'fade' }} />
       <Stack.Group screenLayout={layoutWithMiniPlayer}>
         <Stack.Screen name="Notebook" component={NotebookScreen} />
+        <Stack.Screen name="Search" component={SearchScreen} />
         <Stack.Screen name="Glossary" component={GlossaryScreen} />
         <Stack.Screen name="Term" component={TermScreen} />
         <Stack.Screen name="Downloads" component={DownloadsScreen} />

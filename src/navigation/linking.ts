@@ -48,6 +48,7 @@ export const linking: LinkingOptions<RootRoutes> = {
       Original: { path: 'read/:id/original', parse: { page: Number } },
       Video: 'video/:id',
       Notebook: 'notebook',
+      Search: 'search',
       Glossary: 'glossary',
       Term: 'glossary/:id',
       Downloads: 'downloads',

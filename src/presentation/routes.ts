@@ -32,6 +32,7 @@ export type RootRoutes = {
   Video: { id: string };
   /** Opens filtered to a series, a lesson or a book. */
   Notebook: { sectionId?: string; lessonId?: string; bookId?: string } | undefined;
+  Search: undefined;
   Glossary: undefined;
   Term: { id: string };
   Downloads: undefined;

@@ -11,6 +11,7 @@ import { library } from './library';
 import { player } from './player';
 import { reader } from './reader';
 import { reminders } from './reminders';
+import { search } from './search';
 import { settings } from './settings';
 import { stats } from './stats';
 import { tracks } from './tracks';
@@ -31,6 +32,7 @@ export const strings = {
   player,
   reader,
   reminders,
+  search,
   settings,
   stats,
   tracks,

@@ -1,10 +1,10 @@
 import { percentOf } from '@/core/numbers';
-import { foldArabic } from '@/core/text/fold';
 
 import type { Catalog } from '../catalog/catalog';
 import type { Book } from '../catalog/schema';
 import { ReadingIn } from '../reading/readingIn';
 import type { ReadingState } from '../reading/record';
+import { listSearch } from '../search/listSearch';
 
 /** Pages that a shorter version no longer has do not count. */
 export function shareRead(book: Book, reading: ReadingState | undefined): number {
@@ -23,13 +23,8 @@ export function lastRead(catalog: Catalog, readings: ReadingState[]) {
   return last;
 }
 
-/** Folds the titles once, and finds those that hold every word of a query. */
-export function titleSearch<T extends { title: string }>(items: readonly T[]) {
-  let titles: string[] | undefined;
-  return (query: string): readonly T[] => {
-    const words = foldArabic(query).split(' ').filter(Boolean);
-    if (words.length === 0) return items;
-    titles ??= items.map(({ title }) => foldArabic(title));
-    return items.filter((_, i) => words.every((word) => titles?.[i]?.includes(word)));
-  };
+/** By title or author, the best first. */
+export function titleSearch<T extends { title: string; author?: string }>(items: readonly T[]) {
+  const search = listSearch(items, ({ title, author = '' }) => `${title} ${author}`);
+  return (query: string): readonly T[] => search(query)?.map(({ item }) => item) ?? items;
 }

@@ -11,10 +11,8 @@ import type { Entry, NamedResult } from './results';
 import type { Steps } from './steps';
 
 const ENTRIES_A_STEP = 25;
-/** Parts a title from the name of its teacher or author, in an entry's text. */
-export const BY = ' · ';
 
-const titled = (title: string, name?: string) => (name ? title + BY + name : title);
+const titled = (title: string, name?: string) => (name ? `${title} · ${name}` : title);
 
 /** The notes and names that the device holds. */
 export function entriesOf(catalog: Catalog, marks: Iterable<Mark>, terms: Iterable<Term>): Entry[] {
@@ -64,4 +62,11 @@ export function textsOnDevice(downloads: Iterable<Download>): TextSource[] {
     const source = copy?.book ?? { id: download.itemId, ...copy?.lessonFiles };
     return urlsOf(source) === '' ? [] : [source];
   });
+}
+
+/** How many books and lessons have words that only the server can search. */
+export function textsLeftOut({ books, items }: Catalog, onDevice: ReadonlySet<string>) {
+  const count = (sources: Iterable<TextSource>) =>
+    [...sources].filter((source) => !onDevice.has(source.id) && urlsOf(source) !== '').length;
+  return { books: count(books), lessons: count(items.lessons.values()) };
 }

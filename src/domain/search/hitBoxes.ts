@@ -3,11 +3,14 @@ import { spell } from '@/core/text/spelling';
 
 import { boxAround, type Box, type Line, type PageBoxes, type Word } from '../reading/bookFiles';
 import type { PageHit } from './hits';
+import type { Match } from './matching/match';
 import { createMatcher } from './matching/matcher';
 import { writtenRanges } from './snippet';
+import type { Steps } from './steps';
 
 /** So that the query's own words are marked where they fit as well as the hit's letters do. */
 const HANDICAP = 0.002;
+const CLOSE_ENOUGH = 0.2;
 
 /** The words of a line; or, in its second reading, which has no boxes of its own, the line as one. */
 const READINGS = [
@@ -27,27 +30,39 @@ function laidOut(lines: Line[], wordsOf: (line: Line) => Word[]) {
   return { text, spelled: spell(text), words };
 }
 
-/** Where a hit lies on one of its pages: a box for each line. Empty if its words are not found there. */
-export function hitBoxes({ page, lines }: PageBoxes, hit: PageHit, query: string): Box[] {
+type Reading = ReturnType<typeof laidOut>;
+
+/** Where a hit lies on one of its pages: a box for each line, or none if its words are not there. */
+export function* hitBoxes(
+  { page, lines }: PageBoxes,
+  hit: PageHit,
+  query: string,
+): Steps<{ page: number; boxes: Box[] }> {
   const sought = [
     { matcher: createMatcher(hit.letters[page - hit.page] ?? ''), offset: HANDICAP },
     { matcher: hit.letters.length === 1 ? createMatcher(query) : undefined, offset: -hit.distance },
   ];
-  const [best] = READINGS.map((wordsOf) => laidOut(lines, wordsOf))
-    .flatMap((reading) =>
-      sought.flatMap(({ matcher, offset }) => {
-        const match = matcher?.inProse(reading.spelled);
-        return match ? [{ reading, match, misfit: match.distance + offset }] : [];
-      }),
-    )
-    .sort((a, b) => a.misfit - b.misfit);
-  if (!best) return [];
+  let best: { reading: Reading; match: Match; misfit: number } | undefined;
+  for (const wordsOf of READINGS) {
+    const reading = laidOut(lines, wordsOf);
+    for (const { matcher, offset } of sought) {
+      yield;
+      const match = matcher?.inProse(reading.spelled);
+      const misfit = (match?.distance ?? Infinity) + offset;
+      if (match && misfit < (best?.misfit ?? Infinity)) best = { reading, match, misfit };
+    }
+    // The first reading marks single words, so it wins wherever it fits about as well.
+    if (best && best.misfit < CLOSE_ENOUGH) break;
+  }
+  return { page, boxes: best ? boxesOf(best.reading, best.match) : [] };
+}
 
-  const ranges = writtenRanges(best.reading.text, best.match.parts);
-  const marked = best.reading.words.filter((word) =>
+function boxesOf({ text, words }: Reading, { parts }: Match): Box[] {
+  const ranges = writtenRanges(text, parts);
+  const marked = words.filter((word) =>
     ranges.some(({ start, end }) => word.start < end && word.end > start),
   );
-  return [...groupBy(marked, ({ line }) => line).values()].map((words) =>
-    boxAround(words.map(({ box }) => box)),
+  return [...groupBy(marked, ({ line }) => line).values()].map((line) =>
+    boxAround(line.map(({ box }) => box)),
   );
 }

@@ -1,10 +1,15 @@
-import { groupBy } from '@/core/groupBy';
-
 import type { Mark } from '../bookmarks/mark';
 import type { Catalog } from '../catalog/catalog';
 import type { Book, Lesson, Section, Term, Video } from '../catalog/schema';
-import { toHit, type Finding, type Hit } from './hits';
+import { carry, currentVersion } from '../catalog/versions';
+import type { Download } from '../downloads/record';
+import { copyOf } from '../downloads/rules';
+import type { RecordsView } from '../storage/recordsView';
+import { toHit, type Hit, type PageHit, type SpokenHit } from './hits';
 import type { Match } from './matching/match';
+import type { Matcher } from './matching/matcher';
+import type { Steps } from './steps';
+import type { TextIndex } from './textIndex';
 
 /** Something that a person wrote and the device holds, with the text that is searched. */
 export type Entry = { text: string } & (
@@ -18,98 +23,73 @@ export type Entry = { text: string } & (
 
 export type NamedResult = Entry & { match: Match };
 
-/** Inside a book or a lesson. Its hit is worked out only once it is shown. */
-export interface TextResult {
-  kind: 'page' | 'speech';
-  item: Book | Lesson;
+interface InText<Kind, Item, ItsHit> {
+  kind: Kind;
+  item: Item;
+  /** What the learner typed. */
+  query: string;
   match: Pick<Match, 'exact' | 'distance'>;
-  hit(): Hit;
+  /** Worked out only once it is shown. */
+  hit(): ItsHit;
 }
 
+export type PageResult = InText<'page', Book, PageHit>;
+export type SpeechResult = InText<'speech', Lesson, SpokenHit>;
+export type TextResult = PageResult | SpeechResult;
 export type Result = NamedResult | TextResult;
 
-/** In the order in which they are shown, with the filter that each comes under. */
-const GROUPS = {
-  notes: { kinds: ['note'], filter: 'notes' },
-  lessons: { kinds: ['section', 'lesson', 'video'], filter: 'lessons' },
-  books: { kinds: ['book'], filter: 'books' },
-  pages: { kinds: ['page'], filter: 'books' },
-  speech: { kinds: ['speech'], filter: 'lessons' },
-  terms: { kinds: ['term'], filter: 'terms' },
-} as const satisfies Record<string, { kinds: Result['kind'][]; filter: string }>;
+type ResultIn<Item> = Item extends Book ? PageResult : SpeechResult;
 
-export type GroupName = keyof typeof GROUPS;
-export type KindFilter = (typeof GROUPS)[GroupName]['filter'];
-
-export interface Narrowing {
-  kind?: KindFilter;
-  sectionId?: string;
+function inText<Item extends Book | Lesson>(
+  item: Item,
+  query: string,
+  match: TextResult['match'],
+  make: () => Hit,
+) {
+  let hit: Hit | undefined;
+  const kind = 'pdfUrl' in item ? 'page' : 'speech';
+  return { kind, item, query, match, hit: () => (hit ??= make()) } as ResultIn<Item>;
 }
 
-export interface ResultGroup {
-  name: GroupName;
-  results: Result[];
-}
-
-/** Undefined for what the catalog on this device does not have. */
-function textResult(
-  catalog: Catalog,
-  id: string,
-  isPage: boolean,
-  rest: Pick<TextResult, 'match' | 'hit'>,
-): TextResult[] {
-  const item = isPage ? catalog.book(id) : catalog.lesson(id);
-  return item ? [{ kind: isPage ? 'page' : 'speech', item, ...rest }] : [];
-}
-
-export function resultsOfFindings(catalog: Catalog, findings: readonly Finding[]): TextResult[] {
-  return findings.flatMap((finding) => {
-    let hit: Hit | undefined;
-    const rest = { match: finding.match, hit: () => (hit ??= toHit(finding)) };
-    return textResult(catalog, finding.id, 'page' in finding.passage, rest);
-  });
-}
-
-export function resultsOfHits(catalog: Catalog, hits: readonly Hit[]): TextResult[] {
-  return hits.flatMap((hit) =>
-    textResult(catalog, 'page' in hit ? hit.bookId : hit.lessonId, 'page' in hit, {
-      match: hit,
-      hit: () => hit,
-    }),
+export function* findInText<Item extends Book | Lesson>(
+  item: Item,
+  index: TextIndex,
+  matcher: Matcher,
+): Steps<ResultIn<Item>[]> {
+  const findings = yield* index.find(matcher);
+  return findings.map((finding) =>
+    inText(item, matcher.typed, finding.match, () => toHit(finding)),
   );
 }
 
-/** The series that a result belongs to, if any. */
-export function sectionIdOf(catalog: Catalog, result: Result): string | undefined {
-  const ofLesson = (id?: string | null) => catalog.lesson(id ?? '')?.sectionId;
-  const ofBook = (book?: Book) => book?.sectionId ?? ofLesson(book?.lessonId);
-  const { item } = result;
-  if (result.kind === 'section') return item.id;
-  if (result.kind === 'note') {
-    return ofLesson(result.item.lessonId) ?? ofBook(catalog.book(result.item.bookId ?? ''));
+/** A download that the catalog no longer lists cannot be opened, so it is left out. */
+export function* findInTexts(
+  catalog: Catalog,
+  indexes: readonly TextIndex[],
+  matcher: Matcher,
+): Steps<TextResult[]> {
+  const results: TextResult[][] = [];
+  for (const index of indexes) {
+    const item = catalog.book(index.id) ?? catalog.lesson(index.id);
+    if (item) results.push(yield* findInText(item, index, matcher));
   }
-  return 'pdfUrl' in item ? ofBook(item) : 'audioUrl' in item ? item.sectionId : undefined;
+  return results.flat();
 }
 
-/** Best first within each group, and a group with nothing exact after those that have something. */
-export function groupResults(
+/** The server's hits that can be opened here, each in the version that the learner has. */
+export function resultsOfHits(
   catalog: Catalog,
-  results: readonly Result[],
-  { kind, sectionId }: Narrowing,
-): ResultGroup[] {
-  const byKind = groupBy(
-    sectionId ? results.filter((result) => sectionIdOf(catalog, result) === sectionId) : results,
-    (result) => result.kind,
-  );
-  const hasExact = ({ results: [best] }: ResultGroup) => Number(best?.match.exact);
-  return (Object.keys(GROUPS) as GroupName[])
-    .filter((name) => !kind || GROUPS[name].filter === kind)
-    .map((name) => ({
-      name,
-      results: GROUPS[name].kinds
-        .flatMap((each) => byKind.get(each) ?? [])
-        .sort((a, b) => a.match.distance - b.match.distance),
-    }))
-    .filter((group) => group.results.length > 0)
-    .sort((a, b) => hasExact(b) - hasExact(a));
+  hits: readonly Hit[],
+  query: string,
+  downloads: RecordsView<Download>,
+): TextResult[] {
+  return hits.flatMap((hit) => {
+    const item = 'page' in hit ? catalog.book(hit.bookId) : catalog.lesson(hit.lessonId);
+    if (!item) return [];
+    const place = 'page' in hit ? hit.page : hit.second;
+    const inUse = copyOf(downloads.get(item.id))?.path;
+    const { at, fits } = carry(item, place, { version: currentVersion(item) }, inUse);
+    const carried = 'page' in hit ? { ...hit, page: at } : { ...hit, second: at };
+    return fits ? [inText(item, query, hit, () => carried)] : [];
+  });
 }

@@ -1,8 +1,10 @@
 import type { MediaService } from '../downloads/mediaService';
 import type { Foundation } from '../foundation';
+import { State } from '../observable';
 import type { SearchReply } from './hits';
 import { readPassages, type TextSource } from './passages/readPassages';
 import type { SearchDevices } from './ports';
+import type { PageResult } from './results';
 import { runInSlices, type Steps } from './steps';
 import { TextIndex } from './textIndex';
 
@@ -10,8 +12,16 @@ type Deps = Pick<Foundation, 'clock' | 'connection'> & SearchDevices & { media: 
 
 export type LibraryAnswer = SearchReply | 'busy' | 'unreachable';
 
+/** The hits in one book that the reader steps through, and the one that it is on. */
+export interface HitTrail {
+  results: readonly PageResult[];
+  current?: PageResult;
+}
+
 /** Searches on the device a slice at a time, and asks the server only when told to. */
 export class SearchService {
+  /** Held here because a link may not carry what the learner searched for. */
+  readonly trail = new State<HitTrail>({ results: [] });
   private lastInTurn: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly deps: Deps) {}
@@ -37,6 +47,10 @@ export class SearchService {
       () => undefined,
     );
     return opened;
+  }
+
+  stepThrough(results: readonly PageResult[], current?: PageResult): void {
+    this.trail.patch({ results, current });
   }
 
   async askLibrary(query: string): Promise<LibraryAnswer> {

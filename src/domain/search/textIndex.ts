@@ -28,7 +28,7 @@ export class TextIndex {
   private readonly shift: number;
 
   private constructor(
-    private readonly id: string,
+    readonly id: string,
     letters: number,
   ) {
     const bucketBits = Math.min(18, Math.ceil(Math.log2(letters + 2)));
@@ -75,11 +75,13 @@ export class TextIndex {
     return rankFindings(findings);
   }
 
-  /** The pages that have any text. */
-  pagesWithText(): PagePassage[] {
-    return this.passages
+  /** How many pages of a book have any words, and how many of those have them in its own letters. */
+  countPages(): { withText: number; quotable: number } {
+    const pages = this.passages
       .filter((passage) => 'page' in passage)
-      .filter(({ title, spelled }) => !title && /[^ \d]/.test(spelled));
+      .filter(({ title, turn, spelled }) => !title && !turn && /[^ \d]/.test(spelled));
+    const count = (some: PagePassage[]) => new Set(some.map(({ page }) => page)).size;
+    return { withText: count(pages), quotable: count(pages.filter(({ quotable }) => quotable)) };
   }
 
   private add(passage: Passage): void {

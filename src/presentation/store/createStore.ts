@@ -17,6 +17,7 @@ export function createStore(services: Services) {
     revision: playback.revision.state,
     sleepTimer: playback.sleepTimer.state,
     downloadProgress: downloads.progress,
+    hitTrail: services.search.trail,
     notifications: reminders.state,
   });
   const store = configureStore({

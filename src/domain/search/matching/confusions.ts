@@ -8,7 +8,7 @@ const ALIKE: [cost: number, groups: string][] = [
   [6, 'هق هء هم عم عف غف غق نق تق نف تف لن لت لي لك لا دل رد رو زو ذز ذن ضظ سص سث تط قك اي اه وي'],
 ];
 
-/** Thin strokes and spaces come and go. A number may be a footnote's mark. */
+/** Thin strokes and spaces come and go. */
 const LOOSE: [cost: number, letters: string][] = [
   [2, ' '],
   [4, 'ء'],
@@ -36,4 +36,9 @@ export function costOfReading(typed: string, found: string): number {
 }
 
 export const costOfMissing = (typed: string) => (isDigit(typed) ? NEVER : looseness(typed));
-export const costOfExtra = (found: string) => (isDigit(found) ? 0 : looseness(found));
+
+/** A number that nobody asked for may be a footnote's mark. */
+export function costOfExtra(found: string, query: string): number {
+  if (!isDigit(found)) return looseness(found);
+  return /\d/.test(query) ? NEVER : 0;
+}

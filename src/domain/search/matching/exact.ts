@@ -16,6 +16,7 @@ export function exactFinder(query: string): Finder {
   const mayBeJoinedTo = query.startsWith('ال') ? /^و?$/ : WAW_OR_ARTICLE;
 
   function distanceOf(before: string, found: string, after: string): number | undefined {
+    if (/\d$/.test(before)) return undefined;
     const isSpacedAlike = found === query || found.replace(/ \d+/g, '') === query;
     const endsWell = after === '' || query.length >= TELLING_LENGTH;
     if (!isSpacedAlike && !(mayBeJoinedTo.test(before) && endsWell)) return undefined;

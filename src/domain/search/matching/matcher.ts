@@ -11,7 +11,8 @@ const REACH_IN_PROSE = 40;
 
 /** One query, ready to be tried on any number of texts that `spell` made. */
 export interface Matcher {
-  /** The query, spelled. */
+  typed: string;
+  /** What was typed, spelled. */
   query: string;
   /** For each of its words, letters that every form of the word has. */
   cores: string[];
@@ -32,6 +33,7 @@ export function createMatcher(typed: string): Matcher | undefined {
   const near = nearFinder(query);
 
   return {
+    typed,
     query,
     cores: words.map(({ core }) => core),
     inWriting: (spelled) => exact(spelled) ?? anywhere(spelled),

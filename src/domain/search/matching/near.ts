@@ -32,7 +32,10 @@ export function nearFinder(query: string): NearFinder | undefined {
   const costsByCode = new Map<number, Int32Array>();
   function learnCosts(code: number): Int32Array {
     const found = String.fromCharCode(code);
-    const costs = [...typed.map((letter) => costOfReading(letter, found)), costOfExtra(found)];
+    const costs = [
+      ...typed.map((letter) => costOfReading(letter, found)),
+      costOfExtra(found, query),
+    ];
     const shifted = Int32Array.from(costs, (cost) => cost << START_BITS);
     costsByCode.set(code, shifted);
     return shifted;

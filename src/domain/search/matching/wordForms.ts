@@ -26,6 +26,7 @@ export function formsOf(word: string): WordForms {
     const asTyped = word.length >= SHORTEST_INSIDE && !DECLINED.test(word) ? `|${word}` : '';
     return { core, pattern: new RegExp(`^${PARTICLES}${stem}$${asTyped}`) };
   };
+  if (/^\d/.test(word)) return { core: word, pattern: new RegExp(`^${word}$`) };
   if (NAME_OF_GOD.test(word)) return forms('لله', '(?:ت?ا)?لله');
   if (SON.test(word)) return forms('بن', 'ا?بن');
   const [, declined] = DECLINED.exec(word) ?? [];

@@ -71,6 +71,11 @@ export interface Layer {
   damaged: boolean;
 }
 
+export function readLayers(layers: readonly string[]): Layer[] {
+  const inspected = layers.map(inspectLayer);
+  return inspected.map(layerMender(inspected));
+}
+
 /** A page that is too short to show its damage is judged by the others of its book. */
 export function layerMender(book: readonly InspectedLayer[]): (page: InspectedLayer) => Layer {
   const bookSwaps = book.some((page) => page.showsSwap);

@@ -9,6 +9,7 @@ import { SearchField } from '../../components/common/controls/SearchField';
 import { CatalogGate } from '../../components/common/feedback/CatalogGate';
 import { Screen } from '../../components/common/layout/Screen';
 import { ScreenHeader } from '../../components/common/layout/ScreenHeader';
+import { SearchButton } from '../../components/search/SearchButton';
 import { Shelves } from './Shelves';
 
 export function LibraryScreen() {
@@ -33,6 +34,7 @@ export function LibraryScreen() {
           label={strings.library.glossary}
           onPress={() => navigation.navigate('Glossary')}
         />
+        <SearchButton />
       </ScreenHeader>
       <CatalogGate>
         {(catalog) => (

@@ -8,6 +8,7 @@ import { CatalogNotice } from '../../components/common/feedback/CatalogNotice';
 import { StateView } from '../../components/common/feedback/StateView';
 import { Screen, ScreenScroll } from '../../components/common/layout/Screen';
 import { ScreenHeader } from '../../components/common/layout/ScreenHeader';
+import { SearchButton } from '../../components/search/SearchButton';
 import { useRefresh } from '../../hooks/useRefresh';
 import { TrackCard } from './TrackCard';
 
@@ -25,6 +26,7 @@ export function TrackListScreen() {
           disabled={refresh.refreshing}
           onPress={refresh.onRefresh}
         />
+        <SearchButton />
       </ScreenHeader>
       <CatalogGate>
         {({ tracks }) => (

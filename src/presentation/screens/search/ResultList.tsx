@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+
+import { strings } from '@/core/strings';
+import type { Catalog } from '@/domain/catalog/catalog';
+import type { GroupName, ResultGroup } from '@/domain/search/grouping';
+import type { PageResult, Result } from '@/domain/search/results';
+
+import { Button } from '../../components/common/controls/Button';
+import { AppText } from '../../components/common/display/AppText';
+import { SectionTitle } from '../../components/common/display/SectionTitle';
+import { NO_ANCHOR } from '../../components/common/layout/listAnchor';
+import { LIST_PADDING } from '../../components/common/layout/Screen';
+import { useServices } from '../../hooks/useServices';
+import { ResultRow } from './ResultRow';
+
+const words = strings.search;
+/** Of each group, so that the others are within reach; and of one that is shown alone. */
+const FIRST_SHOWN = { amongOthers: 4, alone: 30 };
+const MORE_SHOWN = 50;
+
+type Line = Result | { kind: 'heading' | 'more'; name: GroupName; count: number };
+
+interface Props {
+  catalog: Catalog;
+  groups: ResultGroup[];
+  /** When it changes, the list starts again from its top. */
+  searchKey: string;
+  header: ReactElement;
+  empty: ReactElement | null;
+}
+
+export function ResultList({ catalog, groups, searchKey, header, empty }: Props) {
+  const navigation = useNavigation();
+  const { search } = useServices();
+  const list = useRef<FlashListRef<Line>>(null);
+  const [widened, setWidened] = useState({ searchKey, names: [] as GroupName[] });
+  if (widened.searchKey !== searchKey) setWidened({ searchKey, names: [] });
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
+
+  const lines = useMemo(() => linesOf(groups, widened.names), [groups, widened.names]);
+  const openPage = useCallback(
+    (result: PageResult) => {
+      Keyboard.dismiss();
+      const pages = groups.flatMap(({ results }) => results).filter((each) => each.kind === 'page');
+      search.stepThrough(
+        pages.filter(({ item }) => item === result.item),
+        result,
+      );
+      navigation.navigate('Reader', { id: result.item.id, page: result.hit().page });
+    },
+    [groups, search, navigation],
+  );
+
+  function renderLine({ item: line }: { item: Line }) {
+    if ('item' in line) return <ResultRow result={line} catalog={catalog} onOpenPage={openPage} />;
+    if (line.kind === 'more') {
+      const widen = () => setWidened({ searchKey, names: [...widened.names, line.name] });
+      return (
+        <Button
+          look="plain"
+          label={words.showMore(line.count)}
+          testID="search-more"
+          onPress={widen}
+        />
+      );
+    }
+    return (
+      <SectionTitle title={words.groups[line.name]}>
+        <AppText variant="caption" tone="secondary">
+          {words.found(line.count)}
+        </AppText>
+      </SectionTitle>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={list}
+      data={lines}
+      renderItem={renderLine}
+      getItemType={({ kind }) => kind}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      contentContainerStyle={LIST_PADDING}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      automaticallyAdjustKeyboardInsets
+      maintainVisibleContentPosition={NO_ANCHOR}
+    />
+  );
+}
+
+/** `widened` names a group once for each time that more of it was asked for. */
+function linesOf(groups: ResultGroup[], widened: GroupName[]): Line[] {
+  const first = groups.length > 1 ? FIRST_SHOWN.amongOthers : FIRST_SHOWN.alone;
+  return groups.flatMap(({ name, results }): Line[] => {
+    const limit = first + MORE_SHOWN * widened.filter((each) => each === name).length;
+    const left = results.length - limit;
+    // A button that stands for one row saves no room.
+    if (left <= 1) return [{ kind: 'heading', name, count: results.length }, ...results];
+    return [
+      { kind: 'heading', name, count: results.length },
+      ...results.slice(0, limit),
+      { kind: 'more', name, count: left },
+    ];
+  });
+}
