@@ -24,5 +24,4 @@ export const following = {
   explainedIn: 'يُشرح هنا في',
   explanations: 'مواضع شرح هذه الصفحة',
   from: (time: string) => `من ${time}`,
-  openPlayer: 'افتح المشغّل',
 };

@@ -64,6 +64,7 @@ export function FollowingList<T extends Timed>({ entries, renderRow }: Props<T>)
     <View className="flex-1">
       <FlashList
         ref={list}
+        nestedScrollEnabled
         data={entries}
         renderItem={renderItem}
         initialScrollIndex={first}

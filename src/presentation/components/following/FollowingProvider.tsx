@@ -41,13 +41,19 @@ export function useFollowing(): Following {
 
 /** Turns the open book with the teacher, and marks the lines that he reads. */
 export function FollowingProvider({ children }: { children: ReactNode }) {
-  const { playback, media } = useServices();
+  const { playback, media, records } = useServices();
   const toast = useToast();
   const { page, guided, guideTo } = useReader();
   const { map, leads } = useLessonOfBook();
   // Switching it off is no turn by hand, so the page shown does not become the learner's own.
   const [switchedOff, setSwitchedOff] = useState(false);
   const isOn = guided && !switchedOff;
+
+  useEffect(() => {
+    if (isOn && !records.settings.get().knowsFollowing) {
+      void records.settings.patch({ knowsFollowing: true });
+    }
+  }, [isOn, records]);
 
   const following = useMemo(() => {
     const follow = (from: number) => {

@@ -1,11 +1,12 @@
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
 
 import { strings } from '@/core/strings';
 import type { Lesson } from '@/domain/catalog/schema';
 
 import { useLessonFiles } from '../../hooks/downloads/useLessonFiles';
 import { useLessonMap } from '../../hooks/following/useLessonMap';
+import { LessonBookmarks } from '../bookmarks/LessonBookmarks';
 import { Segmented } from '../common/controls/Segmented';
 import { Chapters } from './Chapters';
 import { SpokenWords } from './SpokenWords';
@@ -16,12 +17,11 @@ type Tab = keyof typeof words.tabs;
 
 interface Props {
   lesson: Lesson;
-  bookmarks: ReactNode;
   first?: Tab;
 }
 
 /** The learner's bookmarks and, where the lesson has them, its chapters and its words. */
-export function LessonPanel({ lesson, bookmarks, first = 'marks' }: Props) {
+export function LessonPanel({ lesson, first = 'marks' }: Props) {
   const { map } = useLessonMap(lesson);
   const { wordsUrl } = useLessonFiles(lesson);
   const [chosen, setChosen] = useState(first);
@@ -44,7 +44,11 @@ export function LessonPanel({ lesson, bookmarks, first = 'marks' }: Props) {
           onChange={setChosen}
         />
       )}
-      {tab === 'marks' && bookmarks}
+      {tab === 'marks' && (
+        <ScrollView nestedScrollEnabled>
+          <LessonBookmarks lessonId={lesson.id} />
+        </ScrollView>
+      )}
       {tab === 'chapters' && map && <Chapters lesson={lesson} map={map} />}
       {tab === 'words' && <SpokenWords lesson={lesson} />}
     </View>

@@ -13,6 +13,7 @@ import { useLessonBookmarks } from '../../hooks/bookmarks/useBookmarks';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
 import { usePalette } from '../../theme/ThemeScope';
+import { ChapterTicks } from '../following/ChapterTicks';
 import { barsPath, markersPath, spansPath, WAVE } from './waveformPaths';
 
 const DRAG_AFTER_PX = 6;
@@ -114,10 +115,8 @@ function Bars(props: { path: string; width: number; color: string; opacity?: num
 }
 
 /** A ribbon over each bookmark, and a span for each passage. The one that is held stands out. */
-function Markers({
-  recording: { lesson, durationSec },
-  width,
-}: Pick<Props, 'recording' | 'width'>) {
+function Markers({ recording, width }: Pick<Props, 'recording' | 'width'>) {
+  const { lesson, durationSec } = recording;
   const { mark } = usePalette();
   const marks = useLessonBookmarks(lesson.id);
   const held = useAppSelector(({ revision }) => revision.passage);
@@ -134,6 +133,7 @@ function Markers({
     <Svg width={width} height={WAVE.markerHeight + WAVE.barsHeight} style={StyleSheet.absoluteFill}>
       <Path testID="waveform-spans" d={spansOf(marks)} fill={mark} fillOpacity={0.18} />
       {held && <Path testID="waveform-held" d={spansOf([held])} fill={mark} fillOpacity={0.3} />}
+      <ChapterTicks {...{ recording, width }} bottom={WAVE.markerHeight + WAVE.barsHeight} />
       <Path testID="waveform-markers" d={markersPath(starts, width)} fill={mark} />
     </Svg>
   );

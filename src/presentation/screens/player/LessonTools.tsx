@@ -25,11 +25,23 @@ export function LessonTools({ lesson }: { lesson: Lesson }) {
     <View className="flex-row">
       <SpeedTool />
       <OpenTextControl lesson={lesson}>
-        {(open) => (
-          <Tool testID="open-text" label={words.text} onPress={open}>
-            <IconChip icon="book-open" tint={open ? 'primary' : 'muted'} />
-            <Caption>{open ? words.text : words.noText}</Caption>
-          </Tool>
+        {(open, openTranscript) => (
+          <>
+            <Tool testID="open-text" label={words.text} onPress={open}>
+              <IconChip icon="book-open" tint={open ? 'primary' : 'muted'} />
+              <Caption>{open ? words.text : words.noText}</Caption>
+            </Tool>
+            {openTranscript && (
+              <Tool
+                testID="open-transcript"
+                label={strings.following.transcript}
+                onPress={openTranscript}
+              >
+                <IconChip icon="file-alt" />
+                <Caption>{strings.following.transcript}</Caption>
+              </Tool>
+            )}
+          </>
         )}
       </OpenTextControl>
       <Tool testID="terms-open" label={words.terms} onPress={() => setShowingTerms(true)}>

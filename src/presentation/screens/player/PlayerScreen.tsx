@@ -4,13 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { strings } from '@/core/strings';
 import type { LessonInTrack } from '@/domain/catalog/catalog';
 
-import { LessonBookmarks } from '../../components/bookmarks/LessonBookmarks';
 import { ButtonFace } from '../../components/common/controls/Button';
 import { Touchable } from '../../components/common/controls/Touchable';
 import { IconChip } from '../../components/common/display/IconChip';
 import { CatalogGate } from '../../components/common/feedback/CatalogGate';
 import { NotFoundView } from '../../components/common/feedback/NotFoundView';
 import { Screen } from '../../components/common/layout/Screen';
+import { FollowingHint } from '../../components/following/FollowingHint';
 import { LessonPanel } from '../../components/following/LessonPanel';
 import { WhereInLesson } from '../../components/following/WhereInLesson';
 import { DarkForSleep } from '../../components/night/DarkForSleep';
@@ -65,18 +65,12 @@ function Player({ located, compact }: { located: LessonInTrack; compact: boolean
           <WhereInLesson lesson={lesson} />
         </PlayerCard>
         <LessonTools lesson={lesson} />
+        <FollowingHint lesson={lesson} />
         <InterruptionNotice />
         <CertificateOffer track={track} />
         <View className="min-h-[200px] grow">
           <View style={StyleSheet.absoluteFill}>
-            <LessonPanel
-              lesson={lesson}
-              bookmarks={
-                <ScrollView nestedScrollEnabled>
-                  <LessonBookmarks lessonId={lesson.id} />
-                </ScrollView>
-              }
-            />
+            <LessonPanel lesson={lesson} />
           </View>
         </View>
       </ScrollView>

@@ -1,4 +1,6 @@
 import { FollowToggle } from '../../components/following/FollowToggle';
+import { HearLines } from '../../components/following/HearLines';
+import { LessonBeside, useLessonBeside } from '../../components/following/LessonBeside';
 import { PageExplained } from '../../components/following/PageExplained';
 import type { PageArea } from '../../hooks/reader/useReader';
 
@@ -13,11 +15,12 @@ export function LessonControls() {
 }
 
 /** In the row of actions for the lines that were long-pressed. */
-export function LessonActions(_: { area: PageArea; onDone(): void }) {
-  return null;
+export function LessonActions(props: { area: PageArea; onDone(): void }) {
+  return <HearLines {...props} />;
 }
 
 /** Beside the book, which takes the room that is left. */
 export function LessonPane() {
-  return null;
+  const lesson = useLessonBeside();
+  return lesson ? <LessonBeside lesson={lesson} /> : null;
 }
