@@ -11,14 +11,17 @@ let onlyPlayer: VideoPlayer | undefined;
 /** Never released: on iOS, releasing any video player takes away the lesson's lock-screen controls. */
 const videoPlayer = () => (onlyPlayer ??= createVideoPlayer(null));
 
-export function ClipView({ uri, title, interrupted, onPlay, onError }: ClipViewProps) {
+export function ClipView({ uri, title, interrupted, onPlay, onError, onWaiting }: ClipViewProps) {
   const player = videoPlayer();
 
   useEffect(() => {
     let shown = true;
     const listeners = [
       player.addListener('playingChange', ({ isPlaying }) => isPlaying && onPlay()),
-      player.addListener('statusChange', ({ status }) => status === 'error' && onError()),
+      player.addListener('statusChange', ({ status }) => {
+        if (status === 'error') onError();
+        else if (status !== 'idle') onWaiting(status === 'loading');
+      }),
     ];
     player.replaceAsync(uri).then(
       () => shown && player.play(),
@@ -31,7 +34,7 @@ export function ClipView({ uri, title, interrupted, onPlay, onError }: ClipViewP
       // Stops the buffering, and lets go of the file.
       player.replaceAsync(null).catch(() => undefined);
     };
-  }, [player, uri, onPlay, onError]);
+  }, [player, uri, onPlay, onError, onWaiting]);
 
   useEffect(() => {
     if (interrupted) player.pause();

@@ -5,7 +5,7 @@ import type { ClipViewProps } from './clipViewProps';
 const FILL = { flex: 1, minHeight: 0, width: '100%' };
 
 /** A plain element: expo-video's leaves a refused `play()` unhandled, and keeps old elements. */
-export function ClipView({ uri, title, interrupted, onPlay, onError }: ClipViewProps) {
+export function ClipView({ uri, title, interrupted, onPlay, onError, onWaiting }: ClipViewProps) {
   const video = useRef<HTMLVideoElement>(null);
   useEffect(() => {
     if (interrupted) video.current?.pause();
@@ -22,6 +22,9 @@ export function ClipView({ uri, title, interrupted, onPlay, onError }: ClipViewP
       playsInline
       onPlay={onPlay}
       onError={onError}
+      onWaiting={() => onWaiting(true)}
+      onLoadedMetadata={() => onWaiting(false)}
+      onCanPlay={() => onWaiting(false)}
     />
   );
 }

@@ -8,6 +8,7 @@ import { strings } from '@/core/strings';
 import type { Video } from '@/domain/catalog/schema';
 
 import { CatalogGate } from '../../components/common/feedback/CatalogGate';
+import { Notice } from '../../components/common/feedback/Notice';
 import { NotFoundView } from '../../components/common/feedback/NotFoundView';
 import { StateView } from '../../components/common/feedback/StateView';
 import { ScreenHeader } from '../../components/common/layout/ScreenHeader';
@@ -20,6 +21,7 @@ import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../routes';
 import { ThemeScope } from '../../theme/ThemeScope';
 import { ClipView } from './ClipView';
+import { useHanging } from './useHanging';
 
 export function VideoScreen({ route }: ScreenProps<'Video'>) {
   const { id } = route.params;
@@ -59,7 +61,12 @@ function Clip({ video }: { video: Video }) {
     void connection.check();
   }, [connection]);
 
-  if (!stopped) return <Playing video={video} onError={onError} />;
+  const [attempt, setAttempt] = useState(0);
+  if (!stopped) {
+    return (
+      <Playing key={attempt} {...{ video, onError }} onRetry={() => setAttempt(attempt + 1)} />
+    );
+  }
   const retry = () => (canOpen ? setStopped(false) : void connection.check());
   return (
     <StateView
@@ -72,7 +79,14 @@ function Clip({ video }: { video: Video }) {
   );
 }
 
-function Playing({ video, onError }: { video: Video; onError(): void }) {
+interface PlayingProps {
+  video: Video;
+  onError(): void;
+  onRetry(): void;
+}
+
+function Playing({ video, onError, onRetry }: PlayingProps) {
+  const { hanging, onWaiting } = useHanging();
   const { media, playback } = useServices();
   // Chosen once, so that a catalog refresh does not restart the clip.
   const [open] = useState(() => () => media.sourceOf(video));
@@ -82,12 +96,25 @@ function Playing({ video, onError }: { video: Video; onError(): void }) {
   useEffect(pauseLesson, [pauseLesson]);
   if (!source) return null;
   return (
-    <ClipView
-      uri={source.uri}
-      title={video.title}
-      interrupted={lessonPlaying}
-      onPlay={pauseLesson}
-      onError={onError}
-    />
+    <>
+      {hanging && (
+        <View className="px-4 pb-2">
+          <Notice
+            icon="hourglass-half"
+            tint="error"
+            message={strings.videos.hanging}
+            action={{ label: strings.retry, onPress: onRetry, testID: 'retry' }}
+          />
+        </View>
+      )}
+      <ClipView
+        uri={source.uri}
+        title={video.title}
+        interrupted={lessonPlaying}
+        onPlay={pauseLesson}
+        onError={onError}
+        onWaiting={onWaiting}
+      />
+    </>
   );
 }

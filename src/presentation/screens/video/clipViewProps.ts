@@ -7,4 +7,6 @@ export interface ClipViewProps {
   /** Must keep their identity. */
   onPlay(): void;
   onError(): void;
+  /** Whether it cannot go on until more of the file has come. */
+  onWaiting(waiting: boolean): void;
 }
