@@ -2,6 +2,7 @@ import { parseWholeNumber } from '@/core/numbers';
 import { strings } from '@/core/strings';
 import { foldArabic, toWesternDigits } from '@/core/text/fold';
 
+import type { PageLayout } from './bookFiles';
 import type { Numbering } from './record';
 
 interface Sources {
@@ -11,6 +12,10 @@ interface Sources {
   published?: number | null;
   /** The printed number minus the file's page, as the learner gave it. */
   learners?: number;
+  /** The page that they gave it on. */
+  learnersPage?: number;
+  /** Where a sheet has halves, it holds two printed pages. */
+  sheets?: readonly PageLayout[];
   numbering?: Numbering;
 }
 
@@ -18,13 +23,24 @@ interface Sources {
 export class PrintedPages {
   private readonly labels?: string[];
   private readonly offset: number;
+  /** By page: how many more printed pages than sheets lie before it, from where the offset holds. */
+  private readonly halves: number[] = [0];
+  /** False where the printed numbers are only taken to be the file's. */
+  readonly known: boolean;
   readonly setByLearner: boolean;
   /** The printed one wherever it is known, unless the learner chose otherwise. */
   readonly numbering: Numbering;
 
   constructor(
     private readonly pages: number,
-    { labels, published, learners, numbering = 'printed' }: Sources = {},
+    {
+      labels,
+      published,
+      learners,
+      learnersPage = 1,
+      sheets = [],
+      numbering = 'printed',
+    }: Sources = {},
   ) {
     const western = labels?.map(toWesternDigits);
     // Scanners label the pages 1, 2, 3, whatever is printed on them.
@@ -32,6 +48,12 @@ export class PrintedPages {
     this.setByLearner = learners !== undefined;
     this.labels = labelled && !this.setByLearner ? western : undefined;
     this.offset = learners ?? -(published ?? 0);
+    this.known = this.fromFile || this.setByLearner || typeof published === 'number';
+    if (this.setByLearner) {
+      for (const { halves } of sheets) this.halves.push(this.halves.at(-1)! + (halves ? 1 : 0));
+      const before = this.halves[learnersPage - 1] ?? 0;
+      this.halves = this.halves.map((count) => count - before);
+    }
     this.numbering = this.differ ? numbering : 'file';
   }
 
@@ -40,7 +62,7 @@ export class PrintedPages {
   }
 
   get differ(): boolean {
-    return this.fromFile || this.offset !== 0;
+    return this.fromFile || this.offset !== 0 || this.halves.some(Boolean);
   }
 
   /** What to call a page. One with no printed number says that its number is the file's. */
@@ -57,15 +79,20 @@ export class PrintedPages {
     }
     const wanted = foldArabic(`${number ?? typed}`);
     for (let page = 1; page <= this.pages; page++) {
-      const label = this.printedOn(page);
-      if (label && foldArabic(label) === wanted) return page;
+      if (this.numbersOn(page).some((label) => foldArabic(label) === wanted)) return page;
     }
     return undefined;
   }
 
   printedOn(page: number): string | undefined {
-    if (this.labels) return this.labels[page - 1] || undefined;
-    const printed = page + this.offset;
-    return printed >= 1 ? `${printed}` : undefined;
+    return this.numbersOn(page).join('–') || undefined;
+  }
+
+  /** The right page's comes first. */
+  numbersOn(page: number): string[] {
+    if (this.labels) return this.labels.slice(page - 1, page).filter(Boolean);
+    const [before = 0, after = before] = this.halves.slice(page - 1, page + 1);
+    const first = page + this.offset + before;
+    return (after > before ? [first, first + 1] : [first]).filter((n) => n >= 1).map(String);
   }
 }

@@ -65,6 +65,10 @@ export class ReadingIn {
     return fits ? printedOffset + printedOn.page - at : undefined;
   }
 
+  get printedOn(): number | undefined {
+    return this.state.printedOn && this.placeOf(this.state.printedOn).page;
+  }
+
   placeOf({ page, spot, version }: KeptPlace): PagePlace & { fits: boolean } {
     const { at, fits } = this.carried(page, version);
     return { page: pageWithin(this.open, at), spot: fits ? spot : undefined, fits };

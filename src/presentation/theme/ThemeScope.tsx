@@ -12,11 +12,18 @@ const variablesOf = (palette: Palette) =>
   vars(Object.fromEntries(Object.entries(palette).map(([name, color]) => [`--${name}`, color])));
 const VARIABLES = { light: variablesOf(PALETTES.light), dark: variablesOf(PALETTES.dark) };
 
-/** Gives everything inside it a scheme's colours. It fills its parent. */
-export function ThemeScope({ scheme, children }: { scheme: Scheme; children: ReactNode }) {
+interface Props {
+  scheme: Scheme;
+  /** It fills its parent, unless this is false. */
+  fills?: boolean;
+  children: ReactNode;
+}
+
+/** Gives everything inside it a scheme's colours. */
+export function ThemeScope({ scheme, fills = true, children }: Props) {
   return (
     <SchemeContext value={scheme}>
-      <View className="flex-1" style={VARIABLES[scheme]} {...RIGHT_TO_LEFT}>
+      <View className={fills ? 'flex-1' : ''} style={VARIABLES[scheme]} {...RIGHT_TO_LEFT}>
         {children}
       </View>
     </SchemeContext>

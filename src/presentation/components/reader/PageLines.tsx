@@ -24,11 +24,14 @@ interface Props {
   boxes: readonly Box[];
   /** Those to tint: by default, `boxes`. */
   marked?: readonly Box[];
+  /** As it is printed, with no frame, whatever the theme. */
+  plain?: boolean;
+  onDrawn?(): void;
 }
 
 /** A picture of some lines of a page, as wide as its parent. */
-export function PageLines({ book, page, boxes, marked = boxes }: Props) {
-  const { night } = useNightPage();
+export function PageLines({ book, page, boxes, marked = boxes, plain, onDrawn }: Props) {
+  const night = useNightPage().night && !plain;
   const aspect = useOutline(book).data?.aspects[page - 1] ?? USUAL_ASPECT;
   const layout = useLayout(book).data?.pages[page - 1];
   const online = useAppSelector((state) => state.connection.online);
@@ -43,7 +46,7 @@ export function PageLines({ book, page, boxes, marked = boxes }: Props) {
       accessible
       aria-label={strings.reader.linesPicture}
       testID="page-lines"
-      className="overflow-hidden rounded-lg border border-border"
+      className={plain ? '' : 'overflow-hidden rounded-lg border border-border'}
     >
       <NightShade night={night}>
         {excerptWindows(boxes, layout).map((window, half) => (
@@ -52,7 +55,12 @@ export function PageLines({ book, page, boxes, marked = boxes }: Props) {
             window={window}
             style={{ width: '100%', aspectRatio: (window.width * aspect) / window.height }}
           >
-            <PagePicture key={path} path={path} onError={() => setFailed(attempt)} />
+            <PagePicture
+              key={path}
+              path={path}
+              onLoad={onDrawn}
+              onError={() => setFailed(attempt)}
+            />
             <Highlight kind="mark" boxes={marked} night={night} />
           </SheetWindow>
         ))}

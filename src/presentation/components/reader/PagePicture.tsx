@@ -2,6 +2,7 @@ import { Image, type ImageProps } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
 import { usePictureUri } from '../../hooks/downloads/usePictureUri';
+import { stopFetchingOnUnmount } from './stopFetching';
 
 interface Props extends Pick<ImageProps, 'onLoad' | 'onError' | 'priority' | 'testID'> {
   path: string;
@@ -15,6 +16,7 @@ export function PagePicture({ path, zoomable, ...rest }: Props) {
   if (!uri) return null;
   return (
     <Image
+      ref={stopFetchingOnUnmount}
       aria-hidden
       alt=""
       testID="page-picture"

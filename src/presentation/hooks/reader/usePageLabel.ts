@@ -10,12 +10,21 @@ import { useReading } from './useReading';
 /** `book` is the copy that is read. */
 export function usePrintedPages(book: Book): PrintedPages {
   const labels = useOutline(book).data?.labels;
-  const published = useLayout(book).data?.printedOffset;
+  const { printedOffset: published, pages: sheets } = useLayout(book).data ?? {};
+  const learnersPage = useReading(book, (reading) => reading.printedOn);
   const learners = useReading(book, (reading) => reading.printedOffset);
   const numbering = useAppSelector((state) => state.reading.get(book.id)?.numbering);
   return useMemo(
-    () => new PrintedPages(book.pages, { labels, published, learners, numbering }),
-    [book.pages, labels, published, learners, numbering],
+    () =>
+      new PrintedPages(book.pages, {
+        labels,
+        published,
+        learners,
+        learnersPage,
+        sheets,
+        numbering,
+      }),
+    [book.pages, labels, published, learners, learnersPage, sheets, numbering],
   );
 }
 

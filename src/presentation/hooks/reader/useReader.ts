@@ -9,8 +9,8 @@ export interface PageArea {
   boxes?: readonly Box[];
 }
 
-/** A search hit, the lines that a teacher is reading, or those under the learner's finger. */
-export type HighlightKind = 'hit' | 'spoken' | 'selected';
+/** A search hit, or the lines that a teacher is reading. */
+export type HighlightKind = 'hit' | 'spoken';
 
 /** The open book, for the parts that are shown with it. Its functions keep their identity. */
 export interface Reader {

@@ -13,6 +13,7 @@ import { ReaderContext, type Reader } from '../../hooks/reader/useReader';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { ThemeScope, useScheme } from '../../theme/ThemeScope';
 import { LessonPane } from './LessonSlots';
+import { useMarking } from './marking/useMarking';
 import { ReaderBars } from './ReaderBars';
 import { ReaderStage, type Highlights } from './ReaderStage';
 import { usePlace, type Link } from './usePlace';
@@ -38,6 +39,8 @@ export function BookReader({ book, link }: { book: Book; link: Link }) {
     (): Reader => ({ book, page, pagesShown, guided, jumpTo, guideTo, highlight }),
     [book, page, pagesShown, guided, jumpTo, guideTo, highlight],
   );
+  // Lines stay in hand while a lesson leads on to the next page.
+  const marking = useMarking(book, (sheet) => guided || pagesShown.includes(sheet));
   const turnBy = (step: Step) => {
     const next = stage.spreads.at(index + step);
     return next && (() => place.turnTo(stage.spreads.placeAt(next)));
@@ -57,14 +60,14 @@ export function BookReader({ book, link }: { book: Book; link: Link }) {
             }}
           >
             <ReaderBars
-              {...{ place, whole }}
-              hidden={barsHidden}
+              {...{ place, whole, marking }}
+              hidden={barsHidden && !marking.choosing}
               onShow={() => setBarsHidden(false)}
               onPrevious={turnBy(-1)}
               onNext={turnBy(1)}
             >
               <ReaderStage
-                {...{ place, whole, highlights }}
+                {...{ place, whole, highlights, marking }}
                 {...stage}
                 onMiddleTap={() => setBarsHidden((hidden) => !hidden)}
               />

@@ -8,6 +8,7 @@ import { isPhoneOnItsSide } from '@/domain/reading/spreads';
 
 import { Touchable } from '../../components/common/controls/Touchable';
 import { AppText } from '../../components/common/display/AppText';
+import { useLessonBeside } from '../../components/following/LessonBeside';
 import { MiniPlayer } from '../../components/player/MiniPlayer';
 import { useAddPageBookmark } from '../../hooks/bookmarks/useBookmarkEditor';
 import { useBookBookmarks } from '../../hooks/bookmarks/useBookmarks';
@@ -16,6 +17,8 @@ import { useOutline } from '../../hooks/reader/useBookFiles';
 import { usePrintedPages } from '../../hooks/reader/usePageLabel';
 import { useReader } from '../../hooks/reader/useReader';
 import { HitBar } from './HitBar';
+import { MarkingMenu } from './marking/MarkingMenu';
+import type { MarkingControls } from './marking/useMarking';
 import { ReaderFooter, type Turns } from './ReaderFooter';
 import { ReaderHeader } from './ReaderHeader';
 import { ContentsSheet } from './sheets/ContentsSheet';
@@ -28,6 +31,7 @@ const NO_CHAPTERS: Chapter[] = [];
 interface Props extends Turns {
   place: PlaceControls;
   whole: boolean;
+  marking: MarkingControls;
   hidden: boolean;
   onShow(): void;
   /** The stage. */
@@ -35,7 +39,7 @@ interface Props extends Turns {
 }
 
 /** The bars above and below the page, and the sheets that they open. */
-export function ReaderBars({ place, hidden, onShow, children, ...footer }: Props) {
+export function ReaderBars({ place, marking, hidden, onShow, children, ...footer }: Props) {
   const { book, page, pagesShown } = useReader();
   const inFront = useIsFocused();
   const addMark = useAddPageBookmark();
@@ -46,6 +50,7 @@ export function ReaderBars({ place, hidden, onShow, children, ...footer }: Props
   const chapters = useOutline(book).data?.chapters ?? NO_CHAPTERS;
   const printed = usePrintedPages(book);
   const label = strings.reader.shortPage(printed.labelOf(page));
+  const lessonBeside = useLessonBeside();
   const low = isPhoneOnItsSide(useWindowDimensions());
 
   const [sheet, setSheet] = useState<'jump' | 'search' | 'contents'>();
@@ -55,6 +60,12 @@ export function ReaderBars({ place, hidden, onShow, children, ...footer }: Props
   const jump = (to: number) => {
     close();
     void place.jumpTo({ page: to });
+  };
+
+  const { marked, choosing } = marking;
+  const mark = () => {
+    marking.clear();
+    addMark(book, marked?.page ?? page, marked?.boxes);
   };
 
   return (
@@ -67,7 +78,7 @@ export function ReaderBars({ place, hidden, onShow, children, ...footer }: Props
           marked={marks.length > 0}
           onSearch={() => setSheet('search')}
           onContents={() => setSheet('contents')}
-          onMark={() => addMark(book, page)}
+          onMark={mark}
         />
       )}
       {children}
@@ -76,11 +87,18 @@ export function ReaderBars({ place, hidden, onShow, children, ...footer }: Props
       ) : (
         <View className="border-t border-border">
           <HitBar />
-          <ReaderFooter
-            {...{ place, chapters, printed, marks, low, ...footer }}
-            onPageNumber={() => setSheet('jump')}
-          />
-          {inFront && !low && <MiniPlayer page={sharedPage} />}
+          <View>
+            <View aria-hidden={choosing} className={choosing ? 'web:invisible' : ''}>
+              <ReaderFooter
+                {...{ place, chapters, printed, marks, low, ...footer }}
+                onPageNumber={() => setSheet('jump')}
+              />
+            </View>
+            {marked && choosing && (
+              <MarkingMenu marked={marked} onMark={mark} onDone={marking.clear} />
+            )}
+          </View>
+          {inFront && !low && !lessonBeside && <MiniPlayer page={sharedPage} />}
         </View>
       )}
       {sheet === 'jump' && (

@@ -3,9 +3,12 @@ import { useEffect } from 'react';
 import { AppState, View } from 'react-native';
 
 import { Highlight } from '../../components/reader/Highlight';
+import { useBookBookmarks } from '../../hooks/bookmarks/useBookmarks';
 import { useNightPage } from '../../hooks/reader/useNightPage';
 import { useReader, type HighlightKind, type PageArea } from '../../hooks/reader/useReader';
 import { useServices } from '../../hooks/useServices';
+import type { MarkingControls } from './marking/useMarking';
+import type { TakesTap } from './page/pageGestures';
 import { Pager } from './page/Pager';
 import { PageLoading, PageUnavailable } from './PageStates';
 import { usePageStatus } from './usePageStatus';
@@ -13,28 +16,43 @@ import type { PlaceControls } from './usePlace';
 import type { useSpreads } from './useSpreads';
 
 export type Highlights = Partial<Record<HighlightKind, PageArea>>;
-const KINDS = ['spoken', 'hit', 'selected'] as const;
 
 interface Props extends ReturnType<typeof useSpreads> {
   place: PlaceControls;
   whole: boolean;
   highlights: Highlights;
+  marking: MarkingControls;
   onMiddleTap(): void;
 }
 
 /** The room between the bars: the page, or what stands in for it. */
-export function ReaderStage({ place, whole, highlights, onStageLayout, ...pager }: Props) {
+export function ReaderStage(props: Props) {
+  const { place, whole, highlights, marking, onStageLayout, onMiddleTap, ...pager } = props;
   const { book, page } = useReader();
   const { night } = useNightPage();
   const inFront = useIsFocused();
   const { shown, fault, attempt, onStatus, retry } = usePageStatus(page, pager.laidOut);
   usePageCount(shown && inFront);
 
-  const overlayOf = (sheet: number) =>
-    KINDS.map((kind) => {
-      const { page, boxes } = highlights[kind] ?? {};
-      return page === sheet && boxes && <Highlight key={kind} {...{ kind, boxes, night }} />;
-    });
+  const marks = useBookBookmarks(book.id);
+  const overlayOf = (sheet: number) => {
+    const tinted = ({ page, boxes }: Partial<PageArea> = {}) => (page === sheet && boxes) || [];
+    const layers = [
+      ['mark', marks.flatMap(({ page, area }) => (page === sheet && area) || [])],
+      ['spoken', tinted(highlights.spoken)],
+      ['hit', tinted(highlights.hit)],
+      ['selected', tinted(marking.marked)],
+    ] as const;
+    return layers.map(
+      ([kind, boxes]) => boxes.length > 0 && <Highlight key={kind} {...{ kind, boxes, night }} />,
+    );
+  };
+
+  const takesTap: TakesTap = (step) => {
+    if (marking.marked) marking.clear();
+    else if (step === 0) onMiddleTap();
+    return marking.marked !== undefined;
+  };
 
   return (
     <View
@@ -44,7 +62,8 @@ export function ReaderStage({ place, whole, highlights, onStageLayout, ...pager 
     >
       <Pager
         key={attempt}
-        {...{ book, place, inFront, overlayOf, onStatus }}
+        {...{ book, place, inFront, overlayOf, onStatus, takesTap }}
+        onPress={marking.onPress}
         {...pager}
         fetchesAhead={shown}
       />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { strings } from '@/core/strings';
 import type { Book } from '@/domain/catalog/schema';
 import { boxAround } from '@/domain/reading/bookFiles';
 import { pageWithin } from '@/domain/reading/readingIn';
@@ -11,6 +12,7 @@ import type { PageArea } from '../../hooks/reader/useReader';
 import { useReading } from '../../hooks/reader/useReading';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
 import type { RootRoutes, ScreenProps } from '../../routes';
 
 export type Link = Omit<RootRoutes['Reader'], 'id'>;
@@ -36,6 +38,7 @@ function placeOf(book: Book, { page, boxes, spot }: Target): Target {
 /** The place on this screen. It is the screen's own, so that another tab does not turn it. */
 export function usePlace(book: Book, link: Link) {
   const { reading } = useServices();
+  const toast = useToast();
   const navigation = useNavigation<ScreenProps<'Reader'>['navigation']>();
   const linked = link.page === undefined ? undefined : { page: link.page, boxes: link.area };
   const [shown, setShown] = useState<ShownPlace>(() => ({
@@ -55,7 +58,7 @@ export function usePlace(book: Book, link: Link) {
       expect(undefined);
       return place;
     },
-    [book],
+    [book, setShown, expect],
   );
   const jumpTo = useCallback((to: Target) => reading.jump(book, show(to)), [reading, book, show]);
   const guideTo = useCallback((to: Target) => void show(to, true), [show]);
@@ -68,9 +71,12 @@ export function usePlace(book: Book, link: Link) {
     setAppliedPage(link.page);
     if (linked) show(linked, link.guided);
   }
-  const open = useEffectEvent(() =>
-    linked && !link.guided ? reading.jump(book, placeOf(book, linked)) : reading.open(book),
-  );
+  const open = useEffectEvent(() => {
+    if (linked && !link.guided) return reading.jump(book, placeOf(book, linked));
+    const isUnsure = !shown.guided && reading.of(book)?.resume.fits === false;
+    if (isUnsure) toast({ message: strings.reader.earlierVersion });
+    return reading.open(book);
+  });
   useEffect(() => {
     const saving = open();
     if (link.page === undefined) return;

@@ -12,9 +12,12 @@ import { NightShade } from '../../../components/reader/NightShade';
 import { useLayout } from '../../../hooks/reader/useBookFiles';
 import { useNightPage } from '../../../hooks/reader/useNightPage';
 import { useAppSelector } from '../../../hooks/useAppSelector';
+import { useServices } from '../../../hooks/useServices';
+import { markGesture } from '../marking/markGesture';
+import type { Press } from '../marking/useMarking';
 import type { PlaceControls } from '../usePlace';
 import { LeafView, type PictureStatus } from './LeafView';
-import { pageGestures, type Grip } from './pageGestures';
+import { pageGestures, type Grip, type TakesTap } from './pageGestures';
 import { SpreadView } from './SpreadView';
 import { useDesktopInput } from './useDesktopInput';
 import { useMotion, useStable } from './useMotion';
@@ -34,11 +37,13 @@ interface Props {
   fetchesAhead: boolean;
   overlayOf(page: number): ReactNode;
   onStatus(status: PictureStatus): void;
-  onMiddleTap(): void;
+  takesTap: TakesTap;
+  onPress(press: Press): void;
 }
 
 /** Pages through the publisher's pictures, with the two neighbours ready beside the current one. */
 export function Pager({ book, spreads, laidOut, place, inFront, ...props }: Props) {
+  const { haptics } = useServices();
   const { night } = useNightPage();
   const layout = useLayout(book).data;
   const downloaded = useAppSelector((state) => state.downloads.get(book.id)?.state === 'done');
@@ -50,8 +55,15 @@ export function Pager({ book, spreads, laidOut, place, inFront, ...props }: Prop
       place.restAt(spreads.placeAt(spread, pose), pose.zoom, pose.index !== current.index);
   });
   const grip = useSharedValue<Grip | undefined>(undefined);
-  const onMiddleTap = useStable(props.onMiddleTap);
-  const [gestures] = useState(() => pageGestures(motion, grip, onMiddleTap));
+  const takesTap = useStable(props.takesTap);
+  const marker = {
+    spreadAt: useStable((index: number) => spreads.at(index)),
+    onHold: () => haptics.light(),
+    onPress: useStable(props.onPress),
+  };
+  const [gestures] = useState(() =>
+    pageGestures(motion, grip, takesTap, markGesture(motion, marker)),
+  );
   const element = useRef<View>(null);
   useDesktopInput(motion, element, inFront);
 

@@ -1,4 +1,4 @@
-import { Gesture } from 'react-native-gesture-handler';
+import { Gesture, type GestureType } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
@@ -9,6 +9,7 @@ import {
   zoomAbout,
   type Point,
   type Pose,
+  type Step,
 } from '@/domain/reading/viewport';
 
 import {
@@ -39,6 +40,9 @@ export interface Grip {
   position: number;
   at: Point;
 }
+
+/** Hears of a single tap, and the step that it would take. True keeps it from taking one. */
+export type TakesTap = (step: Step | 0) => boolean;
 
 type Held = SharedValue<Grip | undefined>;
 
@@ -115,14 +119,13 @@ function pinching(motion: Motion, held: Held) {
 }
 
 /** Every tap waits to see whether a second follows, so that a double tap never turns. */
-function tapping(motion: Motion, onMiddleTap: () => void) {
+function tapping(motion: Motion, takesTap: TakesTap) {
   let waiting: { at: Point; timer: ReturnType<typeof setTimeout> } | undefined;
 
   function single({ x }: Point) {
     waiting = undefined;
     const step = stepForTap(x, motion.scene.get().stage.width);
-    if (step === 0) onMiddleTap();
-    else scheduleOnUI(readOn, motion, step);
+    if (!takesTap(step) && step !== 0) scheduleOnUI(readOn, motion, step);
   }
 
   function tapped({ x, y }: Point, completed: boolean) {
@@ -137,7 +140,7 @@ function tapping(motion: Motion, onMiddleTap: () => void) {
     waiting = { at: { x, y }, timer: setTimeout(() => single({ x, y }), DOUBLE_TAP.ms) };
   }
 
-  // Babel would make a worklet of a function that is named in the chain, with copies of its variables.
+  // In an object, where Babel does not make a worklet of it.
   const handlers = { tapped };
   return Gesture.Tap()
     .withTestId('page-tap')
@@ -146,9 +149,10 @@ function tapping(motion: Motion, onMiddleTap: () => void) {
     .onEnd(handlers.tapped);
 }
 
-export function pageGestures(motion: Motion, held: Held, onMiddleTap: () => void) {
+export function pageGestures(motion: Motion, held: Held, takesTap: TakesTap, mark: GestureType) {
   return Gesture.Race(
+    mark,
     Gesture.Simultaneous(pinching(motion, held), dragging(motion, held)),
-    tapping(motion, onMiddleTap),
+    tapping(motion, takesTap),
   );
 }

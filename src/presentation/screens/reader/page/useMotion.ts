@@ -9,7 +9,7 @@ import type { ShownPlace } from '../usePlace';
 import { arrive, type Motion, type Scene, type SpreadPose } from './motion';
 
 /** Gestures are made once, so what they call must keep its identity. */
-export function useStable<Args extends unknown[]>(latest: (...args: Args) => void) {
+export function useStable<Args extends unknown[], Result>(latest: (...args: Args) => Result) {
   const held = useRef(latest);
   useLayoutEffect(() => void (held.current = latest));
   return useCallback((...args: Args) => held.current(...args), []);
@@ -49,6 +49,6 @@ export function useMotion(
     scheduleOnUI(arrive, motion, pose, rect);
   });
   useLayoutEffect(() => motion.scene.set(scene), [motion, scene]);
-  useLayoutEffect(takeUp, [takeUp, spreads, place.arrival]);
+  useLayoutEffect(() => takeUp(), [takeUp, spreads, place.arrival]);
   return motion;
 }

@@ -1,27 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { strings } from '@/core/strings';
 import type { Book } from '@/domain/catalog/schema';
-import { readablePage } from '@/domain/reading/readablePage';
 
 import { BookmarkEditorProvider } from '../../../components/bookmarks/BookmarkEditorProvider';
 import { BookmarkRow } from '../../../components/bookmarks/BookmarkRow';
 import { Button } from '../../../components/common/controls/Button';
 import { Segmented } from '../../../components/common/controls/Segmented';
-import { AppText } from '../../../components/common/display/AppText';
-import { Notice } from '../../../components/common/feedback/Notice';
 import { StateView } from '../../../components/common/feedback/StateView';
 import { LIST_PADDING } from '../../../components/common/layout/Screen';
 import { Sheet } from '../../../components/common/sheets/Sheet';
 import { useBookBookmarks } from '../../../hooks/bookmarks/useBookmarks';
-import { useBookText } from '../../../hooks/reader/useBookFiles';
 import { useReader, type PageArea } from '../../../hooks/reader/useReader';
 import { usePlayMark } from '../usePlayMark';
-import { FileGate } from './FileGate';
 import { OutlineList } from './OutlineList';
+import { PageText } from './PageText';
 
 const words = strings.reader.contents;
 const PARTS = (['outline', 'bookmarks', 'text'] as const).map((value) => ({
@@ -89,25 +85,5 @@ function Bookmarks(props: { book: Book; onOpen(area: PageArea): void; onLeave():
         />
       )}
     />
-  );
-}
-
-/** For a screen reader, to which a page is only a picture, and for copying. */
-function PageText({ book, page }: { book: Book; page: number }) {
-  return (
-    <FileGate file={useBookText(book)}>
-      {({ text }) => {
-        const content = readablePage(text, page);
-        if (content === '') return <StateView icon="image" tint="muted" title={words.noText} />;
-        return (
-          <ScrollView tabIndex={0} contentContainerClassName="gap-3 px-4 pb-6 pt-1">
-            <Notice message={words.textCaution} />
-            <AppText selectable variant="reading" testID="page-text">
-              {content}
-            </AppText>
-          </ScrollView>
-        );
-      }}
-    </FileGate>
   );
 }

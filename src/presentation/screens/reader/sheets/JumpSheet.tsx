@@ -10,6 +10,7 @@ import { Segmented } from '../../../components/common/controls/Segmented';
 import { TextField } from '../../../components/common/controls/TextField';
 import { AppText } from '../../../components/common/display/AppText';
 import { Sheet } from '../../../components/common/sheets/Sheet';
+import { useLayout } from '../../../hooks/reader/useBookFiles';
 import { useServices } from '../../../hooks/useServices';
 
 const { jump, offset } = strings.reader;
@@ -99,8 +100,10 @@ function JumpForm({ book, printed, onExpect, onJump }: Props) {
 
 function OffsetForm({ book, page, printed, onClose }: Props) {
   const { reading } = useServices();
-  const [typed, setTyped] = useState(printed.differ ? (printed.printedOn(page) ?? '') : '');
+  const [typed, setTyped] = useState((printed.known && printed.numbersOn(page)[0]) || '');
   const [refused, setRefused] = useState(false);
+
+  const halved = useLayout(book).data?.pages[page - 1]?.halves !== undefined;
 
   function save(number: number | undefined) {
     void reading.setPrintedPage(book, page, number);
@@ -118,7 +121,7 @@ function OffsetForm({ book, page, printed, onClose }: Props) {
       <AppText tone="secondary">{offset.hint}</AppText>
       <TextField
         autoFocus
-        label={offset.field}
+        label={halved ? offset.rightField : offset.field}
         inputMode="numeric"
         enterKeyHint="done"
         blurOnSubmit={false}

@@ -1,13 +1,18 @@
 import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 
 import { clamp } from '@/core/numbers';
 import { strings } from '@/core/strings';
 import type { Book } from '@/domain/catalog/schema';
 import { chapterAt, type Chapter } from '@/domain/reading/chapters';
+import { listSearch } from '@/domain/search/listSearch';
 
+import { SearchField } from '../../../components/common/controls/SearchField';
 import { Touchable } from '../../../components/common/controls/Touchable';
 import { AppText } from '../../../components/common/display/AppText';
-import { StateView } from '../../../components/common/feedback/StateView';
+import { NoResultsView, StateView } from '../../../components/common/feedback/StateView';
+import { NO_ANCHOR } from '../../../components/common/layout/listAnchor';
 import { LIST_PADDING } from '../../../components/common/layout/Screen';
 import { useOutline } from '../../../hooks/reader/useBookFiles';
 import { usePageLabel } from '../../../hooks/reader/usePageLabel';
@@ -16,6 +21,8 @@ import { FileGate } from './FileGate';
 const words = strings.reader.contents;
 /** The list opens this many entries above the current one. */
 const CONTEXT_ROWS = 3;
+/** About a screenful. */
+const FILTERED_FROM = 12;
 const INDENT = 18;
 const DEEPEST = 4;
 
@@ -25,40 +32,62 @@ interface Props {
   onOpen(page: number): void;
 }
 
-export function OutlineList({ book, page, onOpen }: Props) {
-  const labelOf = usePageLabel(book);
+export function OutlineList(props: Props) {
   return (
-    <FileGate file={useOutline(book)}>
-      {({ chapters }) => {
-        if (chapters.length === 0) {
-          return (
-            <StateView
-              icon="list-ul"
-              tint="muted"
-              title={words.noOutline}
-              hint={words.noOutlineHint}
-            />
-          );
-        }
-        const current = chapterAt(chapters, page);
-        const first = (current ? chapters.indexOf(current) : 0) - CONTEXT_ROWS;
-        return (
-          <FlashList
-            data={chapters}
-            initialScrollIndex={first > 0 ? first : undefined}
-            contentContainerStyle={LIST_PADDING}
-            renderItem={({ item }) => (
-              <Entry
-                chapter={item}
-                page={labelOf(item.page)}
-                current={item === current}
-                onPress={() => onOpen(item.page)}
-              />
-            )}
+    <FileGate file={useOutline(props.book)}>
+      {({ chapters }) =>
+        chapters.length > 0 ? (
+          <Entries {...props} chapters={chapters} />
+        ) : (
+          <StateView
+            icon="list-ul"
+            tint="muted"
+            title={words.noOutline}
+            hint={words.noOutlineHint}
           />
-        );
-      }}
+        )
+      }
     </FileGate>
+  );
+}
+
+function Entries({ book, page, chapters, onOpen }: Props & { chapters: readonly Chapter[] }) {
+  const labelOf = usePageLabel(book);
+  const [typed, setTyped] = useState('');
+  const search = useMemo(() => listSearch(chapters, ({ title }) => title), [chapters]);
+  const found = useMemo(() => search(typed)?.map(({ item }) => item), [search, typed]);
+  const current = chapterAt(chapters, page);
+  const first = (current && !found ? chapters.indexOf(current) : 0) - CONTEXT_ROWS;
+  return (
+    <>
+      {chapters.length >= FILTERED_FROM && (
+        <View className="px-4 pb-2">
+          <SearchField
+            placeholder={words.filter}
+            value={typed}
+            onChangeText={setTyped}
+            testID="outline-filter"
+          />
+        </View>
+      )}
+      <FlashList
+        key={found ? 'found' : 'all'}
+        data={found ?? chapters}
+        initialScrollIndex={first > 0 ? first : undefined}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={NO_ANCHOR}
+        contentContainerStyle={LIST_PADDING}
+        ListEmptyComponent={NoResultsView}
+        renderItem={({ item }) => (
+          <Entry
+            chapter={item}
+            page={labelOf(item.page)}
+            current={item === current}
+            onPress={() => onOpen(item.page)}
+          />
+        )}
+      />
+    </>
   );
 }
 
