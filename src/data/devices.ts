@@ -6,6 +6,7 @@ import { serverUrl } from './catalog/serverUrl';
 import { certificatePress } from './certificates/press';
 import { createDownloadDevices } from './downloads';
 import { createAudioEngine } from './playback/audioEngine';
+import { bookletPress } from './print/bookletPress';
 import { locator } from './reminders/locator';
 import { createScheduler } from './reminders/scheduler';
 import { createSearchApi } from './search/searchApi';
@@ -36,6 +37,7 @@ export function createDevices(): Devices {
     scheduler: createScheduler(),
     locator,
     certificatePress,
+    bookletPress,
     documents: createDocuments(),
   };
 }

@@ -6,6 +6,8 @@ import { PageMoment } from './bookmarks/pageMoment';
 import { CertificateService, type CertificatePress } from './certificates/certificateService';
 import { createDownloadServices, type DownloadDevices } from './downloads';
 import { openFoundation } from './foundation';
+import type { BookletPress } from './notebook/booklet';
+import { NotebookService } from './notebook/notebookService';
 import type { AudioEngine } from './playback/audioEngine';
 import { PlaybackService } from './playback/playbackService';
 import type { FoundationDevices } from './ports';
@@ -20,6 +22,7 @@ export interface Devices extends FoundationDevices, DownloadDevices, SearchDevic
   scheduler: Scheduler;
   locator: Locator;
   certificatePress: CertificatePress;
+  bookletPress: BookletPress;
   documents: Documents;
 }
 
@@ -38,6 +41,7 @@ export async function startServices(devices: Devices) {
   return {
     ...studying,
     pageMoment: new PageMoment(studying),
+    notebook: new NotebookService(studying),
     backup: new BackupService(studying),
     eraseEverything: () => eraseEverything(studying),
   };

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
 import { fileNameOf, type Documents } from '@/domain/backup/documents';
 
@@ -35,6 +36,10 @@ export function createDocuments(): Documents {
       file.write(content);
       await shareAsync(file.uri, { mimeType });
       return 'shared';
+    },
+    async shareText(message) {
+      const { action } = await Share.share({ message });
+      return action === Share.dismissedAction ? 'cancelled' : 'shared';
     },
     async pick() {
       remove(inbox);

@@ -27,6 +27,14 @@ export function createDocuments(): Documents {
         (error: Error) => (error.name === 'AbortError' ? 'cancelled' : download(file)),
       );
     },
+    async shareText(text) {
+      const copy = () => navigator.clipboard.writeText(text).then(() => 'copied' as const);
+      if (!navigator.canShare?.({ text })) return copy();
+      return navigator.share({ text }).then(
+        () => 'shared',
+        (error: Error) => (error.name === 'AbortError' ? 'cancelled' : copy()),
+      );
+    },
     async pick() {
       const [asset] = (await getDocumentAsync({ base64: false })).assets ?? [];
       const file = asset?.file;

@@ -1,27 +1,21 @@
 import { Amiri_400Regular } from '@expo-google-fonts/amiri/400Regular';
-import { Asset } from 'expo-asset';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import { loadAsync } from 'expo-font';
-import { printToFileAsync } from 'expo-print';
 
 import { FONT_FAMILY, PAGE } from '@/domain/certificates/artwork';
 import type { CertificatePress } from '@/domain/certificates/certificateService';
 
+import { amiriBase64 } from '../print/amiri';
+import { printToPdf } from '../print/printToPdf';
 import { certificateHtml } from './html';
 
 export const certificatePress: CertificatePress = {
   loadFont: () => loadAsync({ [FONT_FAMILY]: Amiri_400Regular }).catch(() => undefined),
 
   async print(text) {
-    const font = await Asset.fromModule(Amiri_400Regular).downloadAsync();
-    const html = certificateHtml(text, await new File(font.localUri ?? font.uri).base64());
-    // Android ignores `orientation`, and would enlarge the text by the system's font scale.
-    const printed = new File((await printToFileAsync({ html, ...PAGE, textZoom: 100 })).uri);
-    try {
-      return { content: await printed.bytes(), mimeType: 'application/pdf', extension: 'pdf' };
-    } finally {
-      printed.delete();
-    }
+    // Android ignores `orientation`.
+    const content = await printToPdf({ html: certificateHtml(text, await amiriBase64()), ...PAGE });
+    return { content, mimeType: 'application/pdf', extension: 'pdf' };
   },
 
   async discardLeftovers() {

@@ -18,6 +18,8 @@ export interface Documents {
   save(document: OutgoingDocument): Promise<'saved' | 'cancelled'>;
   /** A browser with no share sheet saves it instead. Phones do not tell of a cancelled share. */
   share(document: OutgoingDocument): Promise<'shared' | 'saved' | 'cancelled'>;
+  /** A browser with no share sheet copies it instead. */
+  shareText(text: string): Promise<'shared' | 'copied' | 'cancelled'>;
   /** Undefined where the learner picked none. */
   pick(): Promise<PickedDocument | undefined>;
   /** Deletes the copies that sharing and picking left in the app's cache. */

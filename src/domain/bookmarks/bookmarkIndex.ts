@@ -39,14 +39,19 @@ class Lists {
   }
 }
 
-/** The marks as screens see them. Each change makes a new view over the same lists. */
-export interface MarksView {
-  loaded: boolean;
-  byId: ReadonlyMap<string, Mark>;
-  /** By time. */
-  lessons: Pick<Lists, 'ids' | 'of'>;
-  /** By page, then from the top of the page. */
-  books: Pick<Lists, 'ids' | 'of'>;
+/**
+ * The marks as screens see them. Each change makes a new view over the same lists. It is a class,
+ * since the store freezes whatever it can reach through a plain object.
+ */
+export class MarksView {
+  constructor(
+    readonly loaded: boolean,
+    readonly byId: ReadonlyMap<string, Mark>,
+    /** By time. */
+    readonly lessons: Pick<Lists, 'ids' | 'of'>,
+    /** By page, then from the top of the page. */
+    readonly books: Pick<Lists, 'ids' | 'of'>,
+  ) {}
 }
 
 type Deps = Pick<Foundation, 'records' | 'catalog'>;
@@ -133,7 +138,7 @@ export class BookmarkIndex implements Observable<MarksView> {
   }
 
   private newView(): MarksView {
-    const { byId, lessons, books } = this;
-    return { loaded: this.deps.records.bookmarks.get().loaded, byId, lessons, books };
+    const { loaded } = this.deps.records.bookmarks.get();
+    return new MarksView(loaded, this.byId, this.lessons, this.books);
   }
 }

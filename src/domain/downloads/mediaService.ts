@@ -37,6 +37,11 @@ export class MediaService {
     return (await this.openLocal({ path }).catch(() => undefined)) ?? this.remote({ path });
   }
 
+  /** A picture as a file on the device, fetched first if need be. Rejects with a `MediaError`. */
+  fetchPicture(path: string): Promise<MediaSource | undefined> {
+    return this.withFile({ path }, {}, () => this.openLocal({ path }));
+  }
+
   hasPdf(book: Book): Promise<boolean> {
     return this.deps.mediaFiles.has(mainFileOf(book)).catch(() => false);
   }

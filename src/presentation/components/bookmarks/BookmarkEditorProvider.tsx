@@ -20,7 +20,7 @@ export function BookmarkEditorProvider({ children }: { children: ReactNode }) {
         <NoteSheet
           key={editing.id}
           {...editing}
-          bookmark={bookmark}
+          mark={bookmark}
           onClose={() => setEditing(undefined)}
         />
       )}

@@ -28,9 +28,9 @@ export const LessonBookmarks = memo(function LessonBookmarks({ lessonId }: { les
   const title = words.titleWithCount(bookmarks.length);
   const close = useCallback(() => setListing(false), []);
   const play = useCallback(
-    ({ timeSec }: Bookmark) => {
+    ({ timeSec, endSec }: Bookmark) => {
       close();
-      openLesson(lessonId, timeSec ?? 0);
+      openLesson(lessonId, timeSec ?? 0, endSec);
     },
     [close, openLesson, lessonId],
   );

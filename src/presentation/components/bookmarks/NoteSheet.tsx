@@ -1,42 +1,46 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { strings } from '@/core/strings';
 import { anchorOf, titlesOf } from '@/domain/bookmarks/anchor';
 import type { Undo } from '@/domain/bookmarks/bookmarkService';
-import { fitNote, NOTE_LIMIT, noteLength } from '@/domain/bookmarks/note';
-import type { Bookmark } from '@/domain/bookmarks/record';
+import type { Mark } from '@/domain/bookmarks/mark';
+import { cautionOf } from '@/domain/notebook/entry';
 
 import type { Editing } from '../../hooks/bookmarks/useBookmarkEditor';
+import { useShareMark } from '../../hooks/bookmarks/useShareMark';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { Button } from '../common/controls/Button';
-import { TextField } from '../common/controls/TextField';
+import { IconButton } from '../common/controls/IconButton';
 import { AppText } from '../common/display/AppText';
+import { Notice } from '../common/feedback/Notice';
 import { Sheet } from '../common/sheets/Sheet';
+import { SpokenThere } from '../following/SpokenThere';
+import { KindPicker } from './KindPicker';
+import { MarkedLines, WithPageLabel } from './MarkedPage';
 import { MomentLink } from './MomentLink';
+import { NoteField } from './NoteField';
 import { NudgeBar } from './NudgeBar';
+import { PassageRow } from './passage/PassageRow';
 
 const words = strings.bookmarks.sheet;
 
 interface Props extends Editing {
-  bookmark: Bookmark;
+  mark: Mark;
   onClose(): void;
 }
 
-/** Holds no draft: every keystroke is stored, so there is no way to leave it and lose the note. */
-export function NoteSheet({ id, bookmark, isNew, offeredMoment, onClose }: Props) {
+export function NoteSheet({ id, mark, isNew, offeredMoment, onClose }: Props) {
   const { bookmarks, storage } = useServices();
   const toast = useToast();
-  const [overflowed, setOverflowed] = useState(false);
-  const { moment, page } = anchorOf(bookmark);
-  const { note } = bookmark;
-  const titles = titlesOf(bookmark, useCatalog(), bookmark.titles);
-  const where = page ? [strings.bookmarks.page(page.page), titles.book] : [titles.lesson];
+  const share = useShareMark();
+  const { moment, page } = anchorOf(mark);
+  const titles = titlesOf(mark, useCatalog(), mark.titles);
+  const caution = cautionOf(mark);
 
-  const offerUndo = (message: string, undo: Undo | undefined) =>
-    undo && toast({ message, action: { label: strings.undo, onPress: undo } });
+  const offerUndo = (message: string, undo: Undo) =>
+    toast({ message, action: { label: strings.undo, onPress: undo } });
 
   function finish(confirmed: boolean) {
     const finished = bookmarks.finishEditing(id, { confirmed });
@@ -44,41 +48,33 @@ export function NoteSheet({ id, bookmark, isNew, offeredMoment, onClose }: Props
     onClose();
   }
 
-  function write(edited: string) {
-    setOverflowed(fitNote(note, edited) !== edited);
-    void bookmarks.setNote(id, edited);
-  }
-
   return (
     <Sheet title={isNew ? words.added : words.editing} onClose={() => finish(false)}>
-      <AppText variant="caption" tone="secondary" numberOfLines={1} className="-mt-1 px-1">
-        {where.filter(Boolean).join(' · ')}
-      </AppText>
-      <TextField
-        testID="bookmark-note"
-        multiline
-        autoFocus={isNew}
-        label={words.note}
-        aside={strings.outOf(noteLength(note), NOTE_LIMIT)}
-        placeholder={words.placeholder}
-        error={overflowed ? words.full(NOTE_LIMIT) : undefined}
-        className="h-[6.25rem] leading-[1.625rem]"
-        value={note}
-        onChangeText={write}
-      />
-      {page && (
-        <MomentLink
-          bookmark={bookmark}
-          offered={offeredMoment}
-          onChange={(linked) => bookmarks.setMoment(id, linked)}
-        />
-      )}
-      <View className="flex-row gap-3">
+      <WithPageLabel mark={mark}>
+        {(label) => (
+          <AppText variant="caption" tone="secondary" numberOfLines={1} className="-mt-1 px-1">
+            {(page ? [strings.reader.page(label), titles.book] : [titles.lesson])
+              .filter(Boolean)
+              .join(' · ')}
+          </AppText>
+        )}
+      </WithPageLabel>
+      <NoteField mark={mark} autoFocus={isNew} />
+      <KindPicker mark={mark} />
+      <View className="flex-row gap-2">
         <Button
           testID="bookmark-save"
           className="flex-1"
           label={strings.save}
           onPress={() => void storage.save().then(() => finish(true))}
+        />
+        <IconButton
+          testID="bookmark-share"
+          icon="share-alt"
+          tone="primary"
+          className="min-h-[52px] min-w-[52px] bg-tint"
+          label={words.share}
+          onPress={() => share(mark)}
         />
         <Button
           testID="bookmark-delete"
@@ -89,7 +85,22 @@ export function NoteSheet({ id, bookmark, isNew, offeredMoment, onClose }: Props
         />
       </View>
       {/* Last, so that the note and its buttons fit above a small phone's keyboard. */}
-      {moment && <NudgeBar moment={moment} onNudge={(bySec) => bookmarks.nudge(id, bySec)} />}
+      {caution && <Notice tint="mark" icon="history" message={caution} />}
+      {page && (
+        <MomentLink
+          bookmark={mark}
+          offered={offeredMoment}
+          onChange={(linked) => bookmarks.setMoment(id, linked)}
+        />
+      )}
+      {moment && moment.endSec === undefined && (
+        <NudgeBar moment={moment} onNudge={(bySec) => bookmarks.nudge(id, bySec)} />
+      )}
+      {moment && <PassageRow mark={mark} moment={moment} />}
+      {moment && !mark.momentIsEarlier && (
+        <SpokenThere moment={moment} withoutPage={Boolean(page)} className="px-1" />
+      )}
+      <MarkedLines mark={mark} />
     </Sheet>
   );
 }

@@ -9,7 +9,7 @@ import { useToast } from '../useToast';
 type Way = 'save' | 'share';
 
 /** Saves or shares a document, and tells the learner how it went. `sending` is the way in use. */
-export function useSendDocument(make: () => OutgoingDocument | Promise<OutgoingDocument>) {
+export function useSendDocument(make: () => Promise<OutgoingDocument | undefined>) {
   const { documents } = useServices();
   const toast = useToast();
   const [sending, setSending] = useState<Way>();
@@ -19,7 +19,8 @@ export function useSendDocument(make: () => OutgoingDocument | Promise<OutgoingD
     if (sending) return;
     setSending(way);
     try {
-      const outcome = await documents[way](await make());
+      const document = await make();
+      const outcome = document && (await documents[way](document));
       if (outcome === 'saved') toast({ message: strings.backup.file.saved });
     } catch {
       toast({ message: strings.backup.file.failed });

@@ -1,12 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useMemo } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { View } from 'react-native';
 
 import { strings } from '@/core/strings';
-import { arrangeNotebook, prepareSearch, searchNotebook } from '@/domain/bookmarks/notebook';
-import { notebookDocument } from '@/domain/bookmarks/notebookText';
+import { arrangeNotebook } from '@/domain/notebook/arrange';
+import {
+  countMarks,
+  filterNotebook,
+  prepareSearch,
+  type NotebookFilter,
+} from '@/domain/notebook/filter';
 
 import { IconButton } from '../../components/common/controls/IconButton';
-import { LoadingView, StateView } from '../../components/common/feedback/StateView';
+import { LoadingView, NoResultsView, StateView } from '../../components/common/feedback/StateView';
 import { Screen } from '../../components/common/layout/Screen';
 import { ScreenHeader } from '../../components/common/layout/ScreenHeader';
 import { SearchList, useSearchWindow } from '../../components/common/layout/SearchList';
@@ -14,36 +20,56 @@ import { useSendDocument } from '../../hooks/backup/useSendDocument';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../routes';
+import { DeletedMarksChip } from './DeletedMarks';
+import { FilterChips } from './FilterChips';
+import { ListActions } from './ListActions';
 import { notebookLines, renderNotebookLine } from './notebookLines';
 
 const words = strings.bookmarks.notebook;
 
 /** Needs no catalog and no connection: a bookmark carries its own titles. */
-export function NotebookScreen() {
-  const { bookmarks, clock, serverUrl } = useServices();
+export function NotebookScreen({ route }: ScreenProps<'Notebook'>) {
+  // Another way in starts from its own filter.
+  return <Notebook key={JSON.stringify(route.params)} opening={route.params ?? {}} />;
+}
+
+function Notebook({ opening }: { opening: NotebookFilter }) {
+  const { notebook, clock } = useServices();
   const catalog = useCatalog();
   // A keystroke in the note sheet is drawn before the list behind it is.
-  const stored = useDeferredValue(useAppSelector((state) => state.bookmarks));
+  const marks = useDeferredValue(useAppSelector((state) => state.marks));
+  const [filter, setFilter] = useState(opening);
   const search = useSearchWindow();
-  const { query, limit } = search;
+  const { query: typed, limit } = search;
+  const { sectionId, lessonId, bookId } = filter;
 
   const groups = useMemo(
-    () => (stored.loaded ? arrangeNotebook(bookmarks.index, catalog) : []),
-    [bookmarks, catalog, stored],
+    () => (marks.loaded ? arrangeNotebook(marks, catalog) : []),
+    [catalog, marks],
   );
   useEffect(() => prepareSearch(groups, clock), [groups, clock]);
+  const counts = useMemo(
+    () => countMarks(groups, { sectionId, lessonId, bookId }),
+    [groups, sectionId, lessonId, bookId],
+  );
   const lines = useMemo(
-    () => notebookLines(searchNotebook(groups, query, limit)),
-    [groups, query, limit],
+    () => notebookLines(filterNotebook(groups, { ...filter, typed }, limit)),
+    [groups, filter, typed, limit],
   );
-  const { send } = useSendDocument(() =>
-    notebookDocument(searchNotebook(groups, query), serverUrl),
-  );
-  const scope = query.trim() ? 'found' : 'all';
+  const whole = () => filterNotebook(groups, { ...filter, typed });
+  const { send } = useSendDocument(() => notebook.text(whole()));
+  const reach = typed.trim() || Object.values(filter).some(Boolean) ? 'found' : 'all';
 
+  function changeFilter(changed: NotebookFilter) {
+    setFilter(changed);
+    search.setQuery(typed);
+  }
+
+  const showAll = { label: words.showAll, onPress: () => changeFilter({}) };
   return (
     <Screen>
-      <ScreenHeader back title={strings.bookmarks.titleWithCount(stored.size)}>
+      <ScreenHeader back title={strings.bookmarks.titleWithCount(counts.all)}>
         {groups.length > 0 &&
           (['save', 'share'] as const).map((way) => (
             <IconButton
@@ -52,7 +78,7 @@ export function NotebookScreen() {
               icon={way === 'save' ? 'file-download' : 'share-alt'}
               tone="primary"
               className="bg-tint"
-              label={words[way][scope]}
+              label={words[way][reach]}
               disabled={lines.length === 0}
               onPress={() => send(way)}
             />
@@ -67,9 +93,38 @@ export function NotebookScreen() {
           keyExtractor={({ key }) => key}
           getItemType={({ type }) => type}
           renderItem={renderNotebookLine}
+          ListHeaderComponent={
+            <>
+              <FilterChips
+                groups={groups}
+                filter={filter}
+                unwritten={counts.unwritten}
+                onChange={changeFilter}
+              />
+              {lines.length > 0 && <ListActions whole={whole} />}
+            </>
+          }
+          ListEmptyComponent={
+            typed.trim() ? (
+              <NoResultsView />
+            ) : (
+              <StateView
+                icon="bookmark"
+                tint="mark"
+                title={words.noneHere}
+                hint={words.emptyHint}
+                action={showAll}
+              />
+            )
+          }
         />
       ) : (
-        <NothingToList loaded={stored.loaded} />
+        <>
+          <View className="items-start px-4">
+            <DeletedMarksChip />
+          </View>
+          <NothingToList loaded={marks.loaded} />
+        </>
       )}
     </Screen>
   );

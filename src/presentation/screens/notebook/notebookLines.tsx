@@ -1,5 +1,5 @@
-import type { NotebookGroup } from '@/domain/bookmarks/notebook';
-import type { Bookmark } from '@/domain/bookmarks/record';
+import type { Mark } from '@/domain/bookmarks/mark';
+import type { NotebookGroup } from '@/domain/notebook/arrange';
 
 import { BookmarkRow } from '../../components/bookmarks/BookmarkRow';
 import { AppText } from '../../components/common/display/AppText';
@@ -8,7 +8,7 @@ import { SectionTitle } from '../../components/common/display/SectionTitle';
 type Line = { key: string } & (
   | { type: 'heading'; title: string }
   | { type: 'group'; group: NotebookGroup }
-  | { type: 'bookmark'; bookmark: Bookmark }
+  | { type: 'bookmark'; bookmark: Mark }
 );
 
 /** The groups as one list, under their headings. */
@@ -18,7 +18,7 @@ export function notebookLines(groups: NotebookGroup[]): Line[] {
       ? []
       : [{ type: 'heading', key: `heading/${group.id}`, title: group.heading } as const]),
     { type: 'group', key: `group/${group.id}`, group },
-    ...group.bookmarks.map((bookmark): Line => ({ type: 'bookmark', key: bookmark.id, bookmark })),
+    ...group.marks.map((bookmark): Line => ({ type: 'bookmark', key: bookmark.id, bookmark })),
   ]);
 }
 

@@ -26,7 +26,7 @@ export function useSearchWindow() {
 
 interface Props<Item> extends Pick<
   FlashListProps<Item>,
-  'renderItem' | 'keyExtractor' | 'getItemType'
+  'renderItem' | 'keyExtractor' | 'getItemType' | 'ListHeaderComponent' | 'ListEmptyComponent'
 > {
   data: readonly Item[];
   search: ReturnType<typeof useSearchWindow>;
@@ -52,6 +52,7 @@ export function SearchList<Item>({ search, searchTestID, placeholder, ...items }
       </View>
       <FlashList
         ref={list}
+        ListEmptyComponent={NoResultsView}
         {...items}
         contentContainerStyle={LIST_PADDING}
         keyboardShouldPersistTaps="handled"
@@ -60,7 +61,6 @@ export function SearchList<Item>({ search, searchTestID, placeholder, ...items }
         maintainVisibleContentPosition={NO_ANCHOR}
         onEndReached={items.data.length >= search.limit ? search.widen : undefined}
         onEndReachedThreshold={2}
-        ListEmptyComponent={NoResultsView}
       />
     </>
   );
