@@ -26,7 +26,7 @@ function served(site: TestSite) {
   return JSON.stringify(site.catalog(), (key, value) => {
     if (key.endsWith('At')) return undefined;
     if (!key.endsWith('Url')) return value;
-    const file = site.media(key === 'pagesUrl' ? `${value}/1.webp` : value);
+    const file = site.media(value + ({ pagesUrl: '/1.webp', boxesUrl: '/1.json' }[key] ?? ''));
     return fs.readFileSync(file, 'base64');
   });
 }

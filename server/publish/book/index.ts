@@ -1,2 +1,4 @@
+export { refuseHoles } from './holes';
 export { inspectPdf } from './inspectPdf';
-export { prepareBook, type PreparedBook } from './prepareBook';
+export { prepareBook } from './prepareBook';
+export type { PreparedBook } from './preparedBook';

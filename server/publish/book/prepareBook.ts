@@ -1,154 +1,142 @@
-import { createReadStream, existsSync } from 'node:fs';
-import { mkdir, stat } from 'node:fs/promises';
-import { join, resolve } from 'node:path';
+import { createReadStream, createWriteStream } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
 
 import type { LimitFunction } from 'p-limit';
+import { z } from 'zod';
 
-import { missingPages, moveFolderWhole, saveJson, writeWhole } from './files';
-import { inspectPdf } from './inspectPdf';
-import { canReadArabic, recognisePages } from './ocr';
+import * as files from '@/domain/reading/bookFiles';
+
+import { CHANGED_MEANWHILE } from '../pipeline/stage';
+import { hashFile } from '../workspace/hashFile';
+import type { Workspace } from '../workspace/workspace';
+import { isHeavy, isWholeWebp, nameFromHash, readWholeJson, saveJson, sizeOf } from './mediaFiles';
 import { readOutline } from './outline';
-import { drawCover, drawPages } from './pictures';
+import { drawCover, drawPage } from './pictures/pictures';
+import type { PreparedBook } from './preparedBook';
+import { saveReading, type ReadingFiles } from './reading';
 import { RECIPE } from './recipe';
-import { readRecord, saveRecord } from './record';
-import { toRuns, type PageRun } from './render';
-import { collectText } from './text';
+import { studyPage, type PageStudy } from './studyPage';
+import { readLayer } from './words/layer';
+import { canReadArabic } from './words/tesseract';
 
 export interface BookJob {
   file: string;
   contentHash: string;
-  mediaDir: string;
-  cacheDir: string;
+  pages: number;
   ocr: boolean;
+  /** What an earlier publish made of this PDF, by any recipe. */
+  earlier?: Partial<ReadingFiles>;
+  workspace: Workspace;
   /** One slot a core. `prepareBook` takes slots itself, so it must not be called from inside one. */
   limit: LimitFunction;
-  /** Counts pages to draw and pages to read by OCR; not called when there are none. */
-  onProgress?: (done: number, total: number) => void;
+  /** Takes the share of the pages that is done. */
+  advance?: (share: number) => void;
 }
 
-export interface PreparedBook {
-  pages: number;
-  sizeBytes: number;
-  pdfUrl: string;
-  coverUrl: string;
-  pagesUrl: string;
-  outlineUrl: string;
-  textUrl: string;
-  lacksOcr: boolean;
-}
-
-interface Batch {
-  run: PageRun;
-  work: (run: PageRun) => Promise<void>;
-}
-
-const PAGES_DRAWN_AT_ONCE = 6;
-const PAGES_RECOGNISED_AT_ONCE = 2;
+/** The recipe in a record's name stands for its shape. */
+const studySchema = z.custom<PageStudy>(Boolean);
 
 /** After a failure it starts nothing more, and waits for what is running so that its work is kept. */
-async function runBatches(batches: Batch[], { limit, onProgress }: BookJob): Promise<void> {
-  const size = ({ first, last }: PageRun) => last - first + 1;
-  const total = batches.reduce((sum, { run }) => sum + size(run), 0);
+async function forEachPage({ pages, limit, advance }: BookJob, work: (page: number) => unknown) {
   const failures: unknown[] = [];
   let done = 0;
-  if (total > 0) onProgress?.(done, total);
-
-  const attempt = async ({ run, work }: Batch) => {
+  const attempt = async (page: number) => {
     if (failures.length > 0) return;
     try {
-      await work(run);
-      done += size(run);
-      onProgress?.(done, total);
+      await work(page);
+      advance?.(++done / pages);
     } catch (error) {
       failures.push(error);
     }
   };
-  await Promise.all(batches.map((batch) => limit(attempt, batch)));
+  await Promise.all(Array.from({ length: pages }, (_, index) => limit(attempt, index + 1)));
   if (failures.length > 0) throw failures[0];
 }
 
-async function prepare(job: BookJob): Promise<PreparedBook> {
-  const { file, contentHash, limit } = job;
-  const mediaDir = resolve(job.mediaDir);
-  const cache = resolve(job.cacheDir, contentHash, RECIPE);
-  const inMedia = (name: string) => join(mediaDir, name);
-  const stem = contentHash.slice(0, 24);
-  const names = {
-    pdf: `${stem}.pdf`,
-    cover: `${stem}-cover-${RECIPE}.webp`,
-    pages: `${stem}-pages-${RECIPE}`,
-  };
-  const pdf = inMedia(names.pdf);
-  const pagesFolder = inMedia(names.pages);
-  const ocrFolder = join(cache, 'ocr');
-
-  const earlier = await readRecord(cache);
-  const { pages } = earlier ?? (await limit(inspectPdf, file));
-  await mkdir(mediaDir, { recursive: true });
+async function copyPdf({ file, contentHash, workspace }: BookJob, target: string) {
+  if (sizeOf(target) > 0 && (await hashFile(target)) === contentHash) return;
+  const draft = workspace.draftPath('pdf');
   // Streamed and not copied, so that it does not inherit permissions that keep a web server out.
-  if (!existsSync(pdf)) await limit(() => writeWhole(pdf, createReadStream(file)));
-
-  // Pages gather in the cache, and their folder appears among the media only when it is complete.
-  const drawnInto = existsSync(pagesFolder) ? pagesFolder : join(cache, 'pages');
-  const undrawn = await missingPages(drawnInto, 'webp', pages);
-
-  let outline = earlier?.outline;
-  let aspects: number[] = [];
-  if (!outline || !existsSync(inMedia(outline)) || undrawn.length > 0) {
-    const content = await limit(readOutline, pdf, pages);
-    aspects = content.aspects;
-    outline = await saveJson(mediaDir, 'outline', content);
-  }
-
-  const keptText = earlier && existsSync(inMedia(earlier.text)) ? earlier : undefined;
-  const wantsOcr = job.ocr && !keptText?.ocr;
-  const unread = wantsOcr ? await missingPages(ocrFolder, 'txt', pages) : [];
-  const getsOcr = wantsOcr && (unread.length === 0 || (await limit(canReadArabic)));
-
-  const draw = (run: PageRun) => drawPages(pdf, run, aspects, drawnInto);
-  const recognise = (run: PageRun) => recognisePages(pdf, run, ocrFolder);
-  await runBatches(
-    [
-      ...toRuns(undrawn, PAGES_DRAWN_AT_ONCE).map((run) => ({ run, work: draw })),
-      ...toRuns(getsOcr ? unread : [], PAGES_RECOGNISED_AT_ONCE).map((run) => ({
-        run,
-        work: recognise,
-      })),
-    ],
-    job,
-  );
-
-  if (drawnInto !== pagesFolder) await moveFolderWhole(drawnInto, pagesFolder);
-  if (!existsSync(inMedia(names.cover))) await limit(drawCover, pagesFolder, inMedia(names.cover));
-
-  const saveText = async () => {
-    const content = await collectText(pdf, pages, ocrFolder);
-    return { text: await saveJson(mediaDir, 'text', content), ocr: content.ocr };
-  };
-  const { text, ocr } = keptText && !getsOcr ? keptText : await limit(saveText);
-  if (outline !== earlier?.outline || text !== earlier.text) {
-    await mkdir(cache, { recursive: true });
-    await saveRecord(cache, { v: 1, pages, outline, text, ocr });
-  }
-
-  return {
-    pages,
-    sizeBytes: (await stat(pdf)).size,
-    pdfUrl: `/media/${names.pdf}`,
-    coverUrl: `/media/${names.cover}`,
-    pagesUrl: `/media/${names.pages}`,
-    outlineUrl: `/media/${outline}`,
-    textUrl: `/media/${text}`,
-    lacksOcr: !ocr,
-  };
+  await pipeline(createReadStream(file), createWriteStream(draft));
+  if ((await hashFile(draft)) !== contentHash) throw new Error(CHANGED_MEANWHILE);
+  await workspace.moveIntoPlace(draft, target);
 }
 
-const underWay = new Map<string, Promise<PreparedBook>>();
+/** The earlier text, layout and boxes, if this recipe made them and they are all whole. */
+async function wholeReading({ earlier = {}, pages, workspace }: BookJob) {
+  const { textUrl, secondTextUrl, layoutUrl, boxesUrl } = earlier;
+  if (!textUrl || !layoutUrl || !boxesUrl?.endsWith(`-${RECIPE}`)) return undefined;
+  const boxes = Array.from({ length: pages }, (_, index) => files.boxesPath(boxesUrl, index + 1));
+  for (const url of new Set([textUrl, layoutUrl, secondTextUrl ?? [], boxes].flat())) {
+    if ((await readWholeJson(workspace.pathOf(url))) === undefined) return undefined;
+  }
+  return { textUrl, ...(secondTextUrl && { secondTextUrl }), layoutUrl, boxesUrl };
+}
 
-/** Makes whichever of a book's media files are missing. Copies of one PDF share the work. */
-export function prepareBook(job: BookJob): Promise<PreparedBook> {
-  const key = resolve(job.cacheDir, job.contentHash);
-  const prepared = underWay.get(key) ?? prepare(job).finally(() => underWay.delete(key));
-  underWay.set(key, prepared);
-  return prepared;
+/** The earlier text, if OCR helped to make it and it is whole. */
+async function earlierOcrText({ earlier, workspace }: BookJob): Promise<string | undefined> {
+  const text = earlier?.textUrl && (await readWholeJson(workspace.pathOf(earlier.textUrl)));
+  return files.bookTextSchema.safeParse(text).data?.ocr ? earlier?.textUrl : undefined;
+}
+
+/** Makes whichever of a book's media files are missing, cut short or of an older recipe. */
+export async function prepareBook(job: BookJob): Promise<PreparedBook> {
+  const { contentHash, pages, workspace, limit } = job;
+  const stem = `/media/${nameFromHash(contentHash)}`;
+  const urls = {
+    pdfUrl: `${stem}.pdf`,
+    coverUrl: `${stem}-cover-${RECIPE}.webp`,
+    pagesUrl: `${stem}-pages-${RECIPE}`,
+  };
+  const pdf = workspace.pathOf(urls.pdfUrl);
+  const cover = workspace.pathOf(urls.coverUrl);
+  const pictureOf = (page: number) => workspace.pathOf(files.pagePicturePath(urls, page));
+  const lightOf = (page: number) => workspace.pathOf(files.lightPicturePath(urls, page));
+  const recordOf = (page: number) => workspace.recordPath(contentHash, `pages-${RECIPE}/${page}`);
+  const hasLightPicture = (page: number) => isHeavy(sizeOf(pictureOf(page)));
+
+  await limit(copyPdf, job, pdf);
+  const outline = await limit(readOutline, pdf, pages);
+  const whole = await wholeReading(job);
+  const ocr = job.ocr && !whole?.secondTextUrl && (await limit(canReadArabic));
+  const kept = ocr ? undefined : whole;
+
+  async function draw(page: number) {
+    const lacksLight = hasLightPicture(page) && !(await isWholeWebp(lightOf(page)));
+    if (!lacksLight && (await isWholeWebp(pictureOf(page)))) return;
+    const { picture, light } = await drawPage(pdf, page, outline.aspects[page - 1]!);
+    if (light) await workspace.writeWhole(lightOf(page), light);
+    await workspace.writeWhole(pictureOf(page), picture);
+  }
+
+  async function studyOf(page: number): Promise<PageStudy> {
+    const earlier = await workspace.readRecord(recordOf(page), studySchema);
+    if (earlier && (earlier.ocr || !ocr)) return earlier;
+    const study = await studyPage(await readFile(pictureOf(page)), await readLayer(pdf, page), ocr);
+    await workspace.writeRecord(recordOf(page), study);
+    return study;
+  }
+
+  await forEachPage(job, async (page) => {
+    await draw(page);
+    if (!kept) await studyOf(page);
+  });
+  if (!(await isWholeWebp(cover))) {
+    await workspace.writeWhole(cover, await drawCover(await readFile(pictureOf(1))));
+  }
+
+  const studied = { pdf, aspects: outline.aspects, studyOf, hasLightPicture };
+  const reading = kept ?? (await limit(saveReading, workspace, studied));
+  // Without OCR now, what it read for an earlier publish is better than nothing.
+  const ocrText = reading.secondTextUrl ? reading.textUrl : await earlierOcrText(job);
+  const outlineUrl = await saveJson(workspace, 'outline', outline);
+  const book = { pages, ...urls, outlineUrl, ...reading, textUrl: ocrText ?? reading.textUrl };
+  const sizes = files.bookFilePaths(book).map((url) => sizeOf(workspace.pathOf(url)));
+  return {
+    ...book,
+    sizeBytes: sizeOf(pdf),
+    downloadBytes: sizes.reduce((sum, size) => sum + size),
+    lacksOcr: !ocrText,
+  };
 }

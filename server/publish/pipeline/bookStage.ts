@@ -1,59 +1,52 @@
-import { rm } from 'node:fs/promises';
-import path from 'node:path';
 import { z } from 'zod';
 
-import type { PreparedBook } from '../book';
+import { weightOf } from '../book/mediaFiles';
+import { preparedBookSchema, type PreparedBook } from '../book/preparedBook';
 import { RECIPE } from '../book/recipe';
-import { hashFile } from '../workspace/hashFile';
-import { mediaNamesIn } from '../workspace/workspace';
-import { CHANGED_MEANWHILE, type Stage, type StageContext } from './stage';
+import type { Job, Stage, StageContext } from './stage';
 
-const COST_OF_A_PAGE = { picture: 0.2, ocr: 1 };
+const COST_OF_A_PAGE = { picture: 0.6, ocr: 2 };
 
-const recordSchema = z.object({ pages: z.int(), lacksOcr: z.boolean() });
+const recordSchema = z.object({ book: preparedBookSchema, weight: z.int() });
 
-/** Loaded only for a folder that has PDFs: its libraries take longer than an unchanged publish. */
+/** Loaded only when a PDF needs work: its libraries take longer than an unchanged publish. */
 const loadBooks = () => import('../book');
 
 export function bookStage(
   { ocr }: { ocr: boolean },
-  { workspace, hashes, limit }: StageContext,
+  { workspace, hashes, published, limit }: StageContext,
 ): Stage<PreparedBook> {
-  const { mediaDir, cacheDir } = workspace;
-
-  /** What was drawn from a file that changed meanwhile must not stay under its old hash. */
-  async function checkCopy({ pdfUrl, coverUrl, pagesUrl }: PreparedBook, contentHash: string) {
-    const made = mediaNamesIn({ pdfUrl, coverUrl, pagesUrl }).map((it) => path.join(mediaDir, it));
-    if ((await hashFile(path.join(mediaDir, path.basename(pdfUrl)))) === contentHash) return;
-    for (const target of [...made, path.join(cacheDir, contentHash)]) {
-      await rm(target, { recursive: true, force: true });
-    }
-    throw new Error(CHANGED_MEANWHILE);
-  }
-
   return {
     async inspect(source) {
-      const { inspectPdf, prepareBook } = await loadBooks();
       const { file } = source;
       const contentHash = hashes.of(source);
-      const record = workspace.recordPath(contentHash, `pdf-${RECIPE}`);
-      const earlier = await workspace.readRecord(record, recordSchema);
-      const { pages } = earlier ?? (await inspectPdf(file));
-      const pictureCost = earlier ? 0 : COST_OF_A_PAGE.picture;
-      const ocrCost = ocr && (earlier?.lacksOcr ?? true) ? COST_OF_A_PAGE.ocr : 0;
-      return {
-        cost: pages * (pictureCost + ocrCost),
-        async run(advance) {
-          const onProgress = (done: number, total: number) => advance(done / total);
-          const job = { file, contentHash, mediaDir, cacheDir, ocr, limit, onProgress };
-          const book = await prepareBook(job);
-          const { lacksOcr } = book;
-          if (!earlier) await checkCopy(book, contentHash);
-          if (earlier?.lacksOcr !== lacksOcr)
-            await workspace.writeRecord(record, { pages, lacksOcr });
-          return book;
-        },
-      };
+      const recordPath = workspace.recordPath(contentHash, `book-${RECIPE}`);
+      const record = await workspace.readRecord(recordPath, recordSchema);
+      const needsOcr = ocr && !record?.book.secondTextUrl;
+      const untouched = () =>
+        record && weightOf(workspace, record.book) === record.weight ? record.book : undefined;
+
+      async function plan(): Promise<Job<PreparedBook>> {
+        const { inspectPdf, prepareBook, refuseHoles } = await loadBooks();
+        const inCatalog = preparedBookSchema.partial().safeParse(published.of('book', contentHash));
+        const earlier = record?.book ?? inCatalog.data;
+        const pages = earlier?.pages ?? (await inspectPdf(file)).pages;
+        if (!earlier) await refuseHoles(file);
+        return {
+          cost: pages * (COST_OF_A_PAGE.picture + (needsOcr ? COST_OF_A_PAGE.ocr : 0)),
+          async run(advance) {
+            const job = { file, contentHash, pages, ocr, earlier, workspace, limit, advance };
+            // Parsed for the order of its fields, which must be the same as in its record.
+            const book = preparedBookSchema.parse(await prepareBook(job));
+            await workspace.writeRecord(recordPath, { book, weight: weightOf(workspace, book) });
+            return book;
+          },
+        };
+      }
+
+      if (needsOcr || !untouched()) return plan();
+      // Another publish may clear the media before this one has the lock.
+      return { cost: 0, run: async () => untouched() ?? (await plan()).run(() => {}) };
     },
   };
 }

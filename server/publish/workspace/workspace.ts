@@ -119,7 +119,7 @@ export class Workspace {
     return this.writeWhole(file, JSON.stringify({ v: RECORD_FORMAT, data }));
   }
 
-  private async moveIntoPlace(draft: string, file: string): Promise<void> {
+  async moveIntoPlace(draft: string, file: string): Promise<void> {
     await flush(draft, 'r+');
     await replace(draft, file);
   }

@@ -6,7 +6,6 @@ import sharp from 'sharp';
 import { pagesSaying, pdfOf, prepare, saveFile, streamOf } from './testBooks';
 
 const utf16 = (text: string) => `<FEFF${Buffer.from(text, 'utf16le').swap16().toString('hex')}>`;
-const isLossless = (webp: Buffer) => webp.includes('VP8L');
 
 test('pictures show the crop box, turned, at one width whatever the page size', async () => {
   const blackCorner = '0 0 200 100 re f';
@@ -17,32 +16,37 @@ test('pictures show the crop box, turned, at one width whatever the page size', 
         { entries: '/CropBox [0 0 200 100] /Rotate 90', content: blackCorner },
         { entries: '/MediaBox [0 0 9000 12000]' },
         { entries: '/CropBox [-100 -100 900 900]' },
-        { entries: '/MediaBox [0 0 1250 10000]' },
+        { entries: '/MediaBox [0 0 500 10000]' },
       ]),
     ),
   );
-  assert.deepEqual(outline.aspects, [2, 0.5, 0.75, 0.6667, 0.125]);
+  assert.deepEqual(outline.aspects, [2, 0.5, 0.75, 4, 0.05]);
   const sizes = await Promise.all([1, 2, 3, 4, 5].map((page) => sharp(picture(page)).metadata()));
   assert.deepEqual(
     sizes.slice(0, 4).map(({ width, height }) => `${width}×${height}`),
-    ['900×450', '900×1800', '900×1200', '900×1350'],
+    ['1900×950', '1900×3800', '1900×2533', '1900×475'],
   );
-  assert.equal(sizes[4].height, 3600);
+  assert.equal(sizes[4].height, 7600);
   for (const page of [1, 2]) assert.ok((await sharp(picture(page)).stats()).channels[0].mean < 3);
 });
 
-test('only ink on white is reduced to a few tones', async () => {
+test('a picture keeps faint marks, a second colour and its paper’s tint', async () => {
   const [ink] = pagesSaying('Ink on white');
-  const { picture } = await prepare(
-    saveFile(
-      pdfOf([
-        ink,
-        { content: `0.9 g ${ink.content}` },
-        { content: '0.96 0.93 0.85 rg 0 0 400 600 re f' },
-      ]),
-    ),
-  );
-  assert.deepEqual([1, 2, 3].map(picture).map(isLossless), [true, false, false]);
+  const pages = ['0.85 g', '0.6 0 0 rg'].map((colour) => ({
+    content: `${ink.content} ${colour} BT /F 14 Tf 300 40 Td (in pencil) Tj ET`,
+  }));
+  const tinted = { content: `0.96 0.93 0.85 rg 0 0 400 100 re f 0 g ${ink.content}` };
+  const { picture } = await prepare(saveFile(pdfOf([ink, ...pages, tinted])));
+  const coloursOf = async (page: number) => {
+    const pixels = await sharp(picture(page)).raw().toBuffer();
+    return [...new Set(pixels.toString('hex').match(/.{6}/g))].sort().join(' ');
+  };
+  assert.deepEqual(await Promise.all([1, 2, 3, 4].map(coloursOf)), [
+    '000000 ffffff',
+    '000000 d9d9d9 ffffff',
+    '000000 990000 ffffff',
+    '000000 f5edd9',
+  ]);
 });
 
 test('the outline keeps what leads to a page, in reading order', async () => {

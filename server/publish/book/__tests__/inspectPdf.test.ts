@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { test } from 'node:test';
 
+import { refuseHoles } from '../holes';
 import { inspectPdf } from '../inspectPdf';
 import { pagesSaying, pdfOf, prepare, saveFile } from './testBooks';
 
@@ -38,4 +39,14 @@ test('accepts a PDF that forbids copying and printing', async () => {
     text.pages.map((page) => page.layer),
     ['one', 'two', 'three'],
   );
+});
+
+test('refuses a PDF with a zeroed middle, but not one whose picture is all zeros', async () => {
+  const pages = pagesSaying('one', 'two '.repeat(500), 'three');
+  const holed = pdfOf(pages);
+  const hole = holed.indexOf('two two');
+  await assert.rejects(prepare(saveFile(holed.fill(0, hole, hole + 2200))), /only zeros/);
+
+  const black = 'BI /W 40 /H 40 /BPC 8 /CS /G ID ' + '\0'.repeat(1600) + ' EI';
+  await refuseHoles(saveFile(pdfOf([{ content: black }])));
 });
