@@ -17,9 +17,9 @@ export interface Replacement extends Compared {
 /** By the item's id. */
 export type Replacements = Map<string, Replacement>;
 
-async function pageShift(_older: string, newer: string): Promise<Compared> {
-  const { inspectPdf } = await import('../book');
-  return { length: (await inspectPdf(newer)).pages, kept: [] };
+async function pageShift(older: string, newer: string): Promise<Compared> {
+  const { findPageShift, inspectPdf } = await import('../book');
+  return { length: (await inspectPdf(newer)).pages, kept: await findPageShift(older, newer) };
 }
 
 /** Compares each file with the one that it replaces. Writes nothing. */
