@@ -5,7 +5,11 @@ import axios, { AxiosError } from 'axios';
 import { phone } from './phone';
 
 jest.mock('expo-file-system', () => jest.requireActual('./__mocks__/expo-file-system'));
-jest.mock('expo-file-system/legacy', () => jest.requireActual('./__mocks__/expo-file-system').legacy);
+jest.mock(
+  'expo-file-system/legacy',
+  () => jest.requireActual('./__mocks__/expo-file-system').legacy,
+);
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./strictModal'));
 jest.mock('expo-font', () => ({ loadAsync: async () => {} }));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));

@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
@@ -14,7 +14,7 @@ import { TapShield } from '../controls/TapShield';
 import { AppText } from '../display/AppText';
 import { StorageNotice } from '../feedback/StorageNotice';
 import { ToastHost } from '../feedback/ToastHost';
-import { SHEET_ANIMATION } from './sheetAnimation';
+import { SheetWindow } from './SheetWindow';
 import { useSheetClosing } from './useSheetClosing';
 
 const LayerContext = createContext(0);
@@ -31,7 +31,7 @@ interface Props {
 
 /**
  * Open for as long as it is rendered. Closed by the backdrop, the back button and Escape.
- * iOS shows a second sheet only if it is rendered inside the first.
+ * Render a second sheet inside the first.
  */
 export function Sheet({ title, onClose, tall, children }: Props) {
   const scheme = useScheme();
@@ -47,15 +47,7 @@ export function Sheet({ title, onClose, tall, children }: Props) {
   }, [dispatch]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={SHEET_ANIMATION}
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <SheetWindow title={title} onClose={onClose}>
       <GestureHandlerRootView style={FILL}>
         <ThemeScope scheme={scheme}>
           <KeyboardAvoidingView behavior="padding" style={[FILL, BACKDROP]}>
@@ -96,6 +88,6 @@ export function Sheet({ title, onClose, tall, children }: Props) {
           <TapShield covered={!onTop} />
         </ThemeScope>
       </GestureHandlerRootView>
-    </Modal>
+    </SheetWindow>
   );
 }
