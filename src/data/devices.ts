@@ -18,8 +18,10 @@ import { haptics } from './system/haptics';
 import { lifecycle } from './system/lifecycle';
 import { network } from './system/network';
 import { newId } from './system/newId';
+import { followTimeZone } from './system/timeZone';
 
 export function createDevices(): Devices {
+  followTimeZone();
   return {
     clock,
     breathe,

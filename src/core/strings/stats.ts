@@ -13,7 +13,7 @@ export const stats = {
   graphToday: 'اليوم',
   graphEmpty: 'لم تستمع في هذه المدة. ابدأ درسًا ليظهر هنا.',
   graphTotal: (minutes: number, days: number) =>
-    `المجموع ${counted(minutes, nouns.minute)} في ${counted(days, nouns.day, 'oblique')}`,
+    `المجموع ${minutes > 0 ? counted(minutes, nouns.minute) : 'أقل من دقيقة'} في ${counted(days, nouns.day, 'oblique')}`,
   graphDay: (date: string, minutes: number) => `${date}: ${counted(minutes, nouns.minute)}`,
   tracks: 'المسارات',
   certificates: 'شهاداتك',

@@ -1,6 +1,5 @@
-import dayjs from 'dayjs';
-
 import type { LearnerRecords } from '../learnerRecords';
+import { utcOffsetMin } from '../localTime';
 import type { Clock } from '../ports';
 import { localDate, splitAtMidnight } from './dates';
 import type { DailyStat } from './record';
@@ -30,9 +29,15 @@ export class ActivityService {
 
   private changeDay(atMs: number, change: (day: DailyStat) => Partial<DailyStat>): void {
     const date = localDate(atMs);
-    const utcOffsetMin = dayjs(atMs).utcOffset();
     const origin = this.deps.newId();
-    const empty = { date, listenSec: 0, pages: {}, lessonsCompleted: 0, utcOffsetMin, origin };
+    const empty = {
+      date,
+      listenSec: 0,
+      pages: {},
+      lessonsCompleted: 0,
+      utcOffsetMin: utcOffsetMin(atMs),
+      origin,
+    };
     void this.deps.records.days.update(date, (day = empty) => ({ ...day, ...change(day) }));
   }
 }

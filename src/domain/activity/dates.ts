@@ -1,8 +1,8 @@
-import dayjs from 'dayjs';
+import { addDays, instantAt, wallClock } from '../localTime';
 
 /** YYYY-MM-DD where the learner is. */
 export function localDate(instant: number | string): string {
-  return dayjs(instant).format('YYYY-MM-DD');
+  return wallClock(new Date(instant).getTime()).slice(0, 10);
 }
 
 /** Counts calendar dates, so a day of 23 or 25 hours is still one. */
@@ -14,9 +14,8 @@ export function dayNumber(date: string): number {
 export function splitAtMidnight(fromMs: number, toMs: number): { startMs: number; sec: number }[] {
   const parts = [];
   for (let startMs = fromMs; startMs < toMs;) {
-    // Not a day added to the start: tomorrow may lack this hour, as in Greenland in spring.
-    const midnight = dayjs(startMs).hour(12).add(1, 'day').startOf('day').valueOf();
-    const endMs = Math.min(toMs, midnight);
+    const midnight = instantAt(addDays(localDate(startMs), 1), '00:00');
+    const endMs = midnight > startMs ? Math.min(toMs, midnight) : toMs;
     parts.push({ startMs, sec: (endMs - startMs) / 1000 });
     startMs = endMs;
   }

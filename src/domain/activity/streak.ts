@@ -1,5 +1,4 @@
-import dayjs from 'dayjs';
-
+import { utcOffsetMin } from '../localTime';
 import { dayNumber, localDate } from './dates';
 import { pagesReadOn, type DailyStat } from './record';
 
@@ -14,9 +13,17 @@ function follows(earlier: Day, later: Day): boolean {
   return dayNumber(later.date) - dayNumber(earlier.date) <= 1 + skipped;
 }
 
+/** A later date comes from a clock that was wrong, unless the learner has since flown west. */
+function hasBeenLived(day: Day, today: Day): boolean {
+  const flewWest = day.utcOffsetMin > today.utcOffsetMin;
+  return dayNumber(day.date) - dayNumber(today.date) <= (flewWest ? 1 : 0);
+}
+
 /** A day with no study yet does not break the current streak. */
 export function streaks(days: DailyStat[], nowMs: number): { current: number; longest: number } {
+  const today = { date: localDate(nowMs), utcOffsetMin: utcOffsetMin(nowMs) };
   const studied = days
+    .filter((day) => hasBeenLived(day, today))
     .filter((day) => day.listenSec >= STUDY_DAY_SEC || pagesReadOn(day) > 0)
     .sort((a, b) => (a.date < b.date ? -1 : 1));
   let run = 0;
@@ -27,6 +34,5 @@ export function streaks(days: DailyStat[], nowMs: number): { current: number; lo
     longest = Math.max(longest, run);
     last = day;
   }
-  const today = { date: localDate(nowMs), utcOffsetMin: dayjs(nowMs).utcOffset() };
   return { current: last && follows(last, today) ? run : 0, longest };
 }

@@ -4,7 +4,7 @@ import { settle, World } from '@test/rules/world';
 import { AWKWARD_ZONES, setTimeZone } from '@test/support/timeZone';
 
 import { dayNumber, localDate, splitAtMidnight } from '../dates';
-import { recentMinutes } from '../history';
+import { recentMinutes, totalOf } from '../history';
 import { pagesReadOn } from '../record';
 import { streaks } from '../streak';
 
@@ -172,4 +172,22 @@ test('the graph always has 30 dates in a row that end today', () => {
       );
     }),
   );
+});
+
+test('the 30-day total adds up seconds, not rounded minutes', async () => {
+  const { listen, records, world } = await learner();
+  [110, 100, 100].forEach((sec, i) => listen(`2027-01-0${i + 1}T10:00`, sec));
+  const total = () => totalOf(recentMinutes(records.days.get(), world.clock.now()));
+  expect(total()).toEqual({ minutes: 5, days: 3 });
+  listen('2027-01-05T10:00', 50);
+  expect(total()).toEqual({ minutes: 6, days: 4 });
+});
+
+test('a record dated in the future changes no streak', async () => {
+  const { listen, streaksAt } = await learner();
+  for (let day = 1; day <= 24; day++) listen(`2027-01-${String(day).padStart(2, '0')}T10:00`);
+  listen('2027-01-25T10:00');
+  listen('2031-05-01T10:00');
+  expect(streaksAt('2027-01-24T12:00')).toEqual({ current: 24, longest: 24 });
+  expect(streaksAt('2027-02-10T12:00')).toEqual({ current: 0, longest: 25 });
 });

@@ -5,7 +5,7 @@ import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 
 import { formatDate } from '@/core/format/time';
 import { strings } from '@/core/strings';
-import { recentMinutes, type DayMinutes } from '@/domain/activity/history';
+import { recentMinutes, totalOf, type DayMinutes } from '@/domain/activity/history';
 
 import { AppText } from '../../components/common/display/AppText';
 import { Card } from '../../components/common/layout/Card';
@@ -26,7 +26,7 @@ export function MinutesGraph() {
   const now = useNow();
   const history = useMemo(() => recentMinutes(days, now), [days, now]);
   const active = history.filter(({ minutes }) => minutes > 0);
-  const total = active.reduce((sum, { minutes }) => sum + minutes, 0);
+  const total = totalOf(history);
   const most = Math.max(1, ...active.map(({ minutes }) => minutes));
   const top = Math.ceil(most / SCALE_STEP_MIN) * SCALE_STEP_MIN;
   const inWords = [words.graph, ...active.map((day) => words.graphDay(dateOf(day), day.minutes))];
@@ -36,7 +36,7 @@ export function MinutesGraph() {
         {words.graph}
       </AppText>
       <AppText testID="stats-total" variant="caption" tone="secondary">
-        {total > 0 ? words.graphTotal(total, active.length) : words.graphEmpty}
+        {total.days > 0 ? words.graphTotal(total.minutes, total.days) : words.graphEmpty}
       </AppText>
       <View
         accessible

@@ -1,0 +1,7 @@
+import { getCalendars } from 'expo-localization';
+
+import { followDeviceZone } from '@/domain/localTime';
+
+export function followTimeZone(): void {
+  followDeviceZone(() => getCalendars()[0].timeZone ?? undefined);
+}
