@@ -12,6 +12,8 @@ export const certificate = {
   toTrack: 'إلى المسار',
   earlier: 'ما صدر لك من قبل',
   reissue: 'أصدرها باسم مصحَّح',
+  remove: 'احذف الشهادة',
+  removed: 'حُذفت الشهادة',
   saved: 'حُفظت الشهادة',
   failed: 'تعذّر إخراج ملف الشهادة. تحقّق من مساحة الجهاز، ثم أعد المحاولة.',
   fileName: (number: string) => `شهادة ${number}`,

@@ -7,6 +7,7 @@ import { trackProgress } from '../progress/rules';
 import { checkName, type NameProblem } from './name';
 import { certificateText, type TextLine } from './page';
 import type { Certificate } from './record';
+import { trackOf } from './trackOf';
 
 export interface CertificatePress {
   /** Makes `FONT_FAMILY` available. Where it cannot, the system's font stands in. */
@@ -45,14 +46,14 @@ export class CertificateService {
     const issuedAt = new Date(clock.now()).toISOString();
     const finishes = lessons.map(({ id }) => progress.get(id)?.completedAt ?? issuedAt);
     const wording = {
-      trackId,
       trackTitle: track.title,
       name: checked.name,
       completedOn: localDate(finishes.sort().at(-1) ?? issuedAt),
       totalSec: lessons.reduce((sum, { durationSec }) => sum + durationSec, 0),
     };
     const fields = Object.keys(wording) as (keyof typeof wording)[];
-    const same = (other: Certificate) => fields.every((field) => other[field] === wording[field]);
+    const same = (other: Certificate) =>
+      trackOf(other, catalog) === track && fields.every((field) => other[field] === wording[field]);
     const existing = records.certificates.get().values().find(same);
     if (existing) return existing;
 
@@ -62,9 +63,17 @@ export class CertificateService {
       localDate(issuedAt).replaceAll('-', ''),
       id.slice(-4).toUpperCase(),
     ].join('-');
-    const certificate = { id, ...wording, issuedAt, number, filePath: null };
+    const lessonIds = lessons.map((lesson) => lesson.id);
+    const certificate = { id, trackId, lessonIds, ...wording, issuedAt, number, filePath: null };
     void records.certificates.put(id, certificate);
     return certificate;
+  }
+
+  /** Returns the way to undo it. */
+  remove(certificate: Certificate): () => void {
+    const { certificates } = this.deps.records;
+    void certificates.remove(certificate.id);
+    return () => void certificates.put(certificate.id, certificate);
   }
 
   async save(certificate: Certificate) {

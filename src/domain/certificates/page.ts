@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import { formatDate, formatLength } from '@/core/format/time';
 import { strings } from '@/core/strings';
 
+import { localDate } from '../activity/dates';
 import { COLORS, PAGE } from './artwork';
 import { fitText } from './fitText';
 import type { Certificate } from './record';
@@ -24,7 +25,7 @@ const TEXT_WIDTH = 700;
 const LINE_PITCH = 1.45;
 
 export function completionDate({ completedOn, issuedAt }: Certificate): string {
-  return formatDate(dayjs(completedOn ?? issuedAt).toDate());
+  return formatDate(dayjs(completedOn ?? localDate(issuedAt)).toDate());
 }
 
 /** The words on the page. The preview, the PDF and the PNG all draw these over `ARTWORK`. */

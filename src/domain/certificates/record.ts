@@ -4,6 +4,8 @@ export const certificateSchema = z.object({
   id: z.string(),
   trackId: z.string(),
   trackTitle: z.string(),
+  /** The track's lessons at the time, by which it is found again. 1.0.0 kept none. */
+  lessonIds: z.array(z.string()).optional(),
   name: z.string(),
   issuedAt: z.iso.datetime(),
   /** The local date on which the last lesson was finished. Without it, the is shown. */

@@ -6,10 +6,12 @@ import { settle, World } from '@test/rules/world';
 import { aCatalog, aLesson } from '@test/support/catalogFixture';
 import { setTimeZone } from '@test/support/timeZone';
 
+import { Catalog } from '../../catalog/catalog';
 import { CertificateService } from '../certificateService';
 import { fitText } from '../fitText';
 import { checkName } from '../name';
 import type { Certificate } from '../record';
+import { trackOf } from '../trackOf';
 
 async function launch(world = new World()) {
   const foundation = await world.launch();
@@ -139,4 +141,45 @@ test('a certificate outlives its track', async () => {
   expect(later.catalog.state.get().catalog.track('t2')).toBeUndefined();
   await later.certificates.save(later.records.certificates.find(issued.id));
   expect(String(later.documents.saved[0].content)).toContain('التزكية والسلوك');
+});
+
+describe('a certificate finds its track again', () => {
+  const earned = {
+    trackId: 'old',
+    trackTitle: 'العقيدة',
+    lessonIds: ['a', 'b', 'c'],
+    totalSec: 1800,
+  };
+  const first = { ...earned, lessonIds: undefined };
+
+  /** Each track as `id title lessons…`. */
+  function catalogOf(tracks: string[]) {
+    const parts = tracks.map((track) => track.split(' '));
+    const byId = (items) => new Map(items.map((item) => [item.id, item]));
+    const lessons = parts.flatMap(([sectionId, , ...ids]) =>
+      ids.map((id) => aLesson(id, { sectionId })),
+    );
+    const items = {
+      tracks: byId(parts.map(([id, title]) => ({ id, title }))),
+      sections: byId(parts.map(([id]) => ({ id, trackId: id }))),
+      lessons: byId(lessons),
+      books: new Map(),
+      videos: new Map(),
+    };
+    return new Catalog(items as never, false);
+  }
+
+  test.each([
+    ['a new id and title', earned, ['x الفقه d', 'new التوحيد intro a b c'], 'new'],
+    ['its id given to another track', earned, ['old الفقه a d e', 'new العقيدة b c'], 'new'],
+    ['new lesson ids too', earned, ['new العقيدة p q r'], 'new'],
+    ['a new title alone', first, ['old التوحيد a b c'], 'old'],
+    ['a new id, from 1.0.0', first, ['x الفقه d', 'new العقيدة intro a b c'], 'new'],
+    ['nothing but a lesson in common', earned, ['x الفقه a d e'], undefined],
+    ['two tracks of its title', first, ['x العقيدة a b c', 'y العقيدة p q r'], undefined],
+    ['its id and title on different tracks', first, ['old الفقه d', 'y العقيدة a b c'], undefined],
+    ['a far longer track of its title', first, ['x العقيدة p q r s t u v w'], undefined],
+  ])('with %s', (_, certificate, tracks, expected) => {
+    expect(trackOf(certificate as Certificate, catalogOf(tracks))?.id).toBe(expected);
+  });
 });

@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 
 import { completionDate } from '@/domain/certificates/page';
 import type { Certificate } from '@/domain/certificates/record';
+import { trackOf } from '@/domain/certificates/trackOf';
 
+import { useCatalog } from '../../hooks/useCatalog';
 import { useFocusedTestID } from '../../hooks/useFocusedTestID';
 import { IconChip } from '../common/display/IconChip';
 import { Row } from '../common/layout/Row';
@@ -10,6 +12,7 @@ import { Row } from '../common/layout/Row';
 /** Newest first. */
 export function CertificateRows({ certificates }: { certificates: Certificate[] }) {
   const navigation = useNavigation();
+  const catalog = useCatalog();
   const testID = useFocusedTestID('certificate-row');
   return [...certificates]
     .sort((a, b) => (a.issuedAt < b.issuedAt ? 1 : -1))
@@ -23,7 +26,7 @@ export function CertificateRows({ certificates }: { certificates: Certificate[] 
         caption={`\u2068${certificate.name}\u2069 · ${completionDate(certificate)}`}
         onPress={() =>
           navigation.navigate('Certificate', {
-            id: certificate.trackId,
+            id: (catalog && trackOf(certificate, catalog)?.id) ?? certificate.trackId,
             certificateId: certificate.id,
           })
         }

@@ -1,7 +1,5 @@
-import { useAppSelector } from '../useAppSelector';
+import { useCertificatesOf } from './useCertificatesOf';
 
 export function useIsCertified(trackId: string): boolean {
-  return useAppSelector(({ certificates }) =>
-    certificates.values().some((certificate) => certificate.trackId === trackId),
-  );
+  return useCertificatesOf(trackId).length > 0;
 }

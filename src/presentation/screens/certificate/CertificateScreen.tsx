@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { strings } from '@/core/strings';
+import type { Certificate } from '@/domain/certificates/record';
 
 import { CertificateRows } from '../../components/certificate/CertificateRows';
 import { Button } from '../../components/common/controls/Button';
@@ -10,7 +12,10 @@ import { NotFoundView } from '../../components/common/feedback/NotFoundView';
 import { StateView } from '../../components/common/feedback/StateView';
 import { Screen, ScreenScroll } from '../../components/common/layout/Screen';
 import { ScreenHeader } from '../../components/common/layout/ScreenHeader';
+import { useCertificatesOf } from '../../hooks/certificate/useCertificatesOf';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useServices } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
 import { useTrackProgress } from '../../hooks/useTrackProgress';
 import type { ScreenProps } from '../../routes';
 import { IssuedCertificate } from './IssuedCertificate';
@@ -20,26 +25,42 @@ const words = strings.certificate;
 
 export function CertificateScreen({ route, navigation }: ScreenProps<'Certificate'>) {
   const { id, certificateId } = route.params;
+  const { certificates } = useServices();
+  const toast = useToast();
   const finished = useTrackProgress(id).percent === 100;
-  const issued = useAppSelector((state) => state.certificates)
-    .values()
-    .filter(({ trackId }) => trackId === id);
-  const shown = issued.find((certificate) => certificate.id === certificateId);
+  const issued = useCertificatesOf(id);
+  const shown = useAppSelector((state) => state.certificates.get(certificateId ?? ''));
+  const [nameToCorrect, setNameToCorrect] = useState('');
   const show = (chosen?: string) => navigation.setParams({ certificateId: chosen });
+  const correct = ({ name }: Certificate) => {
+    setNameToCorrect(name);
+    show(undefined);
+  };
+  const remove = (certificate: Certificate) => {
+    const undo = certificates.remove(certificate);
+    toast({ message: words.removed, action: { label: strings.undo, onPress: undo } });
+    if (navigation.canGoBack()) navigation.goBack();
+  };
   return (
     <Screen>
       <ScreenHeader back title={words.title} />
       {shown ? (
         <ScreenScroll>
           <IssuedCertificate certificate={shown} />
-          {finished && (
+          {finished && issued.includes(shown) && (
             <Button
               testID="certificate-reissue"
               look="plain"
               label={words.reissue}
-              onPress={() => show(undefined)}
+              onPress={() => correct(shown)}
             />
           )}
+          <Button
+            testID="certificate-delete"
+            look="danger"
+            label={words.remove}
+            onPress={() => remove(shown)}
+          />
         </ScreenScroll>
       ) : (
         <ScreenScroll>
@@ -48,7 +69,7 @@ export function CertificateScreen({ route, navigation }: ScreenProps<'Certificat
               const track = catalog.track(id);
               if (!track) return issued.length === 0 && <NotFoundView />;
               if (!finished) return <Unfinished trackId={id} />;
-              return <NameForm track={track} onIssued={show} />;
+              return <NameForm track={track} initialName={nameToCorrect} onIssued={show} />;
             }}
           </CatalogGate>
           {issued.length > 0 && <SectionTitle title={words.earlier} />}

@@ -14,12 +14,13 @@ const words = strings.certificate;
 
 interface Props {
   track: Track;
+  initialName: string;
   onIssued(certificateId: string): void;
 }
 
-export function NameForm({ track, onIssued }: Props) {
+export function NameForm({ track, initialName, onIssued }: Props) {
   const { certificates } = useServices();
-  const [name, setName] = useState('');
+  const [name, setName] = useState(initialName);
   const [problem, setProblem] = useState<NameProblem>();
   const issue = () => {
     const issued = certificates.issue(track.id, name);
