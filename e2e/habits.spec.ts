@@ -75,7 +75,7 @@ test('acceptance 10: with location denied, calculated Fajr gives a notice and ma
   await expect(page.getByTestId('fajr-manual')).toBeChecked();
   await page.getByTestId('fajr-switch').click();
   await expect(page.getByTestId('notifications-off')).toContainText('الإشعارات متوقفة');
-  await expect(page.getByTestId('fajr-switch')).not.toBeChecked();
+  await expect(page.getByTestId('fajr-switch')).toContainText('لن يرنّ');
   await expectAccessible(page);
 
   await context.grantPermissions(['geolocation']);

@@ -8,7 +8,12 @@ import { downloadFromVersion1, downloadSchema } from './downloads/record';
 import { listeningFromVersion1, listeningSchema, NOT_LISTENING } from './playback/record';
 import { lessonProgressSchema } from './progress/record';
 import { readingMigrations, readingStateSchema } from './reading/record';
-import { DEFAULT_FAJR, fajrSettingsSchema, reminderSchema } from './reminders/record';
+import {
+  DEFAULT_FAJR,
+  fajrFromVersion1,
+  fajrSettingsSchema,
+  reminderSchema,
+} from './reminders/record';
 import { DEFAULT_SETTINGS, settingsSchema } from './settings/record';
 import type { Collection } from './storage/collection';
 import { addsFields, type RecordKind } from './storage/recordFormat';
@@ -70,7 +75,7 @@ export const RECORD_KINDS = {
   }),
   certificates: many({
     schema: certificateSchema,
-    migrations: [],
+    migrations: [addsFields],
     backup: rules.certificatesRule,
   }),
   reminders: many({
@@ -92,7 +97,7 @@ export const RECORD_KINDS = {
   }),
   fajr: one({
     schema: fajrSettingsSchema,
-    migrations: [],
+    migrations: [fajrFromVersion1],
     defaults: DEFAULT_FAJR,
     backup: rules.fajrRule,
     // iOS backs files up to iCloud, and this holds coordinates.

@@ -9,7 +9,7 @@ import {
 
 /** The device's notifications. They outlive the app, so one of these serves every launch. */
 export class MemoryScheduler implements Scheduler {
-  readonly firesWhileClosed = true;
+  readonly system = 'android';
   readonly held = new Map<string, ReminderMessage & { fireAt: number }>();
   status: Permission = 'granted';
   /** What the learner says when asked. */

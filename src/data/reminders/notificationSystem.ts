@@ -1,5 +1,7 @@
 import { Linking } from 'react-native';
 
+export const SYSTEM = 'ios';
+
 /** iOS has no channels. */
 export function createChannels(): Promise<void> {
   return Promise.resolve();

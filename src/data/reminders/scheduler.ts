@@ -7,12 +7,24 @@ import {
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
   setNotificationHandler,
+  type NotificationContentInput,
 } from 'expo-notifications';
 
 import { notificationId, type Scheduler } from '@/domain/reminders/ports';
 
-import { CHANNEL_IDS } from './channels';
-import { createChannels, openSettings } from './notificationSystem';
+import { ALARM_SOUND, CHANNEL_IDS } from './channels';
+import { createChannels, openSettings, SYSTEM } from './notificationSystem';
+
+const URGENCY = {
+  fajr: {
+    sound: ALARM_SOUND,
+    priority: AndroidNotificationPriority.MAX,
+    // Our patch of expo-notifications makes this Android's own alarm category.
+    categoryIdentifier: 'alarm',
+    interruptionLevel: 'timeSensitive',
+  },
+  study: { sound: true, priority: AndroidNotificationPriority.HIGH },
+} satisfies Record<string, NotificationContentInput>;
 
 /** Local notifications only: nothing here asks for a push token. */
 export function createScheduler(): Scheduler {
@@ -34,18 +46,13 @@ export function createScheduler(): Scheduler {
   }
 
   return {
-    firesWhileClosed: true,
+    system: SYSTEM,
     openSettings,
     async schedule(reminder, fireAt) {
       await ensureChannels();
       return scheduleNotificationAsync({
         identifier: notificationId(reminder, fireAt),
-        content: {
-          title: reminder.title,
-          body: reminder.body,
-          sound: true,
-          priority: AndroidNotificationPriority.HIGH,
-        },
+        content: { title: reminder.title, body: reminder.body, ...URGENCY[reminder.kind] },
         trigger: {
           type: SchedulableTriggerInputTypes.DATE,
           date: fireAt,
@@ -63,7 +70,7 @@ export function createScheduler(): Scheduler {
       return canAskAgain && !granted ? 'unasked' : 'denied';
     },
     async requestPermission() {
-      // Android 13 puts its question only once a channel exists.
+      // Android 13 shows its prompt only once a channel exists.
       await ensureChannels();
       await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
     },

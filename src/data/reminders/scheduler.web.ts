@@ -27,7 +27,7 @@ export function createScheduler(): Scheduler {
   }
 
   return {
-    firesWhileClosed: false,
+    system: 'browser',
     async schedule(reminder, fireAt) {
       const id = notificationId(reminder, fireAt);
       wait(id, reminder, fireAt);

@@ -57,5 +57,5 @@ export const fajrRule: BackupRule<FajrSettings> = {
   ...mergedAsOne(DEFAULT_FAJR, (own, other) =>
     isSame(own, DEFAULT_FAJR) ? { ...other, mode: 'manual' as const } : own,
   ),
-  portable: (fajr) => ({ ...fajr, lat: null, lng: null }),
+  portable: (fajr) => ({ ...fajr, lat: null, lng: null, timeZone: undefined }),
 };

@@ -1,3 +1,5 @@
+import { reminders as words } from '@/core/strings/reminders';
+
 import type { Foundation } from '../foundation';
 import { State, type Unsubscribe } from '../observable';
 import { planNotifications, upcoming } from './plan';
@@ -8,6 +10,9 @@ import { isWanted, switchedTo, type Reminder } from './record';
 const RECHECK_MS = 60_000;
 /** iOS refuses an instant that has passed by the time it is handed over. */
 const LEAD_MS = 2000;
+/** Long enough to lock the screen. */
+export const TRIAL_DELAY_SEC = 10;
+const TRIAL = { id: 'trial', kind: 'fajr', ...words.notification.trial } as const;
 
 export type SyncDeps = Pick<Foundation, 'records' | 'storage' | 'clock' | 'lifecycle'> & {
   scheduler: Scheduler;
@@ -26,6 +31,7 @@ export class NotificationSync {
   private cancellations = 0;
   private lastInputs?: string;
   private stopTimer?: Unsubscribe;
+  private trialId?: string;
 
   constructor(private readonly deps: SyncDeps) {
     const { records, storage, lifecycle } = deps;
@@ -37,14 +43,14 @@ export class NotificationSync {
     storage.erasing.subscribe(() => void this.cancelAll());
     lifecycle.onChange((state) => {
       if (state !== 'foreground') return;
-      // Android still lists an alarm that it dropped, or that it armed before it might be exact.
+      // All are set again: Android may have dropped one, or set it before exact alarms were allowed.
       this.handedOver.clear();
       void this.refresh();
     });
     void this.refresh();
   }
 
-  /** Requests made before their turn comes share one pass. */
+  /** Calls that come while a pass is still waiting to start share that pass. */
   refresh(): Promise<void> {
     const { cancellations } = this;
     this.lastInputs = this.inputs();
@@ -53,6 +59,15 @@ export class NotificationSync {
       return this.pass(() => cancellations !== this.cancellations);
     });
     return this.nextPass;
+  }
+
+  /** Sets the alarm to ring once in a few seconds, in place of any earlier trial. */
+  setTrial(): Promise<void> {
+    const { scheduler, clock } = this.deps;
+    return this.inTurn(async () => {
+      if (this.trialId) await scheduler.cancel(this.trialId);
+      this.trialId = await scheduler.schedule(TRIAL, clock.now() + TRIAL_DELAY_SEC * 1000);
+    });
   }
 
   cancelAll(): Promise<void> {
@@ -77,13 +92,14 @@ export class NotificationSync {
 
     const after = (ms: number) => upcoming(this.reminders(), records.fajr.get(), ms);
     const from = clock.now() + LEAD_MS;
-    const planned = planNotifications(after(from));
+    const planned = planNotifications(after(from), records.fajr.get());
     // Opening the app must not cancel one that is about to fire, or that the system is late with.
     const due = after(from - LATE_LIMIT_MS).filter(({ fireAt }) => fireAt <= from);
     await this.cancelAllBut(
       new Set([
         ...planned.map(({ message, fireAt }) => notificationId(message, fireAt)),
         ...due.map(({ reminder, fireAt }) => notificationId(reminder, fireAt)),
+        ...(this.trialId ? [this.trialId] : []),
       ]),
     );
 
@@ -117,7 +133,7 @@ export class NotificationSync {
     }
   }
 
-  /** Leaves out the ids that a pass writes, or two tabs could answer each other for ever. */
+  /** What a pass depends on. Not the ids that it writes, or two tabs would set each other off. */
   private inputs(): string {
     const reminders = this.reminders().map((reminder) => ({ ...reminder, notificationIds: [] }));
     return JSON.stringify([reminders, this.deps.records.fajr.get()]);

@@ -1,7 +1,8 @@
+import { localDate } from '../activity/dates';
+import { addDays, instantAt, timeZoneName, weekdayOf } from '../localTime';
 import { dawnOn } from './dawn';
 import type { Coordinates } from './ports';
 import type { FajrSettings, Reminder } from './record';
-import { atTime } from './timeOfDay';
 
 const DAYS_AHEAD = 7;
 /** An offset or a far-off place can move a time into a neighbouring date. */
@@ -12,17 +13,18 @@ export function coordinatesInUse({ mode, lat, lng }: FajrSettings): Coordinates 
   return mode === 'calculated' && lat !== null && lng !== null ? { lat, lng } : undefined;
 }
 
+/** Fajr is calculated for a place in another time zone than the one that the learner is now in. */
+export function hasTravelled(fajr: FajrSettings): boolean {
+  const { timeZone } = fajr;
+  return Boolean(coordinatesInUse(fajr) && timeZone && timeZone !== timeZoneName());
+}
+
 /** The instants at which a reminder falls in the seven days after `afterMs`, in order. */
 export function occurrences(reminder: Reminder, fajr: FajrSettings, afterMs: number): number[] {
-  const today = new Date(afterMs);
+  const today = localDate(afterMs);
   return Array.from({ length: DAYS_AHEAD + 2 * SPARE_DAYS }, (_, i) => {
-    const day = new Date(
-      today.getFullYear(),
-      today.getMonth(),
-      today.getDate() + i - SPARE_DAYS,
-      12,
-    );
-    return { weekday: day.getDay(), at: instantOn(day, reminder, fajr) };
+    const date = addDays(today, i - SPARE_DAYS);
+    return { weekday: weekdayOf(date), at: instantOn(date, reminder, fajr) };
   })
     .filter(({ at }) => at > afterMs)
     .slice(0, DAYS_AHEAD)
@@ -30,9 +32,10 @@ export function occurrences(reminder: Reminder, fajr: FajrSettings, afterMs: num
     .map(({ at }) => at);
 }
 
-function instantOn(day: Date, { kind, time }: Reminder, fajr: FajrSettings): number {
-  const entered = atTime(day, time).getTime();
+function instantOn(date: string, { kind, time }: Reminder, fajr: FajrSettings): number {
+  const entered = instantAt(date, time);
   if (kind === 'study') return entered;
   const coordinates = coordinatesInUse(fajr);
+  const day = new Date(`${date}T12:00`);
   return (coordinates ? dawnOn(day, coordinates, fajr.method) : entered) + fajr.offsetMin * 60_000;
 }

@@ -1,6 +1,6 @@
 import { reminders as words } from '@/core/strings/reminders';
 
-import { occurrences } from './occurrences';
+import { hasTravelled, occurrences } from './occurrences';
 import type { ReminderMessage } from './ports';
 import type { FajrSettings, Reminder } from './record';
 
@@ -25,6 +25,7 @@ export function upcoming(reminders: Reminder[], fajr: FajrSettings, afterMs: num
 /** The notifications to hold: every Fajr first, then as many study reminders as fit. */
 export function planNotifications(
   all: Occurrence[],
+  fajr: FajrSettings,
 ): { message: ReminderMessage; fireAt: number }[] {
   const ofKind = (kind: Reminder['kind']) => all.filter(({ reminder }) => reminder.kind === kind);
   const planned = [...ofKind('fajr'), ...ofKind('study')].slice(0, MAX_PLANNED);
@@ -32,17 +33,23 @@ export function planNotifications(
   const last = all.filter((occurrence) => kept.has(occurrence)).at(-1);
   // Study reminders that were cut short run out before Fajr does.
   const lastToFit = planned.length < all.length ? planned.at(-1) : undefined;
+  const travelled = hasTravelled(fajr);
   return planned.map((occurrence) => {
     const { id, kind, label } = occurrence.reminder;
     const { title, body } = words.notification[kind];
     const asksToRenew = occurrence === last || occurrence === lastToFit;
+    const sentences = [
+      body,
+      kind === 'fajr' && travelled && words.fajr.travelled,
+      asksToRenew && words.notification.renew,
+    ];
     return {
       fireAt: occurrence.fireAt,
       message: {
         id,
         kind,
         title: label || title,
-        body: asksToRenew ? `${body} ${words.notification.renew}` : body,
+        body: sentences.filter(Boolean).join(' '),
       },
     };
   });

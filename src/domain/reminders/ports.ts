@@ -1,6 +1,6 @@
 import type { Reminder } from './record';
 
-/** `unasked` schedules nothing either, but the system's question has yet to be answered. */
+/** `unasked`: the learner has not yet answered the system's prompt, so nothing is scheduled. */
 export type Permission = 'granted' | 'denied' | 'unasked';
 
 /** A reminder as its notification shows it. */
@@ -16,12 +16,12 @@ export interface Scheduler {
   /** The ids of all that have yet to fire. */
   pending(): Promise<string[]>;
   permission(): Promise<Permission>;
-  /** Puts the system's question, if it still may be put. */
+  /** Shows the system's prompt, unless it has been answered for good. */
   requestPermission(): Promise<void>;
   /** Absent in a browser, which has no link to its settings. */
   openSettings?(): Promise<void>;
-  /** False in a browser. */
-  firesWhileClosed: boolean;
+  /** Whose notifications they are. A browser's fire only while the app is open. */
+  system: 'android' | 'ios' | 'browser';
 }
 
 export interface Coordinates {

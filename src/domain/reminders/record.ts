@@ -38,9 +38,13 @@ export const reminderSchema = z.object({
 export const fajrSettingsSchema = z.object({
   mode: z.enum(['manual', 'calculated']),
   method: z.enum(FAJR_METHODS),
+  /** The learner chose the method, so it no longer follows the time zone. */
+  methodChosen: z.boolean().optional(),
   offsetMin: z.int().min(-MAX_OFFSET_MIN).max(MAX_OFFSET_MIN),
   lat: z.number().min(-90).max(90).nullable(),
   lng: z.number().min(-180).max(180).nullable(),
+  /** The time zone that the device was in when the position was taken. */
+  timeZone: z.string().optional(),
 });
 
 export type Reminder = z.infer<typeof reminderSchema>;
@@ -54,6 +58,12 @@ export const DEFAULT_FAJR: FajrSettings = {
   lat: null,
   lng: null,
 };
+
+/** Version 1 does not say whether its method was chosen, so one that was in use is kept. */
+export function fajrFromVersion1(old: FajrSettings): FajrSettings {
+  const chosen = old.mode === 'calculated' || old.method !== DEFAULT_FAJR.method;
+  return chosen ? { ...old, methodChosen: true } : old;
+}
 
 export const DEFAULT_FAJR_REMINDER: Reminder = {
   id: FAJR_ID,

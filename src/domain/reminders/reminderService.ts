@@ -1,15 +1,19 @@
 import type { Foundation } from '../foundation';
+import { timeZoneName } from '../localTime';
+import { methodOfZone } from './methodOfZone';
 import { NotificationSync, type SyncDeps } from './notificationSync';
 import type { Locator, Coordinates } from './ports';
 import {
   DEFAULT_FAJR_REMINDER,
   FAJR_ID,
+  isWanted,
   MAX_LABEL_LENGTH,
   switchedTo,
+  type FajrMethod,
   type Reminder,
 } from './record';
 
-/** A phone with no fix may never answer. The time includes reading the system's question. */
+/** A phone with no fix may never answer. The time includes answering the system's prompt. */
 const LOCATE_TIMEOUT_MS = 60_000;
 
 export type StudyDraft = Pick<Reminder, 'time' | 'weekdays' | 'label'>;
@@ -28,6 +32,9 @@ export class ReminderService {
     this.sync = new NotificationSync(deps);
     this.state = this.sync.state;
     deps.storage.erasing.subscribe(() => this.modeChoices++);
+    // 1.0.0 kept no time zone with the position, and today's is the best guess.
+    const { lat, timeZone } = deps.records.fajr.get();
+    if (lat !== null && !timeZone) void deps.records.fajr.patch({ timeZone: timeZoneName() });
   }
 
   async setEnabled(id: string, wanted: boolean): Promise<void> {
@@ -37,18 +44,21 @@ export class ReminderService {
     await (wanted ? this.askPermission() : this.refresh());
   }
 
-  /** Adds a study reminder or, given its id, changes it. Either way it is switched on. */
+  /** Adds a study reminder, switched on. Given an id, changes that one and leaves its switch alone. */
   async saveStudy(draft: StudyDraft, id = this.deps.newId()): Promise<void> {
-    void this.deps.records.reminders.put(id, {
+    const { reminders } = this.deps.records;
+    const edited = reminders.find(id);
+    const wanted = !edited || isWanted(edited);
+    void reminders.put(id, {
       id,
       kind: 'study',
       time: draft.time,
       weekdays: [...new Set(draft.weekdays)].sort(),
       label: [...draft.label.trim()].slice(0, MAX_LABEL_LENGTH).join(''),
       notificationIds: [],
-      ...this.switched(true),
+      ...this.switched(wanted),
     });
-    await this.askPermission();
+    await (wanted ? this.askPermission() : this.refresh());
   }
 
   /** Returns the way to undo it. */
@@ -68,7 +78,16 @@ export class ReminderService {
   /** The coordinates are forgotten, since nothing needs them any more. */
   chooseManual(): void {
     this.modeChoices++;
-    void this.deps.records.fajr.patch({ mode: 'manual', lat: null, lng: null });
+    void this.deps.records.fajr.patch({
+      mode: 'manual',
+      lat: null,
+      lng: null,
+      timeZone: undefined,
+    });
+  }
+
+  chooseMethod(method: FajrMethod): void {
+    void this.deps.records.fajr.patch({ method, methodChosen: true });
   }
 
   /** Also renews the position. A refusal means manual mode; no fix leaves things as they were. */
@@ -83,8 +102,18 @@ export class ReminderService {
     // About a kilometre, which moves Fajr by seconds.
     const coarse = (degrees: number) => Math.round(degrees * 100) / 100;
     const coordinates = { lat: coarse(found.lat), lng: coarse(found.lng) };
-    void this.deps.records.fajr.patch({ mode: 'calculated', ...coordinates });
+    const { fajr } = this.deps.records;
+    const timeZone = timeZoneName();
+    const method = fajr.get().methodChosen ? fajr.get().method : methodOfZone(timeZone);
+    void fajr.patch({ mode: 'calculated', ...coordinates, timeZone, method });
     return 'located';
+  }
+
+  async tryAlarm(): Promise<'set' | 'denied' | 'failed'> {
+    await this.askPermission();
+    if (this.state.get().permission !== 'granted') return 'denied';
+    await this.sync.setTrial();
+    return this.state.get().failed ? 'failed' : 'set';
   }
 
   async askPermission(): Promise<void> {

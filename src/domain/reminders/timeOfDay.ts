@@ -1,16 +1,10 @@
-import dayjs from 'dayjs';
-
 import { toWesternDigits } from '@/core/text/fold';
+
+import { wallClock } from '../localTime';
 
 /** HH:mm where the learner is. */
 export function timeOfDay(instant: number | Date): string {
-  return dayjs(instant).format('HH:mm');
-}
-
-/** A time that daylight saving skips comes an hour later; one that it repeats, the first time. */
-export function atTime(day: Date, time: string): Date {
-  const [hours, minutes] = time.split(':').map(Number);
-  return new Date(day.getFullYear(), day.getMonth(), day.getDate(), hours, minutes);
+  return wallClock(instant.valueOf()).slice(11);
 }
 
 /** HH:mm from a 24-hour time as typed: 4:30, ٠٤:٣٠, 4.30, or 0430 on a keypad with no colon. */

@@ -6,7 +6,7 @@ export const SchedulableTriggerInputTypes = { DATE: 'date' };
 export const AndroidImportance = { HIGH: 6, MAX: 7 };
 export const AndroidAudioUsage = { ALARM: 4 };
 export const AndroidAudioContentType = { SONIFICATION: 4 };
-export const AndroidNotificationPriority = { HIGH: 'high' };
+export const AndroidNotificationPriority = { HIGH: 'high', MAX: 'max' };
 
 const IOS_LIMIT = 64;
 const newPhone = () => ({
@@ -34,6 +34,24 @@ export function setNotificationHandler(handler) {
 
 export async function setNotificationChannelAsync(id: string, channel: object) {
   if (!notificationCenter.channels.has(id)) notificationCenter.channels.set(id, channel);
+}
+
+export async function deleteNotificationChannelAsync(id: string) {
+  notificationCenter.channels.delete(id);
+}
+
+/**
+ * What a sleeper hears of a notification, with Android's ringer silenced or iOS in a Focus.
+ * Android plays the channel's sound, at the alarm's volume only in the alarm category.
+ */
+export function heardAsleep({ content, trigger }): string | undefined {
+  if (Platform.OS === 'ios') {
+    return content.interruptionLevel === 'timeSensitive' ? content.sound : undefined;
+  }
+  const { sound = 'chime', audioAttributes } = notificationCenter.channels.get(trigger.channelId);
+  const isAlarm =
+    audioAttributes?.usage === AndroidAudioUsage.ALARM && content.categoryIdentifier === 'alarm';
+  return isAlarm && content.sound ? sound : undefined;
 }
 
 export async function getPermissionsAsync() {

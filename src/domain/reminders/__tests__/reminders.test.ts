@@ -263,3 +263,46 @@ test('a position that arrives after the learner went back to manual is dropped',
   await locating;
   expect(records.fajr.get()).toMatchObject({ mode: 'manual', lat: null });
 });
+
+test('editing a reminder leaves its switch as it was', async () => {
+  const { reminders, records, times } = await aPhone({ fajr: false });
+  await reminders.saveStudy(daily('20:00'), 'r1');
+  await reminders.setEnabled('r1', false);
+  await reminders.saveStudy(daily('21:00'), 'r1');
+  expect([records.reminders.find('r1').time, times()]).toEqual(['21:00', []]);
+  await reminders.setEnabled('r1', true);
+  await reminders.saveStudy(daily('22:00'), 'r1');
+  expect(times()[0]).toBe('06 22:00');
+});
+
+test.each([
+  ['Africa/Cairo', 'Egyptian'],
+  ['Asia/Riyadh', 'UmmAlQura'],
+  ['Asia/Jakarta', 'Singapore'],
+  ['America/Toronto', 'NorthAmerica'],
+  ['Europe/Berlin', 'MuslimWorldLeague'],
+])('in %s the method is %s, until the learner chooses one', async (zone, method) => {
+  setTimeZone(zone);
+  const { reminders, records } = await aPhone();
+  await reminders.chooseCalculated();
+  expect(records.fajr.get().method).toBe(method);
+  reminders.chooseMethod('Karachi');
+  await reminders.chooseCalculated();
+  expect(records.fajr.get().method).toBe('Karachi');
+});
+
+test('a position saved by 1.0.0 keeps its method, and its alarm tells of the next journey', async () => {
+  setTimeZone('Africa/Cairo');
+  const { world, launch, scheduler } = await aPhone();
+  const data = { mode: 'calculated', method: 'UmmAlQura', offsetMin: 0, lat: 30.04, lng: 31.24 };
+  world.disk.values.set('learner/fajr/only', JSON.stringify({ v: 1, data }));
+  const { reminders, records } = await launch();
+  const warns = () => scheduler.items[0].body.includes(strings.reminders.fajr.travelled);
+  expect(warns()).toBe(false);
+  await reminders.chooseCalculated();
+  expect(records.fajr.get().method).toBe('UmmAlQura');
+
+  setTimeZone('Asia/Riyadh');
+  await world.goTo('foreground');
+  expect(warns()).toBe(true);
+});

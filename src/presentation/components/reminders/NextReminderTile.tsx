@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import { strings } from '@/core/strings';
+import { hasTravelled } from '@/domain/reminders/occurrences';
 import { upcoming } from '@/domain/reminders/plan';
+import { FAJR_ID } from '@/domain/reminders/record';
 import { timeOfDay } from '@/domain/reminders/timeOfDay';
 
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -20,7 +22,8 @@ export function NextReminderTile() {
   const now = useNow();
   const [next] = useMemo(() => upcoming(reminders.values(), fajr, now), [reminders, fajr, now]);
   const blocked = reminders.values().find(({ awaitsPermission }) => awaitsPermission);
-  const kind = (next?.reminder ?? blocked)?.kind;
+  const travelled = reminders.get(FAJR_ID)?.enabled && hasTravelled(fajr);
+  const kind = travelled ? 'fajr' : (next?.reminder ?? blocked)?.kind;
   const idle = blocked ? words.off : words.setOne;
   return (
     <Tile
@@ -29,7 +32,12 @@ export function NextReminderTile() {
       value={next ? `${words[next.reminder.kind].name} ${timeOfDay(next.fireAt)}` : idle}
       onPress={() => navigation.navigate(kind === 'fajr' ? 'Fajr' : 'Reminders')}
     >
-      {next && (
+      {travelled && (
+        <AppText variant="caption" tone="mark">
+          {words.fajr.travelledShort}
+        </AppText>
+      )}
+      {next && !travelled && (
         <AppText variant="caption" tone="secondary" numberOfLines={1}>
           {[dayName(next.fireAt, now), next.reminder.label].filter(Boolean).join(' · ')}
         </AppText>

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { strings } from '@/core/strings';
-import { occurrences } from '@/domain/reminders/occurrences';
+import { hasTravelled, occurrences } from '@/domain/reminders/occurrences';
 import { DEFAULT_FAJR_REMINDER, FAJR_ID } from '@/domain/reminders/record';
 import { timeOfDay } from '@/domain/reminders/timeOfDay';
 
@@ -17,5 +17,8 @@ export function useFajrAlarm() {
   const [next = now] = useMemo(() => occurrences(alarm, settings, now), [alarm, settings, now]);
   const { ringsAt, wouldRingAt } = strings.reminders.fajr;
   const describe = alarm.enabled ? ringsAt : wouldRingAt;
-  return { alarm, settings, nextRing: describe(dayName(next, now), timeOfDay(next)) };
+  const nextRing = alarm.awaitsPermission
+    ? strings.reminders.fajr.blocked
+    : describe(dayName(next, now), timeOfDay(next));
+  return { alarm, settings, nextRing, travelled: hasTravelled(settings) };
 }

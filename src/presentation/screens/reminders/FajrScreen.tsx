@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { strings } from '@/core/strings';
 import { coordinatesInUse } from '@/domain/reminders/occurrences';
-import { FAJR_ID } from '@/domain/reminders/record';
+import { FAJR_ID, isWanted } from '@/domain/reminders/record';
 
 import { Segmented } from '../../components/common/controls/Segmented';
 import { SwitchRow } from '../../components/common/controls/SwitchRow';
@@ -15,6 +15,7 @@ import { Screen, ScreenScroll } from '../../components/common/layout/Screen';
 import { ScreenHeader } from '../../components/common/layout/ScreenHeader';
 import { useFajrAlarm } from '../../hooks/reminders/useFajrAlarm';
 import { useServices } from '../../hooks/useServices';
+import { AlarmTrial } from './AlarmTrial';
 import { FajrTimeSheet, MethodSheet, OffsetSheet } from './FajrSheets';
 import { NotificationNotices } from './NotificationNotices';
 import { useLocating } from './useLocating';
@@ -27,7 +28,7 @@ const MODES = [
 
 export function FajrScreen() {
   const { reminders } = useServices();
-  const { alarm, settings, nextRing } = useFajrAlarm();
+  const { alarm, settings, nextRing, travelled } = useFajrAlarm();
   const { status, locate, chooseManual } = useLocating();
   const [sheet, setSheet] = useState<'time' | 'method' | 'offset'>();
   const close = () => setSheet(undefined);
@@ -41,10 +42,19 @@ export function FajrScreen() {
           icon="mosque"
           title={words.switch}
           caption={nextRing}
-          value={alarm.enabled}
+          value={isWanted(alarm)}
           onChange={(on) => void reminders.setEnabled(FAJR_ID, on)}
         />
         <NotificationNotices />
+        {travelled && (
+          <Notice
+            testID="fajr-travelled"
+            icon="plane"
+            tint="mark"
+            message={words.travelled}
+            action={{ label: words.relocate, onPress: () => void locate(), testID: 'fajr-update' }}
+          />
+        )}
         <SectionTitle title={words.mode} />
         <Segmented
           label={words.mode}
@@ -89,6 +99,7 @@ export function FajrScreen() {
           caption={words.offsetValue(settings.offsetMin)}
           onPress={() => setSheet('offset')}
         />
+        <AlarmTrial />
         <AppText variant="caption" tone="secondary" className="px-1">
           {`${words.hint} ${strings.reminders.renewal}`}
         </AppText>

@@ -57,9 +57,9 @@ export function OffsetSheet({ offsetMin, onClose }: { offsetMin: number; onClose
 }
 
 export function MethodSheet({ method, onClose }: { method: FajrMethod; onClose(): void }) {
-  const { records } = useServices();
+  const { reminders } = useServices();
   const choose = (chosen: FajrMethod) => {
-    void records.fajr.patch({ method: chosen });
+    reminders.chooseMethod(chosen);
     onClose();
   };
   return (

@@ -37,7 +37,7 @@ export function NotificationNotices() {
           action={{ label: strings.retry, onPress: () => void reminders.refresh() }}
         />
       )}
-      {!scheduler.firesWhileClosed && <Notice message={words.browserOnly} />}
+      {scheduler.system === 'browser' && <Notice message={words.browserOnly} />}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { strings } from '@/core/strings';
-import type { Reminder } from '@/domain/reminders/record';
+import { isWanted, type Reminder } from '@/domain/reminders/record';
 
 import { Button } from '../../components/common/controls/Button';
 import { Switch } from '../../components/common/controls/SwitchRow';
@@ -56,20 +56,24 @@ export function RemindersScreen() {
 
 function ReminderRow({ reminder, onEdit }: { reminder: Reminder; onEdit(): void }) {
   const { reminders } = useServices();
-  const { id, time, weekdays, enabled } = reminder;
+  const { id, time, weekdays, enabled, awaitsPermission } = reminder;
   const name = reminder.label || words.name;
   return (
     <Row
       testID="reminder-row"
       leading={<IconChip icon="bell" tint={enabled ? 'primary' : 'muted'} />}
       title={name}
-      caption={`${time} · ${words.days(weekdays)}`}
+      caption={[
+        time,
+        words.days(weekdays),
+        ...(awaitsPermission ? [strings.reminders.off] : []),
+      ].join(' · ')}
       onPress={onEdit}
       trailing={
         <Switch
           testID="reminder-switch"
           label={words.switchLabel(name, time)}
-          value={enabled}
+          value={isWanted(reminder)}
           onChange={(on) => void reminders.setEnabled(id, on)}
         />
       }

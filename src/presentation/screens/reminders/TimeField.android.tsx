@@ -1,18 +1,18 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 
 import { strings } from '@/core/strings';
-import { atTime, timeOfDay } from '@/domain/reminders/timeOfDay';
+import { timeOfDay } from '@/domain/reminders/timeOfDay';
 
 import { IconChip } from '../../components/common/display/IconChip';
 import { Row } from '../../components/common/layout/Row';
-import { PICKER_DAY, type TimeFieldProps } from './timeFieldProps';
+import { pickerValue, type TimeFieldProps } from './timeFieldProps';
 
 export function TimeField({ value, onChange }: TimeFieldProps) {
   const open = () =>
     DateTimePickerAndroid.open({
       mode: 'time',
       is24Hour: true,
-      value: atTime(PICKER_DAY, value),
+      value: pickerValue(value),
       onValueChange: (_, date) => onChange(timeOfDay(date)),
     });
   return (

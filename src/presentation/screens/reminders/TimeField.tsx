@@ -2,10 +2,10 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { View } from 'react-native';
 
 import { strings } from '@/core/strings';
-import { atTime, timeOfDay } from '@/domain/reminders/timeOfDay';
+import { timeOfDay } from '@/domain/reminders/timeOfDay';
 
 import { useScheme } from '../../theme/ThemeScope';
-import { PICKER_DAY, type TimeFieldProps } from './timeFieldProps';
+import { pickerValue, type TimeFieldProps } from './timeFieldProps';
 
 export function TimeField({ value, onChange }: TimeFieldProps) {
   const scheme = useScheme();
@@ -17,7 +17,7 @@ export function TimeField({ value, onChange }: TimeFieldProps) {
         mode="time"
         display="spinner"
         themeVariant={scheme}
-        value={atTime(PICKER_DAY, value)}
+        value={pickerValue(value)}
         onValueChange={(_, date) => onChange(timeOfDay(date))}
       />
     </View>

@@ -1,3 +1,5 @@
+import { instantAt } from '@/domain/localTime';
+
 export interface TimeFieldProps {
   /** HH:mm, or what has been typed so far. `parseTimeOfDay` reads it. */
   value: string;
@@ -8,4 +10,4 @@ export interface TimeFieldProps {
 }
 
 /** A picker needs a date. On this one no clock changed, so every time of day exists. */
-export const PICKER_DAY = new Date(2025, 0, 15);
+export const pickerValue = (time: string) => new Date(instantAt('2025-01-15', time));

@@ -5,8 +5,10 @@ import { Linking, Platform } from 'react-native';
 import { DateTimePickerAndroid } from '@test/phone/__mocks__/@react-native-community/datetimepicker';
 import { phoneFiles } from '@test/phone/__mocks__/expo-file-system';
 import { startActivityAsync } from '@test/phone/__mocks__/expo-intent-launcher';
+import { phoneRegion } from '@test/phone/__mocks__/expo-localization';
 import { locationService } from '@test/phone/__mocks__/expo-location';
 import {
+  heardAsleep,
   notificationCenter,
   scheduledNotifications,
 } from '@test/phone/__mocks__/expo-notifications';
@@ -15,6 +17,7 @@ import { sharedFiles } from '@test/phone/__mocks__/expo-sharing';
 import { launchApp, pass, setAppState, tap, type } from '@test/phone/app';
 import { phone } from '@test/phone/phone';
 import { aCatalog, aLesson } from '@test/support/catalogFixture';
+import { setTimeZone } from '@test/support/timeZone';
 
 const get = (testID: string) => screen.getByTestId(testID);
 const fireTimes = () => scheduledNotifications().map(({ trigger }) => new Date(trigger.date));
@@ -131,7 +134,7 @@ test('acceptance 10: with location denied, calculated Fajr gives a notice and ma
   expect(records.fajr.get()).toMatchObject({ mode: 'calculated', method: 'Egyptian', lat: 21.43 });
 });
 
-test('a refused reminder stays saved and off, links to the settings, and works on return', async () => {
+test('a refused reminder stays saved and says so, links to the settings, and works on return', async () => {
   notificationCenter.answer = 'denied';
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   await launchApp();
@@ -143,14 +146,116 @@ test('a refused reminder stays saved and off, links to the settings, and works o
   expect(screen.getByText('اختر يومًا واحدًا على الأقل.')).toBeTruthy();
   await tap('weekday-0');
   await tap('reminder-save');
-  expect(get('reminder-row')).toHaveTextContent(/21:15 · الأحد/);
-  expect(get('reminder-switch')).not.toBeChecked();
+  expect(get('reminder-row')).toHaveTextContent(/21:15 · الأحد · الإشعارات متوقفة/);
   expect(get('notifications-off')).toHaveTextContent(/الإشعارات متوقفة/);
   await tap('notifications-allow');
   expect(Platform.OS === 'ios' ? openSettings : startActivityAsync).toHaveBeenCalledTimes(1);
 
   notificationCenter.status = 'granted';
   await setAppState('active');
-  expect(get('reminder-switch')).toBeChecked();
+  expect(get('reminder-row')).not.toHaveTextContent(/متوقفة/);
   expect(fireTimes()).toEqual([new Date(2027, 0, 10, 21, 15)]);
+});
+
+test('with notifications denied, the Fajr switch shows that it is armed, and disarms', async () => {
+  notificationCenter.answer = 'denied';
+  await launchApp('/settings/fajr');
+  await tap('fajr-switch');
+  expect(get('fajr-switch')).toBeChecked();
+  expect(get('fajr-switch')).toHaveTextContent(/لن يرنّ/);
+  await tap('fajr-try');
+  await tap('fajr-switch');
+  notificationCenter.status = 'granted';
+  await setAppState('active');
+  expect([get('fajr-switch').props.accessibilityState.checked, fireTimes()]).toEqual([false, []]);
+});
+
+test('Fajr and its trial sound the alarm tone to a sleeper, and a study reminder does not', async () => {
+  notificationCenter.channels.set('fajr-alarm-1', {});
+  const { reminders } = await launchApp('/settings/fajr');
+  expect(get('fajr-silence')).toHaveTextContent(
+    Platform.OS === 'ios' ? /الصامت يكتمه/ : /قد يكتمه/,
+  );
+  await tap('fajr-try');
+  await tap('fajr-try');
+  await tap('fajr-switch');
+  await act(() => reminders.saveStudy({ time: '20:00', weekdays: [3], label: '' }));
+  const [trial, study, fajr] = scheduledNotifications();
+  expect(trial.trigger.date - Date.now()).toBeCloseTo(10_000, -3);
+  expect([trial, study, fajr].map(heardAsleep)).toEqual([
+    'fajr_alarm.wav',
+    undefined,
+    'fajr_alarm.wav',
+  ]);
+  expect(notificationCenter.channels.has('fajr-alarm-1')).toBe(Platform.OS === 'ios');
+});
+
+test('a traveller’s reminders move with no restart, and calculated Fajr asks for the new place', async () => {
+  phoneRegion.timeZone = 'Africa/Cairo';
+  setTimeZone('Africa/Cairo');
+  locationService.coords = { latitude: 30.04, longitude: 31.24 };
+  const { reminders, records } = await launchApp();
+  await act(async () => {
+    await reminders.chooseCalculated();
+    await reminders.setEnabled('fajr', true);
+    await reminders.saveStudy({ time: '03:00', weekdays: [4], label: '' });
+  });
+  const first = () =>
+    fireTimes()
+      .slice(0, 2)
+      .map((date) => date.toISOString().slice(11, 16));
+  expect([records.fajr.get().method, first()]).toEqual(['Egyptian', ['01:00', '03:20']]);
+
+  await setAppState('background');
+  phoneRegion.timeZone = 'Asia/Riyadh';
+  locationService.coords = { latitude: 21.43, longitude: 39.83 };
+  await setAppState('active');
+  expect(first()).toEqual(['00:00', '03:20']);
+  expect(get('next-reminder')).toHaveTextContent(/03:00.*حدّث موقعك/);
+  await tap('next-reminder');
+  await tap('fajr-update');
+  expect(screen.queryByTestId('fajr-travelled')).toBeNull();
+  expect(get('fajr-switch')).toHaveTextContent(/غدًا 05:38/);
+});
+
+test('discarding an edited reminder closes both sheets, and going back closes only the question', async () => {
+  const { records } = await launchApp('/settings/reminders');
+  const pressBack = () => fireEvent(screen.UNSAFE_getByType('Modal' as never), 'requestClose');
+  await tap('reminder-add');
+  await type('reminder-label', 'ورد');
+  pressBack();
+  expect(screen.queryByTestId('reminder-save')).toBeNull();
+  pressBack();
+  expect(get('reminder-label')).toHaveDisplayValue('ورد');
+  pressBack();
+  await tap('confirm');
+  expect([screen.UNSAFE_queryAllByType('Modal' as never), records.reminders.get().size]).toEqual([
+    [],
+    0,
+  ]);
+});
+
+test('a certificate follows its track to a new id, is corrected from its name, and is deleted', async () => {
+  const { progress, catalog, certificates, connection } = await launchApp('/stats');
+  act(() => {
+    progress.toggleCompleted(catalog.current.lesson('l4'));
+    certificates.issue('t2', 'احمد');
+  });
+  const { tracks, sections } = phone.server.catalog;
+  phone.server.publish({
+    removed: [{ kind: 'track', id: 't2' }],
+    tracks: [{ ...tracks[1], id: 'moved', title: 'التزكية' }],
+    sections: [{ ...sections[2], trackId: 'moved' }],
+  });
+  await act(() => connection.check());
+  await tap('certificate-row');
+  await tap('certificate-reissue');
+  expect(get('certificate-name')).toHaveDisplayValue('احمد');
+
+  await tap('certificate-row');
+  await tap('certificate-delete');
+  await pass(500);
+  expect(screen.queryByTestId('certificate-row')).toBeNull();
+  await tap('toast-action');
+  expect(get('certificate-row')).toHaveTextContent(/احمد/);
 });
