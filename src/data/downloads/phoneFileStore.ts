@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 import { MediaError, type FileStore } from '@/domain/downloads/ports';
 
@@ -53,6 +54,8 @@ export function createPhoneFileStore(): FileStore {
     async clear() {
       for (const name of tasks.names) tasks.forget(name, () => deleteNow(name));
       if (folder.exists) folder.delete();
+      // The pages that were read online lie in the picture library's own cache.
+      await Image.clearDiskCache();
     },
     freeBytes: async () => Paths.availableDiskSpace ?? undefined,
   };

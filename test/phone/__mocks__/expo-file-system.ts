@@ -74,6 +74,8 @@ export class File extends Entry {
 
   write(content: string | Uint8Array) {
     if (!phoneFiles.has(parentOf(this.path))) throw new Error(`No folder for ${this.path}`);
+    if (content.length > (Paths.availableDiskSpace ?? Infinity))
+      throw new Error('No space left on device');
     phoneFiles.set(this.path, Buffer.from(content));
     writtenAt.set(this.content(), Date.now());
   }
@@ -133,11 +135,13 @@ export const legacy = {
 };
 
 export class Directory extends Entry {
-  /** What the learner picks. Undefined is a cancelled picker, which rejects. */
-  static picked: string | undefined;
+  /** What the learner picks, or how the picker fails. Undefined is a cancel, which rejects too. */
+  static picked: string | Error | undefined;
 
   static async pickDirectoryAsync() {
-    if (!Directory.picked) throw new Error('The file picker was cancelled by the user');
+    const subject = Platform.OS === 'ios' ? 'File picking' : 'The file picker';
+    if (!Directory.picked) throw new Error(`${subject} was cancelled by the user`);
+    if (Directory.picked instanceof Error) throw Directory.picked;
     phoneFiles.set(Directory.picked, null);
     return new Directory(Directory.picked);
   }
