@@ -18,6 +18,8 @@ const FORBIDDEN = {
 const SCREENS = 'src/presentation/screens';
 const SHARE_IT = 'Move what features share to components/<feature> or hooks/<feature>.';
 
+const SWAPPED_CORNERS = /\brounded-[se]{1,2}\b|^border(Start|End)(Start|End)Radius$/;
+
 const ZONES = [
   ...Object.entries(FORBIDDEN).map(([target, from]) => ({ target, from })),
   ...['components', 'hooks', 'store'].map((shared) => ({
@@ -78,6 +80,13 @@ module.exports = defineConfig([
         'error',
         { object: 'Platform', property: 'OS', message: 'Split platform code by file suffix.' },
         { object: 'Alert', property: 'alert', message: 'Use the Sheet components.' },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        ...['Literal[value=', 'TemplateElement[value.raw=', 'Identifier[name='].map((node) => ({
+          selector: `${node}${SWAPPED_CORNERS}]`,
+          message: 'Android swaps these corners. Use borderTopStartRadius and its kin in a style.',
+        })),
       ],
     },
   },
