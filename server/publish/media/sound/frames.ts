@@ -71,7 +71,7 @@ export class FrameMeter {
 }
 
 /** A file that hid its length stops just past the limit. */
-export const WITHIN_LIMIT = `atrim=end_sample=${(MAX_SECONDS.audio + 1) * SAMPLE_RATE}`;
+const WITHIN_LIMIT = `atrim=end_sample=${(MAX_SECONDS.audio + 1) * SAMPLE_RATE}`;
 
 /** Decodes a file's first sound through `filter`, which must give two channels at `SAMPLE_RATE`. */
 export async function measureFrames(
@@ -82,7 +82,9 @@ export async function measureFrames(
   const meter = new FrameMeter();
   await runFfmpeg(
     [
-      ...[...inputOptions(file), '-map', '0:a:0', '-af', `${filter},${WITHIN_LIMIT}`],
+      // Long frames on one thread: handing short ones between threads costs more than filtering.
+      ...['-filter_threads', '1', ...inputOptions(file), '-map', '0:a:0'],
+      ...['-af', `asetnsamples=16384:p=0,${filter},${WITHIN_LIMIT}`],
       ...['-flush_packets', '0', '-f', 'f32le', 'pipe:1'],
     ],
     {

@@ -16,8 +16,8 @@ export interface Survey {
 const MOST_CANCELLING_BLOCKS = 4;
 
 /** Two channels even from one, since a file joined from parts may change its count midway. */
-function stereoFilter(channels: number, sampleRate: number): string {
-  const format = `aformat=sample_fmts=fltp:sample_rates=${sampleRate}:channel_layouts=stereo`;
+function stereoFilter(channels: number): string {
+  const format = 'aformat=sample_fmts=fltp:channel_layouts=stereo';
   // ffmpeg lowers one channel by 3 dB as it spreads it over two.
   return channels === 1 ? `${format},volume=3.01dB` : format;
 }
@@ -52,14 +52,14 @@ export async function surveySound(
   channels: number,
   { sampleRate = SAMPLE_RATE, onProgress }: SurveyOptions = {},
 ): Promise<Survey> {
-  const weighted = `${stereoFilter(channels, SAMPLE_RATE)},${K_WEIGHTING}`;
+  const weighted = `${stereoFilter(channels)},aresample=${SAMPLE_RATE},${K_WEIGHTING}`;
   const frames = await measureFrames(file, weighted, onProgress);
   const { seconds, left, right, product } = frames;
   const mixed = product.map((both, at) => Math.max(0, left[at]! + right[at]! + 2 * both) / 4);
   const cancelling = cancellingBlocks(frames, mixed);
   const { energies, channel } =
     cancelling.length > 0 ? louderOf(frames) : { energies: mixed, channel: '0.5*c0+0.5*c1' };
-  const mix = `${stereoFilter(channels, sampleRate)},pan=mono|c0=${channel}`;
+  const mix = `${stereoFilter(channels)},pan=mono|c0=${channel},aresample=${sampleRate}`;
   return { seconds, lufs: loudnessOf(energies), energies, mix, cancelling };
 }
 
