@@ -6,6 +6,7 @@ import { HomeScreen } from '@/presentation/screens/home/HomeScreen';
 import { LibraryScreen } from '@/presentation/screens/library/LibraryScreen';
 import { SettingsScreen } from '@/presentation/screens/settings/SettingsScreen';
 import { StatsScreen } from '@/presentation/screens/stats/StatsScreen';
+import { SectionScreen } from '@/presentation/screens/tracks/SectionScreen';
 import { TrackListScreen } from '@/presentation/screens/tracks/TrackListScreen';
 import { TrackScreen } from '@/presentation/screens/tracks/TrackScreen';
 
@@ -20,6 +21,7 @@ function TracksStack() {
     <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={shieldedLayout}>
       <Stack.Screen name="TrackList" component={TrackListScreen} />
       <Stack.Screen name="Track" component={TrackScreen} />
+      <Stack.Screen name="Section" component={SectionScreen} />
     </Stack.Navigator>
   );
 }

@@ -33,7 +33,7 @@ export const linking: LinkingOptions<RootRoutes> = {
           Home: '',
           Tracks: {
             initialRouteName: 'TrackList',
-            screens: { TrackList: 'tracks', Track: 'tracks/:id' },
+            screens: { TrackList: 'tracks', Track: 'tracks/:id', Section: 'sections/:id' },
           },
           Library: 'library',
           Stats: 'stats',

@@ -6,6 +6,7 @@ import type { Box } from '@/domain/reading/bookFiles';
 export type TracksRoutes = {
   TrackList: undefined;
   Track: { id: string };
+  Section: { id: string };
 };
 
 export type TabRoutes = {

@@ -10,6 +10,7 @@ export const home = {
   first: { status: 'ابدأ من هنا', action: 'ابدأ الدرس الأول' },
   again: { status: 'أتممت المسار', action: 'استمع من جديد' },
   trackShare: (percent: string) => `· أتممت ${percent}`,
+  notesHint: 'كل ما تقيّده من الدروس والكتب',
   goal: 'وِرد اليوم',
   goalProgress: (done: number, goal: number) =>
     `${done} من ${counted(goal, nouns.minute, 'oblique')}`,

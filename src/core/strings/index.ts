@@ -12,6 +12,7 @@ import { player } from './player';
 import { reader } from './reader';
 import { reminders } from './reminders';
 import { search } from './search';
+import { series } from './series';
 import { settings } from './settings';
 import { stats } from './stats';
 import { tracks } from './tracks';
@@ -33,6 +34,7 @@ export const strings = {
   reader,
   reminders,
   search,
+  series,
   settings,
   stats,
   tracks,

@@ -29,11 +29,12 @@ const headSchema = z.object({
   sample: z.boolean(),
   /** Which fields the app knew when it stored this. Release 1.0.0 did not say. */
   schema: z.number().optional(),
+  arrivals: z.record(z.string(), z.number()).optional(),
   sizes: z.record(z.string(), z.number()),
 });
 
 type Head = z.infer<typeof headSchema>;
-export type CatalogStamp = Pick<Head, 'catalogId' | 'syncedAt' | 'sample' | 'schema'>;
+export type CatalogStamp = Omit<Head, 'v' | 'sizes'>;
 
 /** The catalog on the device. What cannot be stored stays in memory until it can. */
 export class CatalogCache {

@@ -6,6 +6,8 @@ import {
   withChanges,
   type BriefChanges,
 } from './cacheTables';
+import type { Clock } from '../ports';
+import { withArrivals, type Arrivals } from './arrivals';
 import { Catalog } from './catalog';
 import type { CatalogApi } from './catalogApi';
 import type { CatalogCache, CatalogStamp } from './catalogCache';
@@ -18,15 +20,18 @@ export interface CatalogState {
   catalog: Catalog | undefined;
   /** Undefined until `loadTerms` has read them. */
   terms: ReadonlyMap<string, Term> | undefined;
+  arrivals: Arrivals;
 }
 
 /** Holds the catalog, from the cache first, and brings it up to date. */
 export class CatalogService {
-  readonly state = new State<CatalogState>({ catalog: undefined, terms: undefined });
+  readonly state = new State<CatalogState>({ catalog: undefined, terms: undefined, arrivals: {} });
   private stamp?: CatalogStamp;
   private syncing?: Promise<void>;
 
-  constructor(private readonly deps: { catalogApi: CatalogApi; cache: CatalogCache }) {}
+  constructor(
+    private readonly deps: { catalogApi: CatalogApi; cache: CatalogCache; clock: Clock },
+  ) {}
 
   get current(): Catalog | undefined {
     return this.state.get().catalog;
@@ -36,7 +41,8 @@ export class CatalogService {
     const cached = await this.deps.cache.load();
     if (!cached) return;
     this.stamp = cached.stamp;
-    this.state.patch({ catalog: new Catalog(cached.items, cached.stamp.sample) });
+    const { sample, arrivals = {} } = cached.stamp;
+    this.state.patch({ catalog: new Catalog(cached.items, sample), arrivals });
   }
 
   /** Rejects, with the cache as it was, unless the server gave a sound reply. */
@@ -113,7 +119,8 @@ export class CatalogService {
     { catalogId, syncedAt, sample }: CatalogStamp,
     { replace }: { replace: boolean },
   ): Promise<void> {
-    const stamp = { catalogId, syncedAt, sample, schema: schemaFingerprint() };
+    const arrivals = this.arrivalsAfter(changes, catalogId);
+    const stamp = { catalogId, syncedAt, sample, schema: schemaFingerprint(), arrivals };
     await this.deps.cache.apply(changes, stamp, { replace });
     this.stamp = stamp;
     const { catalog, terms } = this.state.get();
@@ -128,6 +135,14 @@ export class CatalogService {
     this.state.patch({
       catalog: new Catalog(items, sample),
       terms: terms && withChanges(replace ? undefined : terms, changes.terms ?? []),
+      arrivals,
     });
+  }
+
+  /** Nothing is new in a catalog that is itself new to the device. */
+  private arrivalsAfter({ lessons }: BriefChanges, catalogId: string): Arrivals {
+    const { catalog, arrivals } = this.state.get();
+    if (!catalog || this.stamp?.catalogId !== catalogId) return {};
+    return withArrivals(arrivals, catalog.items.lessons, lessons, this.deps.clock.now());
   }
 }

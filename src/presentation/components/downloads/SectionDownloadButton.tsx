@@ -8,6 +8,7 @@ import { bytesToDownload, canQueue } from '@/domain/downloads/rules';
 import { useStartDownloads } from '../../hooks/downloads/useStartDownloads';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useCatalog } from '../../hooks/useCatalog';
+import { useFocusedTestID } from '../../hooks/useFocusedTestID';
 import { useServices } from '../../hooks/useServices';
 import { selectDownloadStatus } from '../../store/downloads';
 import { Button } from '../common/controls/Button';
@@ -22,6 +23,7 @@ export function SectionDownloadButton({ sectionId }: { sectionId: string }) {
   const catalog = useCatalog();
   const records = useAppSelector((state) => state.downloads);
   const online = useAppSelector((state) => state.connection.online);
+  const testID = useFocusedTestID(`section-download-${sectionId}`);
   const start = useStartDownloads();
   const [openFor, setOpenFor] = useState<string>();
   const items = useMemo(
@@ -42,7 +44,7 @@ export function SectionDownloadButton({ sectionId }: { sectionId: string }) {
   return (
     <>
       <Touchable
-        testID={`section-download-${sectionId}`}
+        testID={testID}
         aria-label={`${label}: ${catalog?.section(sectionId)?.title}`}
         disabled={disabled}
         onPress={() => (allQueued ? setOpenFor(sectionId) : void start(lacking))}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
+import { hijriDate } from '@/core/format/hijri';
 import { strings } from '@/core/strings';
 
 import { Touchable } from '../../components/common/controls/Touchable';
@@ -12,23 +13,30 @@ import { useStreaks } from '../../hooks/useStreaks';
 export function HomeHeader() {
   const navigation = useNavigation();
   const today = new Date(useNow());
+  const hijri = hijriDate(today);
+  const { weekdays, months, hijriMonths } = strings.calendar;
   const { current } = useStreaks();
   return (
     <View className="flex-row items-center gap-3 px-4 py-3">
-      <View className="min-w-[48px] items-center rounded-xl bg-tint px-1.5 pb-1">
-        <AppText variant="heading" tone="primary" align="center">
-          {today.getDate()}
-        </AppText>
-        <AppText variant="tinyStrong" tone="primary" align="center" className="-mt-1">
-          {strings.calendar.months[today.getMonth()]}
-        </AppText>
-      </View>
+      {hijri && (
+        <View
+          testID="hijri-date"
+          className="min-w-[48px] items-center rounded-xl bg-tint px-1.5 pb-1"
+        >
+          <AppText variant="heading" tone="primary" align="center">
+            {hijri.day}
+          </AppText>
+          <AppText variant="tinyStrong" tone="primary" align="center" className="-mt-1">
+            {hijriMonths[hijri.month - 1]}
+          </AppText>
+        </View>
+      )}
       <View className="flex-1">
         <AppText role="heading" variant="heading">
           {strings.home.greeting}
         </AppText>
         <AppText variant="caption" tone="secondary">
-          {strings.calendar.weekdays[today.getDay()]}
+          {`${weekdays[today.getDay()]} ${today.getDate()} ${months[today.getMonth()]}`}
         </AppText>
       </View>
       <Touchable

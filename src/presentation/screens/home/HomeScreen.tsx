@@ -10,6 +10,8 @@ import { useRefresh } from '../../hooks/useRefresh';
 import { ContinueCard } from './ContinueCard';
 import { GoalTile } from './GoalTile';
 import { HomeHeader } from './HomeHeader';
+import { NotebookRow } from './NotebookRow';
+import { SeriesInProgress } from './SeriesInProgress';
 import { UnclaimedCertificates } from './UnclaimedCertificates';
 
 export function HomeScreen() {
@@ -23,10 +25,12 @@ export function HomeScreen() {
             <ContinueCard catalog={catalog} />
             <UnclaimedCertificates tracks={catalog.tracks} />
             <ContinueReadingRow />
+            <NotebookRow />
             <View className="flex-row gap-3">
               <GoalTile />
               <NextReminderTile />
             </View>
+            <SeriesInProgress />
             <CatalogNotice />
             <ClipsRow />
           </ScreenScroll>

@@ -26,6 +26,9 @@ export const BookRow = memo(function BookRow({ book }: { book: Book }) {
   );
   // Sixty transcripts may share a title, as their lessons do.
   const located = useCatalog()?.locate(book.lessonId ?? '');
+  const source = located
+    ? strings.library.lessonOf(located.section.title, located.number)
+    : [book.author, book.edition].filter(Boolean).join(' · ');
   const facts = [
     counted(book.pages, nouns.page),
     canOpen ? formatSize(downloadBytesOf(book)) : strings.requiresConnection,
@@ -35,11 +38,7 @@ export const BookRow = memo(function BookRow({ book }: { book: Book }) {
     <Row
       testID={`book-${book.id}`}
       title={book.title}
-      caption={
-        located
-          ? `${strings.library.lessonOf(located.section.title, located.number)}\n${facts}`
-          : facts
-      }
+      caption={[source, facts].filter(Boolean).join('\n')}
       leading={<BookCover book={book} />}
       trailing={<DownloadButton type="book" id={book.id} />}
       disabled={!canOpen}

@@ -8,21 +8,20 @@ import type { Catalog } from '@/domain/catalog/catalog';
 import type { Lesson, Section } from '@/domain/catalog/schema';
 import { currentLesson } from '@/domain/progress/rules';
 
-import { SectionTitle } from '../../components/common/display/SectionTitle';
 import { CatalogGate } from '../../components/common/feedback/CatalogGate';
 import { NotFoundView } from '../../components/common/feedback/NotFoundView';
 import { LIST_PADDING, Screen } from '../../components/common/layout/Screen';
 import { ScreenHeader } from '../../components/common/layout/ScreenHeader';
-import { SectionDownloadButton } from '../../components/downloads/SectionDownloadButton';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useRefresh } from '../../hooks/useRefresh';
-import { useServices } from '../../hooks/useServices';
 import { useTrackProgress } from '../../hooks/useTrackProgress';
 import type { TracksRoutes } from '../../routes';
 import { LessonRow } from './LessonRow';
+import { SectionFold } from './SectionFold';
 import { TrackSummary } from './TrackSummary';
 
-type Item = { section: Section } | { lesson: Lesson; number: number };
+type Item = { section: Section; open: boolean } | { lesson: Lesson; number: number };
 
 /** About as many rows as show under the summary on a small phone. */
 const ROWS_IN_VIEW = 5;
@@ -43,22 +42,32 @@ export function TrackScreen({ route }: NativeStackScreenProps<TracksRoutes, 'Tra
   );
 }
 
+/** A section opens when it becomes the current one. Only the learner folds it again. */
+function useFolds(currentId: string | undefined) {
+  const [open, setOpen] = useState<Record<string, boolean>>({});
+  if (currentId && !(currentId in open)) setOpen({ ...open, [currentId]: true });
+  return {
+    open: useMemo(() => ({ ...(currentId && { [currentId]: true }), ...open }), [currentId, open]),
+    toggle: (id: string) => setOpen((before) => ({ ...before, [id]: !before[id] })),
+  };
+}
+
 function Lessons({ catalog, trackId }: { catalog: Catalog; trackId: string }) {
-  const { records } = useServices();
   const refresh = useRefresh();
   const lessons = catalog.lessonsOfTrack(trackId);
+  const progress = useAppSelector((state) => state.progress);
+  const current = useMemo(() => currentLesson(lessons, progress), [lessons, progress]);
+  const { open, toggle } = useFolds((current ?? lessons.at(-1))?.sectionId);
   const items = useMemo(
     () =>
-      catalog
-        .sectionsOf(trackId)
-        .flatMap((section): Item[] => [
-          { section },
-          ...catalog.lessonsOf(section.id).map((lesson, i) => ({ lesson, number: i + 1 })),
-        ]),
-    [catalog, trackId],
+      catalog.sectionsOf(trackId).flatMap((section): Item[] => {
+        const shown = open[section.id] ? catalog.lessonsOf(section.id) : [];
+        const rows = shown.map((lesson, i) => ({ lesson, number: i + 1 }));
+        return [{ section, open: open[section.id] === true }, ...rows];
+      }),
+    [catalog, trackId, open],
   );
   const [openAt] = useState(() => {
-    const current = currentLesson(lessons, records.progress.get());
     const index = items.findIndex((item) => 'lesson' in item && item.lesson === current);
     return index > ROWS_IN_VIEW ? index - ROWS_ABOVE_CURRENT : undefined;
   });
@@ -72,26 +81,19 @@ function Lessons({ catalog, trackId }: { catalog: Catalog; trackId: string }) {
     <FlashList
       ref={list}
       data={items}
-      renderItem={renderItem}
+      renderItem={({ item }) =>
+        'lesson' in item ? <LessonRow {...item} /> : <SectionFold {...item} onToggle={toggle} />
+      }
       keyExtractor={(item) => ('lesson' in item ? item.lesson.id : `section-${item.section.id}`)}
       getItemType={(item) => ('lesson' in item ? 'lesson' : 'section')}
       initialScrollIndex={openAt}
       contentContainerStyle={LIST_PADDING}
       ListHeaderComponent={
-        <View className="pb-3">
+        <View className="pb-1">
           <TrackSummary trackId={trackId} lessons={lessons} />
         </View>
       }
       {...refresh}
     />
-  );
-}
-
-function renderItem({ item }: { item: Item }) {
-  if ('lesson' in item) return <LessonRow {...item} />;
-  return (
-    <SectionTitle title={item.section.title}>
-      <SectionDownloadButton sectionId={item.section.id} />
-    </SectionTitle>
   );
 }

@@ -39,7 +39,7 @@ export function Row({
           {title}
         </AppText>
         {caption ? (
-          <AppText variant="caption" tone="secondary" numberOfLines={3}>
+          <AppText variant="caption" tone="secondary" numberOfLines={4}>
             {caption}
           </AppText>
         ) : null}

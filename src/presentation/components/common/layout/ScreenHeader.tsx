@@ -11,18 +11,26 @@ interface Props {
   title: string;
   /** Shows the way back. Tabs have none. */
   back?: boolean;
+  /** For a screen whose hero card holds its real title. */
+  quiet?: boolean;
   /** Actions at the end of the line. */
   children?: ReactNode;
 }
 
-export function ScreenHeader({ title, back, children }: Props) {
+export function ScreenHeader({ title, back, quiet, children }: Props) {
   const goBack = useGoBack();
   return (
     <View
       className={`min-h-[64px] flex-row items-center gap-2 py-2 pe-4 ${back ? 'ps-2' : 'ps-4'}`}
     >
       {back && <IconButton icon="arrow-right" label={strings.back} onPress={goBack} />}
-      <AppText role="heading" variant="title" numberOfLines={2} className="flex-1">
+      <AppText
+        role={quiet ? undefined : 'heading'}
+        variant={quiet ? 'body' : 'title'}
+        tone={quiet ? 'secondary' : 'ink'}
+        numberOfLines={2}
+        className="flex-1"
+      >
         {title}
       </AppText>
       {children}

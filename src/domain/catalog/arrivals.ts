@@ -1,0 +1,20 @@
+/** When this device first heard of each lesson that was published after its first sync. */
+export type Arrivals = Record<string, number>;
+
+/** A visit of a few seconds should not use the mark up. */
+const NEW_FOR_MS = 7 * 24 * 3600_000;
+
+export function isRecent(arrivedAt: number | undefined, now: number): boolean {
+  return arrivedAt !== undefined && now - arrivedAt < NEW_FOR_MS;
+}
+
+export function withArrivals(
+  earlier: Arrivals,
+  known: ReadonlyMap<string, unknown>,
+  changed: ReadonlyMap<string, unknown>,
+  now: number,
+): Arrivals {
+  const kept = Object.entries(earlier).filter(([, arrivedAt]) => isRecent(arrivedAt, now));
+  const added = [...changed].filter(([id, lesson]) => lesson && !known.has(id));
+  return Object.fromEntries([...kept, ...added.map(([id]) => [id, now] as const)]);
+}
