@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import type { BookLayout, BookText, SecondText, StoredBoxes } from '@/domain/reading/bookFiles';
 import { boxesPath, PAGES_IN_A_BOXES_FILE } from '@/domain/reading/bookFiles';
-import { readLayers } from '@/domain/reading/search/pageText';
+import { readLayers } from '@/domain/search/passages/textLayer';
 
 import type { Workspace } from '../workspace/workspace';
 import { cropBook } from './layout/crops';

@@ -91,13 +91,18 @@ export const reader = {
     field: 'كلمة أو عبارة',
     prompt: 'ابحث في الكتاب كله',
     promptHint: 'لا يلزمك التشكيل ولا ضبط الهمزات.',
-    found: (count: number) => `وردت في ${counted(count, nouns.page, 'oblique')}`,
+    found: (exact: number, all: number) =>
+      [
+        ...(exact > 0 ? [`وردت في ${counted(exact, nouns.page, 'oblique')}`] : []),
+        ...(all > exact
+          ? [`ورد ما يقاربها في ${counted(all - exact, nouns.page, 'oblique')}`]
+          : []),
+      ].join('، و'),
     ocr: 'قُرئت صفحات الكتاب آليًا من صورها، وقد تفوت البحثَ كلماتٌ موجودة فيه.',
     layer: 'يُبحث في النص المضمَّن في الملف، وقد يخالف ما يظهر في الصفحة.',
     without: (count: number) => `ولا يشمل البحث ${counted(count, nouns.page, 'oblique')} بلا نص.`,
     none: 'لا يمكن البحث في هذا الكتاب',
     noneHint: 'صفحاته صور لم يُستخرج نصها. استعن بالفهرس أو برقم الصفحة.',
-    fromOcr: 'قراءة آلية',
   },
   loadFailed: 'تعذّر التحميل',
   loadFailedHint: 'تحقّق من اتصالك، ثم أعد المحاولة.',

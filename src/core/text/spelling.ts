@@ -66,7 +66,11 @@ const PUNCTUATION =
   '\\s\\x00-\\x2F\\x3A-\\x40\\x5B-\\x60\\x7B-\\xBF\\u060C\\u060D\\u061B\\u061E\\u061F\\u066A-\\u066D\\u06D4\\u06DD\\u06DE\\u06E9\\u2010-\\u2029\\u202F-\\u2065\\u2070-\\u2BFF\\uFD3E\\uFD3F';
 const DIGITS = '0-9٠-٩۰-۹';
 const WORD = new RegExp(`[${DIGITS}]+|[^${PUNCTUATION}${DIGITS}]+`, 'g');
-const WRITTEN_AS_MARK = /[\u0654\u0655\u0670\u06E5-\u06E7ء]/;
+// Most words need few of the rules, and without a JIT each rule that is tried counts.
+const ORDINARY_WORD = /^[آ-ي\u064B-\u0652]+$/;
+const ORDINARY_MARKS = /[\u0640\u064B-\u0652]/g;
+const HAS_VARIANT = new RegExp(VARIANTS.map(([{ source }]) => source).join('|'));
+const NOT_FOLDED = /[^ءابت-غف-وي]/;
 const NOT_A_LETTER = /[^\p{L}\p{N} ]|[\u0640\u06E5\u06E6]/gu;
 const MOST_REMEMBERED = 100_000;
 
@@ -76,22 +80,21 @@ const applying = (rules: readonly Rule[], word: string) =>
 // A book repeats its words, so the rules run once for each.
 const remembered = new Map<string, string>();
 
-function remember(word: string, spelled: string): string {
-  if (remembered.size >= MOST_REMEMBERED) remembered.clear();
-  remembered.set(word, spelled);
-  return spelled;
+function bareLetters(written: string): string {
+  if (ORDINARY_WORD.test(written)) return written.replace(ORDINARY_MARKS, '');
+  return applying(MUSHAF_MARKS, written.normalize('NFKC'))
+    .replace(NOT_A_LETTER, '')
+    .replace(/ٱ/g, 'ا');
 }
 
 /** Empty for a stray mark, and several words for a ligature such as ﷺ. */
 function spellWord(written: string): string {
-  const word = written.normalize('NFKC');
-  const bare = (WRITTEN_AS_MARK.test(word) ? applying(MUSHAF_MARKS, word) : word)
-    .replace(NOT_A_LETTER, '')
-    .replace(/ٱ/g, 'ا');
-  return remember(
-    written,
-    remembered.get(bare) ?? remember(bare, foldArabic(applying(VARIANTS, bare))),
-  );
+  const bare = bareLetters(written);
+  const settled = HAS_VARIANT.test(bare) ? applying(VARIANTS, bare) : bare;
+  const spelled = NOT_FOLDED.test(settled) ? foldArabic(settled) : settled;
+  if (remembered.size >= MOST_REMEMBERED) remembered.clear();
+  remembered.set(written, spelled);
+  return spelled;
 }
 
 /**

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 
 import { catalogReplySchema } from '@/domain/catalog/schema';
 import { bookOutlineSchema, bookTextSchema, pagePicturePath } from '@/domain/reading/bookFiles';
-import { createBookSearch } from '@/domain/reading/search/bookSearch';
+import { bookSearch } from '@test/support/bookSearch';
 
 import { openCatalogReader } from '../../../db/catalogReader';
 
@@ -46,7 +46,7 @@ test('its ten-minute lesson has terms, a transcript, and a book whose chapters s
   const book = books.find(({ sectionId }) => sectionId === lesson.sectionId);
   const { chapters, labels } = bookOutlineSchema.parse(json(book.outlineUrl));
   assert.deepEqual([book.pages, ...labels.slice(3, 5)], [41, 'د', '1']);
-  const { find } = createBookSearch(bookTextSchema.parse(json(book.textUrl)));
+  const find = bookSearch({ text: bookTextSchema.parse(json(book.textUrl)) });
   const unfound = chapters.filter(
     ({ title, page }) => !find(title).some((hit) => hit.page === page),
   );

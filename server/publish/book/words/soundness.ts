@@ -1,5 +1,5 @@
 import { foldArabic } from '@/core/text/fold';
-import { readLayers } from '@/domain/reading/search/pageText';
+import { readLayers } from '@/domain/search/passages/textLayer';
 
 /** A page's text layer beside what OCR saw there. */
 export interface LayerCheck {

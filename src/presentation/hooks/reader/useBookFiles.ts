@@ -6,7 +6,6 @@ import {
   bookTextSchema,
   boxesPath,
 } from '@/domain/reading/bookFiles';
-import { createBookSearch } from '@/domain/reading/search/bookSearch';
 
 import { useMediaJson } from '../useMediaJson';
 
@@ -37,11 +36,6 @@ export function useQuotableLines(book: Book, page: number) {
   return sound && boxes?.source === 'layer' ? boxes.lines : undefined;
 }
 
-function readText(json: unknown) {
-  const text = bookTextSchema.parse(json);
-  return { text, search: createBookSearch(text) };
-}
-
 export function useBookText(book: Book) {
-  return useMediaJson(book.textUrl, readText, true);
+  return useMediaJson(book.textUrl, (json) => bookTextSchema.parse(json), true);
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { strings } from '@/core/strings';
@@ -57,6 +57,10 @@ export function ReaderBars({ place, marking, hidden, onShow, children, ...footer
   const [lastQuery, setLastQuery] = useState('');
   if (sheet && !inFront) setSheet(undefined);
   const close = () => setSheet(undefined);
+  const closeSearch = useCallback((query: string) => {
+    setLastQuery(query);
+    setSheet(undefined);
+  }, []);
   const jump = (to: number) => {
     close();
     void place.jumpTo({ page: to });
@@ -82,11 +86,11 @@ export function ReaderBars({ place, marking, hidden, onShow, children, ...footer
         />
       )}
       {children}
+      <HitBar hidden={hidden} onSearch={() => setSheet('search')} />
       {hidden ? (
         <ShowBars label={label} onPress={onShow} />
       ) : (
         <View className="border-t border-border">
-          <HitBar />
           <View>
             <View aria-hidden={choosing} className={choosing ? 'web:invisible' : ''}>
               <ReaderFooter
@@ -110,16 +114,7 @@ export function ReaderBars({ place, marking, hidden, onShow, children, ...footer
         />
       )}
       {sheet === 'contents' && <ContentsSheet onClose={close} />}
-      {sheet === 'search' && (
-        <SearchSheet
-          {...{ book, chapters, lastQuery }}
-          onClose={(query, to) => {
-            setLastQuery(query);
-            if (to) jump(to);
-            else close();
-          }}
-        />
-      )}
+      {sheet === 'search' && <SearchSheet lastQuery={lastQuery} onClose={closeSearch} />}
     </View>
   );
 }

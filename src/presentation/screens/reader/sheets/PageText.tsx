@@ -39,7 +39,7 @@ function FromBoxes({ book, page }: Props) {
 function FromVersion1({ book, page }: Props) {
   return (
     <FileGate file={useBookText(book)}>
-      {({ text }) => <Words text={readablePage(text, page)} quotable={false} />}
+      {(text) => <Words text={readablePage(text, page)} quotable={false} />}
     </FileGate>
   );
 }

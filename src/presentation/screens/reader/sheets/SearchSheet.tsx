@@ -1,133 +1,140 @@
-import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useState } from 'react';
-import { Text, View } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
 
 import { strings } from '@/core/strings';
-import type { Book } from '@/domain/catalog/schema';
-import { chapterAt, type Chapter } from '@/domain/reading/chapters';
-import type { BookSearch, SearchCoverage, SearchHit } from '@/domain/reading/search/bookSearch';
+import { createMatcher, MAX_QUERY_LENGTH } from '@/domain/search/matching/matcher';
+import { findInText, type PageResult } from '@/domain/search/results';
+import type { TextIndex } from '@/domain/search/textIndex';
 
 import { SearchField } from '../../../components/common/controls/SearchField';
-import { Touchable } from '../../../components/common/controls/Touchable';
 import { AppText } from '../../../components/common/display/AppText';
 import { Notice } from '../../../components/common/feedback/Notice';
 import { NoResultsView, StateView } from '../../../components/common/feedback/StateView';
-import { Card } from '../../../components/common/layout/Card';
 import { NO_ANCHOR } from '../../../components/common/layout/listAnchor';
 import { LIST_PADDING } from '../../../components/common/layout/Screen';
 import { Sheet } from '../../../components/common/sheets/Sheet';
-import { useBookText } from '../../../hooks/reader/useBookFiles';
+import { PageHitCard } from '../../../components/search/PageHitCard';
+import { useReader } from '../../../hooks/reader/useReader';
+import { useSliced } from '../../../hooks/search/useSliced';
+import { useTextIndex } from '../../../hooks/search/useTextIndexes';
+import { useServices } from '../../../hooks/useServices';
 import { FileGate } from './FileGate';
 
 const words = strings.reader.search;
+/** The list lays out every item that it is given, so a keystroke hands it only the first. */
+const FIRST_SHOWN = 30;
 
 interface Props {
-  book: Book;
-  chapters: readonly Chapter[];
-  /** What was searched for last, so that the next hit is two taps away. */
+  /** What was searched for last, so that another hit is two taps away. */
   lastQuery: string;
-  onClose(query: string, page?: number): void;
+  onClose(query: string): void;
 }
 
-export function SearchSheet({ book, chapters, lastQuery, onClose }: Props) {
-  const file = useBookText(book);
-  const [query, setQuery] = useState(lastQuery);
-  const searched = useDeferredValue(query);
+export function SearchSheet({ lastQuery, onClose }: Props) {
+  const { search } = useServices();
+  const { book } = useReader();
+  const [first] = useState(() => search.trail.get().current?.query ?? lastQuery);
+  const [typed, setTyped] = useState(first);
+  const query = useDeferredValue(typed);
   return (
-    <Sheet tall title={words.title} onClose={() => onClose(query)}>
+    <Sheet tall title={words.title} onClose={() => onClose(typed)}>
       <View className="px-4 pb-2">
         <SearchField
-          autoFocus={lastQuery === ''}
+          autoFocus={first === ''}
           placeholder={words.field}
-          value={query}
-          onChangeText={setQuery}
+          maxLength={MAX_QUERY_LENGTH}
+          value={typed}
+          onChangeText={setTyped}
           testID="reader-search-input"
         />
       </View>
-      <FileGate file={file}>
-        {({ search }) =>
-          search.coverage.source === 'none' ? (
-            <StateView icon="image" tint="muted" title={words.none} hint={words.noneHint} />
-          ) : (
-            <Hits {...{ search, chapters }} query={searched} onOpen={(to) => onClose(query, to)} />
-          )
-        }
+      <FileGate file={useTextIndex(book)}>
+        {(index) => <Hits {...{ index, query, onClose }} />}
       </FileGate>
     </Sheet>
   );
 }
 
-function describe({ source, pagesWithoutText }: SearchCoverage): string {
-  const origin = source === 'layer' ? words.layer : words.ocr;
-  return pagesWithoutText > 0 ? `${origin} ${words.without(pagesWithoutText)}` : origin;
-}
-
-interface HitsProps {
-  search: BookSearch;
+interface HitsProps extends Pick<Props, 'onClose'> {
+  index: TextIndex;
   query: string;
-  chapters: readonly Chapter[];
-  onOpen(page: number): void;
 }
 
-function Hits({ search, query, chapters, onOpen }: HitsProps) {
-  const hits = useMemo(() => search.find(query), [search, query]);
+function Hits({ index, query, onClose }: HitsProps) {
+  const { book } = useReader();
+  const pages = useMemo(() => index.countPages(), [index]);
+  const { value: results, isWorking } = useSliced(
+    useMemo(() => {
+      const matcher = createMatcher(query);
+      return matcher && (() => findInText(book, index, matcher));
+    }, [book, index, query]),
+  );
+  if (pages.withText === 0 && !results?.length) {
+    return <StateView icon="image" tint="muted" title={words.none} hint={words.noneHint} />;
+  }
+  const origin = pages.quotable * 2 > pages.withText ? words.layer : words.ocr;
+  const lacking = book.pages - pages.withText;
+  const coverage = lacking > 0 ? `${origin} ${words.without(lacking)}` : origin;
+  return (
+    <View className="flex-1" aria-busy={isWorking} testID="search-hits">
+      <HitList {...{ results, coverage, onClose }} />
+    </View>
+  );
+}
+
+interface ListProps extends Pick<Props, 'onClose'> {
+  /** Undefined until something has been searched for. */
+  results: PageResult[] | undefined;
+  coverage: string;
+}
+
+const HitList = memo(function HitList({ results, coverage, onClose }: ListProps) {
+  const { search } = useServices();
+  const { book, jumpTo } = useReader();
+  const list = useRef<FlashListRef<PageResult>>(null);
+  const [wholeOf, showWhole] = useState<PageResult[]>();
+  const shown = useMemo(
+    () => (wholeOf === results ? results : results?.slice(0, FIRST_SHOWN)),
+    [results, wholeOf],
+  );
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [results]);
+
+  function open(result: PageResult) {
+    onClose(result.query);
+    search.stepThrough(results ?? [], result);
+    jumpTo({ page: result.hit().page });
+  }
+
   return (
     <FlashList
-      data={hits}
+      ref={list}
+      data={shown}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_ANCHOR}
       contentContainerStyle={LIST_PADDING}
+      onEndReached={() => showWhole(results)}
+      onEndReachedThreshold={1}
       ListHeaderComponent={
         <View className="gap-2 pb-2">
-          <Notice message={describe(search.coverage)} testID="search-coverage" />
-          {hits.length > 0 && (
+          <Notice message={coverage} testID="search-coverage" />
+          {results?.[0] && (
             <AppText variant="label" tone="secondary" aria-live="polite" className="px-1">
-              {words.found(hits.length)}
+              {words.found(results.filter(({ match }) => match.exact).length, results.length)}
             </AppText>
           )}
         </View>
       }
       ListEmptyComponent={
-        query.trim() === '' ? (
-          <StateView icon="search" title={words.prompt} hint={words.promptHint} />
-        ) : (
+        results ? (
           <NoResultsView />
+        ) : (
+          <StateView icon="search" title={words.prompt} hint={words.promptHint} />
         )
       }
       renderItem={({ item }) => (
-        <HitRow
-          hit={item}
-          chapter={chapterAt(chapters, item.page)?.title}
-          onPress={() => onOpen(item.page)}
-        />
+        <PageHitCard inBook book={book} result={item} onPress={() => open(item)} />
       )}
     />
   );
-}
-
-function HitRow({ hit, chapter, onPress }: { hit: SearchHit; chapter?: string; onPress(): void }) {
-  return (
-    <Card className="mb-2">
-      <Touchable onPress={onPress} testID="search-hit" className="rounded-2xl px-4 py-2.5">
-        <View className="flex-row items-center gap-2">
-          <AppText variant="label" tone="primary">
-            {strings.reader.page(hit.page)}
-          </AppText>
-          <AppText variant="caption" tone="secondary" numberOfLines={1} className="flex-1">
-            {` ${chapter ?? ''} `}
-          </AppText>
-          {hit.fromOcr && (
-            <AppText variant="tiny" tone="secondary">
-              {words.fromOcr}
-            </AppText>
-          )}
-        </View>
-        <AppText numberOfLines={3}>
-          {hit.before}
-          <Text className="bg-mark-tint font-strong text-mark">{hit.match}</Text>
-          {hit.after}
-        </AppText>
-      </Touchable>
-    </Card>
-  );
-}
+});
