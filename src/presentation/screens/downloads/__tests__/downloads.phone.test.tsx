@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { speaker } from '@test/phone/__mocks__/expo-audio';
 import { Paths, phoneFiles, phoneMedia } from '@test/phone/__mocks__/expo-file-system';
@@ -57,8 +57,13 @@ test('a downloaded book opens and searches while the server is down', async () =
     `${FOLDER}b1-cover.webp`,
   );
   await tap('book-b1');
+  const nativeEvent = { layout: { width: 390, height: 500 } };
+  fireEvent(screen.getByTestId('reader-stage'), 'layout', { nativeEvent });
   await pass(500);
-  expect(screen.getByTestId('page-drawn-1', { includeHiddenElements: true })).toBeTruthy();
+  const pictures = screen.getAllByTestId('page-picture', { includeHiddenElements: true });
+  expect(JSON.stringify(pictures.map(({ props }) => props.source))).toContain(
+    `${FOLDER}b1-pages/1.webp`,
+  );
   await tap('reader-search');
   await type('reader-search-input', 'التوكل');
   await pass(500);
