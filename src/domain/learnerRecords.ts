@@ -1,5 +1,6 @@
 import { dailyStatSchema } from './activity/record';
 import type { BackupRule } from './backup/backupRule';
+import { progressRule, readingRule } from './backup/places';
 import * as rules from './backup/rules';
 import { bookmarksRule } from './bookmarks/backupRule';
 import { bookmarkSchema, deletedMarkSchema } from './bookmarks/record';
@@ -40,7 +41,7 @@ export const RECORD_KINDS = {
   progress: many({
     schema: lessonProgressSchema,
     migrations: [addsFields],
-    backup: rules.progressRule,
+    backup: progressRule,
   }),
   bookmarks: many({
     schema: bookmarkSchema,
@@ -59,7 +60,7 @@ export const RECORD_KINDS = {
   reading: many({
     schema: readingStateSchema,
     migrations: readingMigrations,
-    backup: rules.readingRule,
+    backup: readingRule,
   }),
   days: many({
     schema: dailyStatSchema,

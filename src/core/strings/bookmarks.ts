@@ -28,6 +28,7 @@ export const bookmarks = {
     previous: (note: string) => `كانت: ${note}`,
     bringBack: 'أعِدها',
     share: 'شارك الفائدة ورابطها',
+    quote: 'شارك السطور صورةً',
     copied: 'نُسخت الفائدة مع رابطها',
     shareFailed: 'تعذّرت المشاركة. أعد المحاولة.',
     added: 'وُضعت العلامة',

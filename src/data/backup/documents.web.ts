@@ -1,3 +1,4 @@
+import { setStringAsync } from 'expo-clipboard';
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { fileNameOf, type Documents, type OutgoingDocument } from '@/domain/backup/documents';
@@ -28,7 +29,7 @@ export function createDocuments(): Documents {
       );
     },
     async shareText(text) {
-      const copy = () => navigator.clipboard.writeText(text).then(() => 'copied' as const);
+      const copy = () => setStringAsync(text).then(() => 'copied' as const);
       if (!navigator.canShare?.({ text })) return copy();
       return navigator.share({ text }).then(
         () => 'shared',

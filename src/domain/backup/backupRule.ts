@@ -22,23 +22,11 @@ export interface BackupRule<T> {
   restore(incoming: T[], restoring: Restoring<T>): Changes<T>;
 }
 
-/** Each record is merged with the device's own of the same id, or with itself if there is none. */
-export function mergedById<T>(
-  idOf: (record: T) => string,
-  merge: (own: T, other: T) => T,
-): BackupRule<T> {
-  return {
-    idOf,
-    restore: (incoming) =>
-      incoming.map((other) => [idOf(other), (own = other) => merge(own, other)]),
-  };
-}
-
 export function addedIfAbsent<T extends { id: string }>(): BackupRule<T> {
-  return mergedById<T>(
-    ({ id }) => id,
-    (own) => own,
-  );
+  return {
+    idOf: ({ id }) => id,
+    restore: (incoming) => incoming.map((other) => [other.id, (own = other) => own]),
+  };
 }
 
 /** For a kind of which there is one. `own` is the default where the device has stored none. */

@@ -3,6 +3,7 @@ import { strings } from '@/core/strings';
 import { localDate } from '../activity/dates';
 import type { Foundation } from '../foundation';
 import { collectionOf, type LearnerRecords } from '../learnerRecords';
+import type { PlaybackService } from '../playback/playbackService';
 import { Single } from '../storage/single';
 import type { Documents, OutgoingDocument, PickedDocument } from './documents';
 import {
@@ -20,8 +21,10 @@ type RestoreProblem = BackupProblem | 'too-large' | 'unreadable' | 'unsaved';
 export type RestoreOutcome =
   { problem: RestoreProblem } | { changed: boolean; newBookmarks: number; fajrOff: boolean };
 
+type Deps = Foundation & { documents: Documents; playback: Pick<PlaybackService, 'pause'> };
+
 export class BackupService {
-  constructor(private readonly deps: Foundation & { documents: Documents }) {}
+  constructor(private readonly deps: Deps) {}
 
   /** Rejects rather than leave out what could not be read from the store. */
   async create(): Promise<OutgoingDocument> {
@@ -59,7 +62,9 @@ export class BackupService {
   }
 
   private async take(backup: BackupContent): Promise<RestoreOutcome> {
-    const { records, storage } = this.deps;
+    const { records, storage, playback } = this.deps;
+    // A lesson that played on would save its own second over the restored one.
+    playback.pause();
     const before = records.bookmarks.get().size;
     const fajrOff = fajrLacksCoordinates(this.deps, backup);
     const changed = mergeBackup(this.deps, backup) > 0;

@@ -1,27 +1,7 @@
 import type { DailyStat } from '../activity/record';
-import type { LessonProgress } from '../progress/record';
-import type { ReadingState } from '../reading/record';
 
 export function isSame(a: unknown, b: unknown): boolean {
   return canonical(a) === canonical(b);
-}
-
-/** Whatever was finished or reached on either side, and the place of the side last used. */
-export function mergeProgress(a: LessonProgress, b: LessonProgress): LessonProgress {
-  const finished = [a, b].filter(({ completed }) => completed);
-  return later(a, b, {
-    maxPositionSec: Math.max(a.maxPositionSec, b.maxPositionSec),
-    ...(finished.length > 0 && {
-      completed: true,
-      completedAt: finished.flatMap(({ completedAt }) => completedAt ?? []).sort()[0] ?? null,
-      manual: finished.every(({ manual }) => manual),
-    }),
-  });
-}
-
-export function mergeReading(a: ReadingState, b: ReadingState): ReadingState {
-  const merged = later(a, b, { pagesRead: union(a.pagesRead, b.pagesRead) });
-  return { ...merged, printedOffset: merged.printedOffset ?? a.printedOffset ?? b.printedOffset };
 }
 
 /** Two devices' listening adds up, and one device's counts once however often it arrives. */
@@ -60,16 +40,6 @@ export function mergeChoices<T extends object>(own: T, other: T, defaults: T): T
 function sharesOf({ origin = '', listenSec, restoredSec = {} }: DailyStat): Map<string, number> {
   const ownSec = Math.max(0, toMillisecond(listenSec - sum(Object.values(restoredSec))));
   return new Map([...Object.entries(restoredSec), [origin, ownSec]]);
-}
-
-/** The record changed last, with `shared` over it. A tie falls the same way from either side. */
-function later<T extends { updatedAt: string }>(a: T, b: T, shared: Partial<T>): T {
-  const [first, second] = [
-    { ...a, ...shared },
-    { ...b, ...shared },
-  ];
-  const lead = Date.parse(a.updatedAt) - Date.parse(b.updatedAt);
-  return lead > 0 || (lead === 0 && canonical(first) >= canonical(second)) ? first : second;
 }
 
 /** The first list, untouched, where it already has them all. */

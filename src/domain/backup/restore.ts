@@ -1,8 +1,10 @@
 import type { Foundation } from '../foundation';
 import { collectionOf, KIND_NAMES, kindNamed, type KindName } from '../learnerRecords';
+import { hasStudiedSince } from '../progress/sittings';
 import { FAJR_ID, isWanted, switchedTo } from '../reminders/record';
 import type { BackupContent } from './format';
 import { isSame } from './merge';
+import { hasMovedOn } from './places';
 
 type Deps = Pick<Foundation, 'records' | 'catalog' | 'newId'>;
 
@@ -11,7 +13,7 @@ type Deps = Pick<Foundation, 'records' | 'catalog' | 'newId'>;
  * Every kind must be loaded. Gives the number of records that changed.
  */
 export function mergeBackup(deps: Deps, backup: BackupContent): number {
-  const taken = { ...backup, ...fajrToTake(deps, backup) };
+  const taken = { ...backup, ...fajrToTake(deps, backup), ...listeningToTake(deps, backup) };
   return KIND_NAMES.reduce((total, name) => total + mergeKind(deps, name, taken[name]), 0);
 }
 
@@ -37,6 +39,12 @@ function fajrToTake(deps: Deps, backup: BackupContent): Partial<BackupContent> {
       reminder.id === FAJR_ID ? { ...reminder, ...switchedTo(false, false) } : reminder,
     ),
   };
+}
+
+/** The backup's Continue wins as its places do. */
+function listeningToTake({ records }: Deps, { progress }: BackupContent): Partial<BackupContent> {
+  const movedOn = hasMovedOn(records.progress.get().values(), progress, hasStudiedSince);
+  return movedOn && records.listening.get().lessonId !== null ? { listening: [] } : {};
 }
 
 function mergeKind({ records, catalog, newId }: Deps, name: KindName, incoming: object[]): number {

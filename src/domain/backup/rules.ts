@@ -1,16 +1,10 @@
 import type { DailyStat } from '../activity/record';
 import type { Certificate } from '../certificates/record';
 import { NOT_LISTENING } from '../playback/record';
-import type { LessonProgress } from '../progress/record';
-import type { ReadingState } from '../reading/record';
 import { DEFAULT_FAJR, type FajrSettings, type Reminder } from '../reminders/record';
 import { DEFAULT_SETTINGS, type Settings } from '../settings/record';
-import { addedIfAbsent, mergedAsOne, mergedById, type BackupRule } from './backupRule';
-import { isSame, mergeChoices, mergeDay, mergeProgress, mergeReading } from './merge';
-
-export const progressRule = mergedById<LessonProgress>(({ lessonId }) => lessonId, mergeProgress);
-
-export const readingRule = mergedById<ReadingState>(({ bookId }) => bookId, mergeReading);
+import { addedIfAbsent, mergedAsOne, type BackupRule } from './backupRule';
+import { isSame, mergeChoices, mergeDay } from './merge';
 
 export const daysRule: BackupRule<DailyStat> = {
   idOf: ({ date }) => date,
@@ -43,8 +37,9 @@ export const remindersRule: BackupRule<Reminder> = {
   },
 };
 
+/** Taken whole or not at all, as `mergeBackup` decides from the lessons' progress. */
 export const listeningRule = mergedAsOne(NOT_LISTENING, (own, other) =>
-  own.lessonId === null ? other : own,
+  other.lessonId === null ? own : other,
 );
 
 export const settingsRule: BackupRule<Settings> = {

@@ -4,10 +4,10 @@ import type { Moment } from '../moment';
 import type { PlaybackService } from '../playback/playbackService';
 
 /** Long enough to pause the teacher, find the line and mark it. */
-export const JUST_PAUSED_MS = 2 * 60_000;
+const JUST_PAUSED_MS = 2 * 60_000;
 
 type Deps = Pick<Foundation, 'catalog' | 'clock'> & {
-  playback: Pick<PlaybackService, 'state' | 'positionSec'>;
+  playback: Pick<PlaybackService, 'state' | 'moment'>;
 };
 
 /** Decides whether a page's mark takes the moment of the lesson in the player. */
@@ -24,9 +24,9 @@ export class PageMoment {
   /** Tied only while a lesson about this book plays or has just been paused. Otherwise offered. */
   of(book: Book): { tied?: Moment; offered?: Moment } {
     const { playback, catalog, clock } = this.deps;
-    const lesson = catalog.current?.lesson(playback.state.get().lessonId ?? '');
+    const moment = playback.moment();
+    const lesson = moment && catalog.current?.lesson(moment.lessonId);
     if (!lesson) return {};
-    const moment = { lessonId: lesson.id, timeSec: playback.positionSec() };
     const isFresh =
       this.played?.lessonId === lesson.id && clock.now() - this.played.untilMs <= JUST_PAUSED_MS;
     return isFresh && catalog.current?.isTextOf(lesson, book)

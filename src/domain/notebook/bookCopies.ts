@@ -34,13 +34,13 @@ async function loadCopy({ records, connection, media }: BookCopyDeps, published:
   const outline = bookOutlineSchema.safeParse(files[0]).data;
   const layout = bookLayoutSchema.safeParse(files[1]).data;
   const state = records.reading.find(book.id);
+  const printed = new PrintedPages(book.pages, {
+    labels: outline?.labels,
+    published: layout?.printedOffset,
+    learners: state && new ReadingIn(state, published, book).printedOffset,
+  });
   return {
-    printed: new PrintedPages(book.pages, {
-      labels: outline?.labels,
-      published: layout?.printedOffset,
-      learners: state && new ReadingIn(state, published, book).printedOffset,
-      numbering: state?.numbering,
-    }),
+    printedOn: ({ page }: Mark) => (page && printed.known ? printed.printedOn(page) : undefined),
     linesOf: ({ page, area }: Mark) =>
       page !== null && area
         ? {

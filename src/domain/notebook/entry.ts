@@ -4,6 +4,7 @@ import { strings } from '@/core/strings';
 import { anchorOf } from '../bookmarks/anchor';
 import type { Mark } from '../bookmarks/mark';
 import { kindOf, type MarkedMoment } from '../bookmarks/record';
+import { pageLink } from '../reading/citation';
 
 const words = strings.bookmarks;
 
@@ -13,7 +14,7 @@ export interface Entry {
   /** Left out for the default kind. */
   kind?: string;
   time?: string;
-  /** «صفحة 37», by the printed number where that is known. */
+  /** «صفحة 37», by the printed number, or else saying that it is the file's. */
   page?: string;
   /** Says that it was made on an earlier version, where no shift fits. */
   caution?: string;
@@ -38,20 +39,21 @@ export function cautionOf({ momentIsEarlier, pageIsEarlier }: Mark): string | un
 }
 
 /** `mark` must be in the versions that are published, since a link is never shifted. */
-export function entryOf(mark: Mark, pageLabel: string | undefined, serverUrl: string): Entry {
+export function entryOf(mark: Mark, printedPage: string | undefined, serverUrl: string): Entry {
   const { moment, page } = anchorOf(mark);
   const end = moment?.endSec === undefined ? '' : `&end=${moment.endSec}`;
   const links = [
-    moment && `/lesson/${encodeURIComponent(moment.lessonId)}?t=${moment.timeSec}${end}`,
-    page && `/read/${encodeURIComponent(page.bookId)}?page=${page.page}`,
+    moment &&
+      `${serverUrl}/lesson/${encodeURIComponent(moment.lessonId)}?t=${moment.timeSec}${end}`,
+    page && pageLink(serverUrl, page.bookId, page.page),
   ];
   return {
     note: mark.note.trim(),
     kind: kindLabel(mark),
     time: moment && formatMoment(moment),
-    page: page && strings.reader.page(pageLabel ?? page.page),
+    page: page && strings.reader.page(printedPage ?? strings.reader.ofFile(page.page)),
     caution: cautionOf(mark),
     titles: mark.titles,
-    links: links.flatMap((path) => (path ? serverUrl + path : [])),
+    links: links.flatMap((link) => link ?? []),
   };
 }

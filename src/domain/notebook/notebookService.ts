@@ -95,7 +95,7 @@ export class NotebookService {
   private entryOf(mark: Mark, copies: Copies): Entry {
     const { records, catalog, serverUrl } = this.deps;
     const published = markOf(records.bookmarks.find(mark.id) ?? mark, catalog.current);
-    const label = copies.get(mark.bookId)?.printed.labelOf(mark.page ?? 1);
+    const label = copies.get(mark.bookId)?.printedOn(mark);
     const titles = titlesOf(mark, catalog.current, mark.titles);
     return entryOf({ ...published, titles }, label, serverUrl);
   }

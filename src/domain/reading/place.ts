@@ -1,5 +1,5 @@
-import { STUDY, withStudy } from '../backup/recentStudy';
 import type { Version } from '../catalog/versions';
+import { withPagesRead } from './recentStudy';
 import type { KeptPlace, ReadingState } from './record';
 
 /** Reading this many pages somewhere makes it the place where the learner studies. */
@@ -82,8 +82,7 @@ export function afterStudying(state: ReadingState, page: number, pageOf: PageOf)
 
 export function afterRead(state: ReadingState, { page, version }: OpenPlace): ReadingState {
   const studied = page === state.lastStudied ? 0 : 1;
-  const atMs = Date.parse(state.updatedAt);
-  const recentStudy = withStudy(state.recentStudy, atMs, studied, STUDY.pagesRead);
+  const recentStudy = withPagesRead(state.recentStudy, state.updatedAt, studied);
   const next = { ...state, recentStudy, lastStudied: page };
   const plus = (pages: number[] = []) => [...new Set([...pages, page])];
   if (state.version === version) return { ...next, pagesRead: plus(state.pagesRead) };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { recentStudySchema, studyAtStamp } from '../backup/recentStudy';
+import { recentStudySchema, withPagesRead } from './recentStudy';
 
 const page = z.int().positive();
 /** The PDF whose pages are meant. Records of 1.0.0 have none, and are dated by `updatedAt`. */
@@ -45,7 +45,8 @@ export type ReadingState = z.infer<typeof readingStateSchema>;
 export const readingMigrations = [
   (old: ReadingState): ReadingState => ({
     ...old,
-    recentStudy: studyAtStamp(old.updatedAt, old.pagesRead.length),
+    // Version 1 kept only one stamp, so all of its pages are taken to be that recent.
+    recentStudy: withPagesRead([], old.updatedAt, old.pagesRead.length),
   }),
 ];
 

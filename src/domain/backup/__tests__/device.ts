@@ -19,7 +19,7 @@ export async function aDevice(world = new World()) {
   // The services share the object that they were given.
   for (const deps of [app, app.activity['deps']]) deps.newId = () => `${name}-${++ids}`;
   const documents = new MemoryDocuments();
-  const backup = new BackupService({ ...app, documents });
+  const backup = new BackupService({ ...app, documents, playback: { pause() {} } });
   return {
     ...app,
     bookmarks: new BookmarkService(app),

@@ -163,11 +163,11 @@ test("a series' booklet has its title and teacher, and every mark once in either
   expect(places(byLesson)).toEqual([
     ['مقدمة الكتاب', '0:00'],
     ['حقيقة التوكل', '4:32–5:01', '12:10'],
-    ['كتاب التوكل', 'صفحة 12'],
+    ['كتاب التوكل', 'صفحة 12 من الملف'],
   ]);
   const byPage = await booklet({ sectionId: 's1' }, 'page');
   expect(places(byPage)).toEqual([
-    ['كتاب التوكل', 'صفحة 12', '12:10'],
+    ['كتاب التوكل', 'صفحة 12 من الملف', '12:10'],
     ['مقدمة الكتاب', '0:00'],
     ['حقيقة التوكل', '4:32–5:01'],
   ]);

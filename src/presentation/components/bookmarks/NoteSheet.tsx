@@ -100,7 +100,7 @@ export function NoteSheet({ id, mark, isNew, offeredMoment, onClose }: Props) {
       {moment && !mark.momentIsEarlier && (
         <SpokenThere moment={moment} withoutPage={Boolean(page)} className="px-1" />
       )}
-      <MarkedLines mark={mark} />
+      <MarkedLines mark={mark} quotable />
     </Sheet>
   );
 }
