@@ -14,7 +14,7 @@ type Fields<Item> = Omit<Item, 'id' | 'updatedAt'>;
 export function catalogItems(
   source: Source,
   ids: Identities,
-  media: ConvertedMedia,
+  media: ConvertedMedia & { covers: Map<SourceFile, string> },
   followed: Followed,
 ): WantedItem[] {
   const items: WantedItem[] = [];
@@ -42,7 +42,11 @@ export function catalogItems(
   source.tracks.forEach((track, index) => {
     add<Track>(track, { title: track.title, order: index + 1, description: track.description });
     track.sections.forEach((section, index) => {
-      add<Section>(section, { trackId: idOf(track), title: section.title, order: index + 1 });
+      const { title, teacher, description, ongoing, cover } = section;
+      add<Section>(section, {
+        ...{ trackId: idOf(track), title, order: index + 1, teacher, description, ongoing },
+        coverUrl: cover && media.covers.get(cover),
+      });
       section.lessons.forEach((lesson, index) => {
         const { soundUrl, ...audio } = converted(media.audio, lesson);
         add<PublishedLesson>(lesson, {
@@ -55,13 +59,14 @@ export function catalogItems(
   });
 
   // The library lists each kind whole, so a book's siblings are all those of its kind.
-  const shelved = { book: 0, transcript: 0 };
+  const counts = { book: 0, transcript: 0 };
   for (const book of source.books) {
     const { lacksOcr: _lacksOcr, ...files } = converted(media.books, book);
     const kind = book.lesson ? 'transcript' : 'book';
     add<Book>(book, {
-      ...{ title: book.title, order: ++shelved[kind], kind, ...files },
+      ...{ title: book.title, order: ++counts[kind], kind, ...files },
       ...followed.books.get(book),
+      ...{ author: book.author, edition: book.edition },
       lessonId: book.lesson && idOf(book.lesson),
       sectionId: book.section && idOf(book.section),
     });

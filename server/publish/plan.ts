@@ -4,6 +4,7 @@ import { droppedRows, type WantedItem } from '../db/reviseCatalog';
 import { findCompanions, type Companions } from './companions';
 import type { Source } from './folder/source';
 import { Identities, originOf } from './ids/identities';
+import { findLeftBehind } from './leftBehind';
 import type { StageContext } from './pipeline/stage';
 import { withHistory } from './versions/history';
 import { findReplacements, type Replacements } from './versions/replacements';
@@ -15,6 +16,7 @@ export interface Plan {
   removals: ItemRow[];
   replacements: Replacements;
   companions: Map<string, Companions>;
+  leftBehind: string[];
 }
 
 /** Writes nothing. */
@@ -33,7 +35,8 @@ export async function planChanges(
   const replacements = await findReplacements(source, ids, sounds, context);
   findings.refuseIfProblems();
   const companions = await findCompanions(source, ids, hashes);
-  return { ids, removals: droppedRows(previous, ids.all()), replacements, companions };
+  const removals = droppedRows(previous, ids.all());
+  return { ids, removals, replacements, companions, leftBehind: findLeftBehind(ids, companions) };
 }
 
 /** The items with their earlier versions, and with what the next plan needs to know of them. */

@@ -6,7 +6,9 @@ import { loadCatalog, serializeCatalog, type StoredCatalog } from '../db/catalog
 import { nextStamp, reviseCatalog } from '../db/reviseCatalog';
 import { catalogItems } from './catalogItems';
 import { checkFolders } from './checkFolders';
+import { publishCovers } from './covers';
 import { Findings, PublishRefusal } from './findings';
+import { EarlierPublish } from './folder/earlierPublish';
 import { readSource } from './folder/readSource';
 import { lessonsOf, type Source } from './folder/source';
 import { Following } from './following/following';
@@ -61,9 +63,10 @@ export async function publish(options: PublishOptions): Promise<void> {
   refuseLostCatalog(workspace);
 
   const findings = new Findings();
-  const source = await readSource(folder, findings);
   const hashes = await SourceHashes.load(workspace);
-  const published = new PublishedMedia(loadCatalog(workspace.dataDir)?.rows ?? []);
+  const rows = loadCatalog(workspace.dataDir)?.rows ?? [];
+  const source = await readSource(folder, findings, new EarlierPublish(rows, hashes));
+  const published = new PublishedMedia(rows);
   const pipeline = new MediaPipeline({ workspace, hashes, published, findings, output, ocr });
   await pipeline.inspect(source);
   const following = new Following(source, pipeline.context);
@@ -115,7 +118,8 @@ export async function publish(options: PublishOptions): Promise<void> {
       lesson: (file) => media.audio.get(hashes.of(file))!,
       book: (file) => ({ ...media.books.get(hashes.of(file))!, id: ids.of(file).id }),
     });
-    const items = catalogItems(source, ids, media, followed);
+    const covers = await publishCovers(source, pipeline.context);
+    const items = catalogItems(source, ids, { ...media, covers }, followed);
     const searchUrl = await publishSearchIndex(workspace, items, stored?.files.searchUrl);
     const files = searchUrl ? { searchUrl } : {};
     const time = now();

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { PublishRefusal, type Findings } from '../findings';
 import { formatCount, LIMITS } from '../limits';
 import { splitExtension, tidyName } from '../names/parseName';
+import { unescapeName } from '../names/readable';
 import { sortByName } from '../names/sortByName';
 
 export interface Entry {
@@ -57,10 +58,10 @@ export class FolderLister {
 
     const { files, folders }: Listing = { files: [], folders: [] };
     for (const item of found.sort((a, b) => (a.name < b.name ? -1 : 1))) {
-      const name = tidyName(item.name);
+      const name = tidyName(unescapeName(item.name));
       if (LITTER.test(name)) continue;
       const file = path.join(folder.file, item.name);
-      const shown = path.posix.join(folder.shown, name);
+      const shown = path.posix.join(folder.shown, tidyName(item.name));
       if (name.startsWith('.')) {
         this.findings.skipped.push({ file: shown, cause: 'its name begins with a dot' });
         continue;

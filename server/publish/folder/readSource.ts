@@ -1,10 +1,15 @@
 import type { Findings } from '../findings';
 import { readGlossary } from '../glossary/readGlossary';
 import { titleOf } from '../names/parseName';
+import { looksLikeFileName } from '../names/readable';
+import { describeBooks } from './describeBooks';
+import { describedBook } from './descriptions';
+import type { EarlierPublish } from './earlierPublish';
 import { isMeantAs } from './fileKinds';
 import { FolderLister, type Entry, type FolderEntry } from './listFolder';
 import { TracksReader } from './readTracks';
-import type { Source, SourceFile } from './source';
+import { lessonsOf, sectionsOf, type Source, type SourceFile } from './source';
+import { titleFromTags } from './tags';
 import { joinTitles, NOUNS, toSourceFile } from './titles';
 
 interface LooseFiles {
@@ -27,7 +32,11 @@ const VIDEOS: LooseFiles = {
 const OUTSIDE = 'only tracks/, books/, videos/ and glossary.csv are read';
 
 /** Reads the publisher's folder into a catalog's shape. It only ever reads. */
-export async function readSource(root: string, findings: Findings): Promise<Source> {
+export async function readSource(
+  root: string,
+  findings: Findings,
+  earlier: EarlierPublish,
+): Promise<Source> {
   const lister = new FolderLister(findings);
   const skip = ({ shown }: Entry, cause: string) => findings.skipped.push({ file: shown, cause });
 
@@ -35,11 +44,14 @@ export async function readSource(root: string, findings: Findings): Promise<Sour
     const { files, folders } = await lister.list(folder);
     const noun = joinTitles([...trail.map((name) => titleOf(name, kind.noun)), kind.noun]);
     let found: SourceFile[] = [];
-    for (const file of files) {
+    const infos = files.filter((file) => kind === BOOKS && describedBook(file) !== undefined);
+    for (const file of files.filter((it) => !infos.includes(it))) {
       const name = [...trail, file.name].join('/');
       if (await kind.accepts(file)) found.push({ ...toSourceFile(file, noun), name });
       else skip(file, kind.otherwise);
     }
+    if (kind === BOOKS) await describeBooks(found, infos, { earlier, findings });
+    else await titleFromTags(found);
     for (const inner of folders) {
       found = found.concat(await readLooseFiles(kind, inner, [...trail, inner.name]));
     }
@@ -47,7 +59,7 @@ export async function readSource(root: string, findings: Findings): Promise<Sour
   }
 
   const top = await lister.list({ file: root, shown: '', name: '', extension: '', ancestors: [] });
-  const inTracks = new TracksReader(lister, findings);
+  const inTracks = new TracksReader(lister, findings, earlier);
   let books: SourceFile[] = [];
   let videos: SourceFile[] = [];
   for (const folder of top.folders) {
@@ -67,5 +79,24 @@ export async function readSource(root: string, findings: Findings): Promise<Sour
 
   const { tracks } = inTracks;
   const terms = glossary ? await readGlossary(glossary, tracks, findings) : [];
-  return { tracks, books: [...books, ...inTracks.books], videos, terms };
+  const source = { tracks, books: [...books, ...inTracks.books], videos, terms };
+  noteRawTitles(source, findings);
+  return source;
+}
+
+function noteRawTitles(source: Source, findings: Findings): void {
+  const { tracks, videos } = source;
+  // A transcript, and a section of a track's own recordings, only repeat another's title.
+  const books = source.books.filter(({ lesson }) => !lesson);
+  const sections = sectionsOf(source).filter(({ name }) => name !== '');
+  for (const { shown, title } of [
+    ...tracks,
+    ...sections,
+    ...lessonsOf(source),
+    ...books,
+    ...videos,
+  ]) {
+    const cause = `its title «${title}» looks like a file name; rename it`;
+    if (looksLikeFileName(title)) findings.notes.push({ file: shown, cause });
+  }
 }

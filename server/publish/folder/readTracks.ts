@@ -1,25 +1,33 @@
 import { groupBy } from '@/core/groupBy';
-import { foldArabic } from '@/core/text/fold';
 
 import type { Findings } from '../findings';
-import { LIMITS } from '../limits';
-import { parseName, titleOf } from '../names/parseName';
+import { nameKey } from '../names/nameKey';
+import { titleOf } from '../names/parseName';
+import { describeBooks } from './describeBooks';
+import { describedBook, Descriptions, folderFileKind } from './descriptions';
+import { withoutDuplicates } from './duplicates';
+import type { EarlierPublish } from './earlierPublish';
 import { isMeantAs } from './fileKinds';
 import type { Entry, FolderEntry, FolderLister } from './listFolder';
-import { readTextFile } from './readTextFile';
-import { asSideFile, attachSideFiles, type SideFile } from './sideFiles';
-import type { SourceBook, SourceFile, SourceSection, SourceTrack } from './source';
+import { asSideFile, attachSideFiles } from './sideFiles';
+import type { AboutSection, SourceBook, SourceFile, SourceSection, SourceTrack } from './source';
+import { titleFromTags } from './tags';
 import { joinTitles, NOUNS, toSourceFile } from './titles';
+import { checkTranscript } from './transcripts';
 
-const DESCRIPTION = {
-  maxBytes: LIMITS.descriptionBytes,
-  howToSave: 'In Notepad, choose Save As and the encoding UTF-8.',
-};
+/** What the folders between the track and this one hand down. */
+interface Above {
+  names: string[];
+  /** The nearest section among them. */
+  section?: SourceSection;
+  about?: AboutSection;
+}
 
-/** A name as it is compared, so that «1 مقدمة.pdf» finds «01 - مقدّمة.mp3». */
-function nameKey({ name }: { name: string }): string {
-  const { number, title } = parseName(name);
-  return `${number}/${foldArabic(title)}`;
+function roleOf(file: Entry) {
+  if (file.extension === 'pdf') return 'pdf';
+  if (asSideFile(file)) return 'side';
+  if (describedBook(file) !== undefined) return 'bookInfo';
+  return folderFileKind(file) ? 'about' : 'other';
 }
 
 /** Reads `tracks/`: its tracks, their sections and lessons, and the PDFs that lie among them. */
@@ -30,6 +38,7 @@ export class TracksReader {
   constructor(
     private readonly lister: FolderLister,
     private readonly findings: Findings,
+    private readonly earlier: EarlierPublish,
   ) {}
 
   async read(tracksFolder: FolderEntry): Promise<void> {
@@ -40,60 +49,94 @@ export class TracksReader {
       const title = titleOf(name, NOUNS.track);
       const track: SourceTrack = { shown, name, title, description: '', sections: [] };
       this.tracks.push(track);
-      await this.readFolder(track, folder, []);
+      await this.readFolder(track, folder, { names: [] });
       if (track.sections.length === 0) {
         this.findings.notes.push({ file: shown, cause: 'this track has no lessons yet' });
       }
     }
   }
 
-  /** `trail` names the folders from the track down; `above` is the nearest section among them. */
-  private async readFolder(
-    track: SourceTrack,
-    folder: FolderEntry,
-    trail: string[],
-    above?: SourceSection,
-  ): Promise<void> {
+  private async readFolder(track: SourceTrack, folder: FolderEntry, above: Above): Promise<void> {
+    const { findings, earlier } = this;
     const { files, folders } = await this.lister.list(folder);
-    const title = joinTitles(trail.map((name) => titleOf(name, NOUNS.section))) || track.title;
-    const lessons: SourceFile[] = [];
-    const pdfs: Entry[] = [];
-    const sideFiles: SideFile[] = [];
-    for (const file of files) {
-      const sideFile = asSideFile(file);
-      if (file.extension === 'pdf') pdfs.push(file);
-      else if (sideFile) sideFiles.push(sideFile);
-      else if (trail.length === 0 && isDescription(file)) await this.describe(track, file);
-      else if (isDescription(file)) this.skip(file, 'only a track has a description');
-      else if (await isMeantAs('audio', file)) lessons.push(toSourceFile(file, NOUNS.lesson));
-      else this.skip(file, 'not a recording or a PDF');
-    }
-    const named = groupBy(lessons, nameKey);
-    const lessonNamed = (name: string) => named.get(nameKey({ name }))?.[0];
-    this.findings.skipped.push(...attachSideFiles(sideFiles, lessonNamed));
+    const byRole = groupBy(files, roleOf);
+    const filesOf = (role: ReturnType<typeof roleOf>) => byRole.get(role) ?? [];
+    const { names } = above;
+    const title = joinTitles(names.map((name) => titleOf(name, NOUNS.section))) || track.title;
+    const lessons = await this.readLessons(filesOf('other'), filesOf('side'));
 
-    let section = above;
+    const isTrack = names.length === 0;
+    const describing = isTrack
+      ? await this.describeTrack(track, filesOf('about'), lessons)
+      : filesOf('about');
+    // A folder of parts is published as the sections below it.
+    const published = earlier.at(
+      'section',
+      folders.length && !lessons.length ? folders[0]! : folder,
+    );
+    const own = await new Descriptions(findings).ofSection(describing, published);
+    const about = { ...above.about, ...own };
+
+    let { section } = above;
     if (lessons.length > 0) {
-      section = { shown: folder.shown, name: trail.join('/'), title, lessons };
+      section = { shown: folder.shown, name: names.join('/'), title, lessons, ...about };
       track.sections.push(section);
-      this.noteRepeatedNames(lessons);
-    } else if (trail.length > 0 && files.length + folders.length === 0) {
+    } else if (!isTrack && files.length + folders.length === 0) {
       this.skip(folder, 'an empty folder');
     }
-    this.addBooks(pdfs, section, section?.title ?? title);
+    const books = await this.readBooks(filesOf('pdf'), section, section?.title ?? title);
+    await describeBooks(books, filesOf('bookInfo'), { earlier, findings });
+    this.books.push(...books);
     for (const inner of folders) {
-      await this.readFolder(track, inner, [...trail, inner.name], section);
+      // A track gathers the series of many teachers, so it hands down no name.
+      const next = { names: [...names, inner.name], section, about: isTrack ? undefined : about };
+      await this.readFolder(track, inner, next);
     }
   }
 
-  private addBooks(pdfs: Entry[], section: SourceSection | undefined, workTitle: string): void {
-    if (pdfs.length === 0) return;
-    const lessons = groupBy(section?.lessons ?? [], nameKey);
+  private async readLessons(files: Entry[], sideFiles: Entry[]): Promise<SourceFile[]> {
+    const recordings: SourceFile[] = [];
+    for (const file of files) {
+      if (await isMeantAs('audio', file)) recordings.push(toSourceFile(file, NOUNS.lesson));
+      else this.skip(file, 'not a recording or a PDF');
+    }
+    const { lessons, skipped } = await withoutDuplicates(recordings, this.earlier);
+    await titleFromTags(lessons);
+    const named = groupBy(lessons, nameKey);
+    const lessonNamed = (name: string) => named.get(nameKey({ name }))?.[0];
+    const unattached = attachSideFiles(
+      sideFiles.flatMap((file) => asSideFile(file) ?? []),
+      lessonNamed,
+    );
+    this.findings.skipped.push(...skipped, ...unattached);
+    this.noteRepeatedNames(lessons);
+    return lessons;
+  }
+
+  private async readBooks(pdfs: Entry[], section: SourceSection | undefined, workTitle: string) {
+    const { findings, earlier } = this;
+    const lessons = groupBy(pdfs.length > 0 ? (section?.lessons ?? []) : [], nameKey);
+    const books: SourceBook[] = [];
     for (const pdf of pdfs) {
       const book = toSourceFile(pdf, joinTitles([workTitle, NOUNS.volume]));
       const lesson = lessons.get(nameKey(pdf))?.[0];
-      this.books.push(lesson ? { ...book, title: lesson.title, lesson } : { ...book, section });
+      if (lesson) await checkTranscript(book, lesson, { earlier, findings });
+      books.push(lesson ? { ...book, title: lesson.title, lesson } : { ...book, section });
     }
+    return books;
+  }
+
+  /** Takes the track's description, and gives the files that describe its own recordings. */
+  private async describeTrack(track: SourceTrack, files: Entry[], lessons: SourceFile[]) {
+    const description = files.find((file) => folderFileKind(file) === 'description');
+    if (description) {
+      const read = () => new Descriptions(this.findings).textOf(description);
+      track.description = (await this.findings.attempt(description.shown, read)) ?? '';
+    }
+    const others = files.filter((file) => file !== description);
+    if (lessons.length > 0) return others;
+    for (const file of others) this.skip(file, "it belongs in a section's folder");
+    return [];
   }
 
   private noteRepeatedNames(lessons: SourceFile[]): void {
@@ -105,16 +148,7 @@ export class TracksReader {
     }
   }
 
-  private async describe(track: SourceTrack, { file, shown }: Entry): Promise<void> {
-    const text = await this.findings.attempt(shown, () => readTextFile(file, DESCRIPTION));
-    track.description = text?.trim().normalize('NFC') ?? '';
-  }
-
   private skip({ shown }: Entry, cause: string): void {
     this.findings.skipped.push({ file: shown, cause });
   }
-}
-
-function isDescription({ name, extension }: Entry): boolean {
-  return extension === 'txt' && name.toLowerCase() === 'description';
 }

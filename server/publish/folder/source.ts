@@ -31,11 +31,25 @@ export interface SourceLesson extends SourceFile {
   chapters?: SourceFile;
 }
 
-export interface SourceSection extends Placed {
+/** From a folder's info.txt, description.txt and cover. */
+export interface AboutSection {
+  teacher?: string;
+  ongoing?: boolean;
+  description?: string;
+  cover?: SourceFile;
+}
+
+/** From a PDF's .info.txt. */
+export interface AboutBook {
+  author?: string;
+  edition?: string;
+}
+
+export interface SourceSection extends Placed, AboutSection {
   lessons: SourceLesson[];
 }
 
-export interface SourceBook extends SourceFile {
+export interface SourceBook extends SourceFile, AboutBook {
   /** The lesson that this is a transcript of. */
   lesson?: SourceFile;
   /** The section that explains this text. */

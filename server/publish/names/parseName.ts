@@ -1,5 +1,7 @@
 import { toWesternDigits } from '@/core/text/fold';
 
+import { spaced, withoutBitrate } from './readable';
+
 // Joiners are left in: they change how letters are drawn.
 const INVISIBLE = /[\u061C\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
 
@@ -57,6 +59,6 @@ export function parseName(name: string): ParsedName {
 
 /** The title that learners see. A name that is only a number becomes `<noun> N`. */
 export function titleOf(name: string, noun: string): string {
-  const { number, title } = parseName(name);
-  return title || (number ? `${noun} ${number}` : noun);
+  const { number, title } = parseName(withoutBitrate(name));
+  return spaced(title) || (number ? `${noun} ${number}` : noun);
 }

@@ -110,13 +110,17 @@ export function changeLines(
 }
 
 /** What needs --allow-removals, under headings that `end` finishes. */
-export function lossLines({ removals, replacements }: Plan, end: string): string[] {
+export function lossLines({ removals, replacements, leftBehind }: Plan, end: string): string[] {
   const shortened = [...replacements.values()].filter(hasLostMost);
   return [
     ...removalLines(`This would remove ${counted(removals.length, 'item')}${end}`, removals),
     ...block(
       `This would leave under half of ${counted(shortened.length, 'recording')}${end}`,
       shortened.map((it) => `${it.row.kind}: ${originOf(it.row).shown} (${lengthChange(it)})`),
+    ),
+    ...block(
+      `This would part ${counted(leftBehind.length, 'renamed recording')} from what still has the old name, and needs the new one too${end}`,
+      leftBehind,
     ),
   ];
 }

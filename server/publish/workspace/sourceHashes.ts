@@ -35,7 +35,7 @@ export class SourceHashes {
 
   async measure({ file }: SourceFile): Promise<string> {
     const state = await look(file);
-    const known = this.earlier[file];
+    const known = this.seen.get(file) ?? this.earlier[file];
     const hash = known?.version === state.version ? known.hash : await hashFile(file);
     this.seen.set(file, { ...state, hash });
     return hash;
