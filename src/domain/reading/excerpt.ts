@@ -3,7 +3,7 @@ import { clamp } from '@/core/numbers';
 import { boxAround, type Box, type PageLayout } from './bookFiles';
 
 /** Room for the harakat above and below a line, in fractions of the sheet's height. */
-const AIR = 0.006;
+const AIR = 0.003;
 
 /** The part of a sheet that shows these boxes in their whole lines: one part to a half. */
 export function excerptWindows(boxes: readonly Box[], layout?: PageLayout): Box[] {

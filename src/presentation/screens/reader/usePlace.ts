@@ -27,7 +27,6 @@ export interface ShownPlace extends Target {
 
 /** A little of what comes before is shown above some boxes, in fractions of the sheet. */
 const LEAD_IN = 0.08;
-const NO_LINK = { page: undefined, area: undefined, hit: undefined, guided: undefined };
 
 function placeOf(book: Book, { page, boxes, spot }: Target): Target {
   const around = boxes?.length ? boxAround(boxes) : undefined;
@@ -82,9 +81,9 @@ export function usePlace(book: Book, link: Link) {
     if (link.page === undefined) return;
     let current = true;
     // The address keeps the page until it is stored, in case of a reload in between.
-    void saving.then(() => current && navigation.setParams(NO_LINK));
+    void saving.then(() => current && navigation.replaceParams({ id: book.id }));
     return () => void (current = false);
-  }, [link.page, navigation]);
+  }, [link.page, navigation, book.id]);
 
   // The book may have been read on in its original file meanwhile.
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
 import type { Book } from '@/domain/catalog/schema';
@@ -7,6 +7,9 @@ import { Spreads } from '@/domain/reading/spreads';
 import type { Size } from '@/domain/reading/viewport';
 
 import { useLayout, useOutline } from '../../hooks/reader/useBookFiles';
+
+/** After this long a page is shown whole, and cropped when its layout comes. */
+const LAYOUT_PATIENCE_MS = 2500;
 
 /** The book's pages, laid out for the stage that `onStageLayout` measures. */
 export function useSpreads(book: Book, whole: boolean) {
@@ -21,9 +24,14 @@ export function useSpreads(book: Book, whole: boolean) {
     () => new Spreads(leaves, stage ?? { width, height }, { width, height }, whole),
     [leaves, stage, width, height, whole],
   );
+  const [waited, setWaited] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setWaited(true), LAYOUT_PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return {
     spreads,
-    laidOut: !outline.isLoading && !layout.isLoading,
+    laidOut: waited || !(outline.isLoading || layout.isLoading),
     onStageLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
       // A browser measures a screen that is under another as nothing.
       if (layout.height > 0) setStage({ width: layout.width, height: layout.height });
