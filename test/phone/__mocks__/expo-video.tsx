@@ -29,6 +29,8 @@ class VideoPlayer {
 
   async replaceAsync(source: string | null) {
     await Promise.resolve();
+    if (source) this.emit('statusChange', { status: 'loading' });
+    if (source?.startsWith('http') && phone.server.fault === 'slow') return;
     const reachable = phone.network !== 'NONE' && !phone.server.fault;
     const loads = source?.startsWith('file:') ? phoneFiles.has(source) : reachable;
     this.source = loads ? source : null;

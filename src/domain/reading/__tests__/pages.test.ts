@@ -44,6 +44,13 @@ describe('printed pages', () => {
     expect(new PrintedPages(90, { published: 4, learners: 0 }).find('70')).toBe(70);
   });
 
+  it('counts two printed pages to a sheet that holds two', () => {
+    const sheets = [{}, { halves: [] }, { halves: [] }, { halves: [] }] as any;
+    const printed = new PrintedPages(4, { sheets, learners: 7, learnersPage: 3 });
+    expect(labelsOf(printed, [1, 2, 3, 4])).toEqual(['7', '8–9', '10–11', '12–13']);
+    expect(printed.find('13')).toBe(4);
+  });
+
   it('finds every page by the label that it shows', () => {
     fc.assert(
       fc.property(

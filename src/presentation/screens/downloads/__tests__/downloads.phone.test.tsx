@@ -260,6 +260,18 @@ describe('clips', () => {
     expect(videoPlayers[0]).toMatchObject({ playing: true, source: `${FOLDER}v1.mp4` });
   });
 
+  test('a clip whose server hangs says so, and can be tried again', async () => {
+    await launchApp();
+    phone.server.fault = 'slow';
+    await tap('video-v1');
+    await pass(10_000);
+    expect(screen.getByText(/طال انتظار المقطع/)).toBeTruthy();
+    phone.server.fault = undefined;
+    await tap('retry');
+    await pass(11_000);
+    expect([videoPlayers[0].playing, screen.queryByTestId('retry')]).toEqual([true, null]);
+  });
+
   test('Home shows no row where there are no clips', async () => {
     phone.server.catalog = aCatalog({ videos: [] });
     await launchApp();

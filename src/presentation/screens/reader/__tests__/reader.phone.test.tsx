@@ -3,10 +3,15 @@ import { StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { clipboard } from '@test/phone/__mocks__/expo-clipboard';
 import { phoneMedia } from '@test/phone/__mocks__/expo-file-system';
+import { sharedFiles } from '@test/phone/__mocks__/expo-sharing';
 import { pdfView } from '@test/phone/__mocks__/react-native-pdf';
+import { CAPTURED } from '@test/phone/__mocks__/react-native-view-shot';
 import { launchApp, pass, setAppState, setNetwork, tap, tapLabel } from '@test/phone/app';
 import { phone } from '@test/phone/phone';
+import { aBook } from '@test/support/catalogFixture';
+import { aPageOfBoxes } from '@test/support/pageBoxes';
 
 const ANY = { includeHiddenElements: true };
 const PDF = '/media/b1.pdf';
@@ -140,6 +145,66 @@ it('says soon that the server hangs, and shows the page when it comes', async ()
   await setNetwork('WIFI');
   await picturesArrive();
   expect(drawn()).toEqual(['page-drawn-38']);
+});
+
+describe('a long press', () => {
+  /** The middle of a word, counted from the right, on the stage. */
+  const on = (line: number, word: number) => ({
+    x: (0.8 - word * 0.2) * 390,
+    y: ((0.12 + line * 0.05) * 390) / 0.7,
+  });
+
+  function publish(source: 'layer' | 'ocr') {
+    const pages = Array(120).fill({ crop: { x: 0, y: 0, width: 1, height: 1 } });
+    phoneMedia.serve('/media/layout.json', { v: 1, pages, printedOffset: 4, soundText: true });
+    phoneMedia.serve('/media/boxes/37.json', { v: 1, pages: [aPageOfBoxes(37, source)] });
+    const files = { layoutUrl: '/media/layout.json', boxesUrl: '/media/boxes' };
+    phone.server.publish({ books: [aBook('b1', { ...files, title: 'المتن', author: 'المؤلف' })] });
+  }
+
+  it('and drag marks lines, which stay on the page and are shared as a card', async () => {
+    publish('layer');
+    const { records } = await open('/read/b1?page=37');
+    await gesture('page-mark', on(0, 2), on(0, 2), on(1, 1));
+    await tap('lines-mark');
+    const [{ page, area }] = records.bookmarks.get().values();
+    expect([page, area.map(({ x }) => x)]).toEqual([37, [0.11, 0.51]]);
+
+    await open('/read/b1');
+    expect(screen.getByTestId('marked-lines', ANY)).toBeTruthy();
+    expect(screen.getByTestId('bookmark-add')).toHaveAccessibleName(/في الصفحة علامة/);
+    await gesture('page-mark', on(1, 0));
+    await tap('lines-share');
+    expect(screen.getByTestId('quote-share')).toBeDisabled();
+    await picturesArrive();
+    await tap('quote-share');
+    expect(sharedFiles).toMatchObject([{ mimeType: 'image/png', content: CAPTURED }]);
+    expect(screen.getByTestId('quote-card')).toHaveTextContent(/المتن.*المؤلف.*ص 33.*b1\?page=37/);
+    await tap('quote-copy');
+    expect(clipboard.text).toMatch(/^«سبيل الفهم والصبر على»\nالمتن، المؤلف، ص 33\n/);
+  });
+
+  it("on a scan offers a word's definition, and none of its text", async () => {
+    publish('ocr');
+    await open('/read/b1?page=37');
+    await gesture('page-mark', on(1, 1));
+    expect(screen.queryByTestId('word-meaning')).toBeNull();
+    await tapAt(20);
+    expect([drawn(), screen.queryByTestId('lines-mark')]).toEqual([['page-drawn-37'], null]);
+
+    await gesture('page-mark', on(1, 2));
+    await tap('word-meaning');
+    expect(screen.getByText('تعريف التَّوَكُّل')).toBeOnTheScreen();
+    await tapLabel('إغلاق');
+    await tap('lines-share');
+    expect(screen.queryByTestId('quote-copy')).toBeNull();
+    await tapLabel('إغلاق');
+    await tap('reader-contents');
+    await tap('contents-text');
+    await pass(50);
+    expect(screen.getByTestId('page-text')).toHaveTextContent(/قراءة آلية.*طلب العلم.*حفظها/);
+    expect(screen.getByTestId('page-text').props.selectable).toBe(false);
+  });
 });
 
 describe('the original file', () => {
