@@ -3,11 +3,11 @@ import { spell, type Range } from '@/core/text/spelling';
 import { exactFinder } from './exact';
 import { DISTANCE, type Match } from './match';
 import { nearFinder } from './near';
-import { formsOf, wordsFinder } from './wordForms';
+import { formsOf, looseFormsOf, TELLING_LETTERS, wordsFinder } from './wordForms';
 
 export const MAX_QUERY_LENGTH = 200;
 /** Words that lie further apart on a page, in letters, are not about one thing. */
-const REACH_IN_PROSE = 40;
+const REACH_IN_PROSE = 30;
 
 /** One query, ready to be tried on any number of texts that `spell` made. */
 export interface Matcher {
@@ -28,8 +28,10 @@ export function createMatcher(typed: string): Matcher | undefined {
   if (query === '') return undefined;
   const words = query.split(' ').map(formsOf);
   const exact = exactFinder(query);
-  const anywhere = wordsFinder(words, Infinity);
-  const together = wordsFinder(words, REACH_IN_PROSE);
+  const anywhere = wordsFinder(query.split(' ').map(looseFormsOf), Infinity);
+  // One word and a particle stand near each other on almost any page.
+  const telling = query.split(' ').filter((word) => word.length >= TELLING_LETTERS);
+  const together = wordsFinder(words, telling.length > 1 ? REACH_IN_PROSE : 0);
   const near = nearFinder(query);
 
   return {

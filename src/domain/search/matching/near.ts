@@ -8,10 +8,12 @@ const START_BITS = 16;
 const LONGEST_STRETCH = 2 ** START_BITS - 2;
 const SPACE = 32;
 
-export const TUNE = { free: 4, slope: 3.4, most: 3 };
-/** What a query may differ by. Short ones are like too many other words to be allowed much. */
-export function allowance(letters: number): number {
-  return Math.floor(Math.min((letters - TUNE.free) * TUNE.slope, letters * TUNE.most));
+/**
+ * What a query may differ by: in a long one, about a quarter of its letters plain wrong, or more
+ * that are merely alike. Five letters are like too many other words to be allowed anything.
+ */
+function allowance(letters: number): number {
+  return letters <= 5 ? 0 : Math.floor(WRONG_LETTER * Math.min(0.3 * (letters - 4.5), 0.26 * letters));
 }
 
 export type NearFinder = (spelled: string, within: Range) => Match | undefined;

@@ -10,8 +10,8 @@ const SON = /^[وف]?(?:[بل]?ا)?بن$/;
 const SOUND_PLURAL = /^(.{3,})[وي]ن$/;
 const PRONOUN = '(?:ه|ها|هم|هما|هن|ك|كم|كما|نا|ي)';
 const ENDING = `(?:ا|ه|[اوي]ن|ات)?${PRONOUN}?`;
-/** A word of fewer letters is inside too many others. */
-const SHORTEST_INSIDE = 3;
+/** A word of fewer letters is a particle, or lies inside too many others. */
+export const TELLING_LETTERS = 3;
 
 export interface WordForms {
   /** Letters that every form has. */
@@ -20,25 +20,33 @@ export interface WordForms {
   pattern: RegExp;
 }
 
+const forms = (core: string, stem: string, before = PARTICLES): WordForms => ({
+  core,
+  pattern: new RegExp(`^${before}${stem}$`),
+});
+
 /** The same word with other particles, in another case, or with a pronoun. */
 export function formsOf(word: string): WordForms {
-  const forms = (core: string, stem: string): WordForms => {
-    const asTyped = word.length >= SHORTEST_INSIDE && !DECLINED.test(word) ? `|${word}` : '';
-    return { core, pattern: new RegExp(`^${PARTICLES}${stem}$${asTyped}`) };
-  };
-  if (/^\d/.test(word)) return { core: word, pattern: new RegExp(`^${word}$`) };
+  if (/^\d|^له$/.test(word)) return forms(word, word, '[وف]?');
   if (NAME_OF_GOD.test(word)) return forms('لله', '(?:ت?ا)?لله');
   if (SON.test(word)) return forms('بن', 'ا?بن');
   const [, declined] = DECLINED.exec(word) ?? [];
   if (declined) return forms(declined, `${declined}[ويا]`);
 
   const stem = word.replace(ARTICLE, '');
-  if (stem.length < SHORTEST_INSIDE) return forms(stem, stem === word ? stem : `${stem}ا?`);
+  if (stem.length < TELLING_LETTERS) return forms(stem, stem === word ? stem : `${stem}ا?`);
   const [, singular] = SOUND_PLURAL.exec(stem) ?? [];
   if (singular) return forms(singular, `${singular}[وي]ن${ENDING}`);
   if (!stem.endsWith('ه')) return forms(stem, stem + ENDING);
   const beforeTa = stem.slice(0, -1);
   return forms(beforeTa, `${beforeTa}(?:ه${ENDING}|ت${PRONOUN})`);
+}
+
+/** Those forms, and any word that has it inside: «توح» is enough to find a title. */
+export function looseFormsOf(word: string): WordForms {
+  const { core, pattern } = formsOf(word);
+  const isInside = word.length >= TELLING_LETTERS && !DECLINED.test(word);
+  return { core, pattern: isInside ? new RegExp(`${pattern.source}|${word}`) : pattern };
 }
 
 function placesOf({ core, pattern }: WordForms, spelled: string): Range[] {
@@ -65,7 +73,10 @@ function gather(first: Range, others: Range[][]): [Range, ...Range[]] | undefine
   return parts;
 }
 
-/** Finds every word in some form and in any order, with at most `reach` other letters among them. */
+/**
+ * Finds every word in some form, in any order with fewer than `reach` other letters among them.
+ * With no reach at all they must stand as a phrase.
+ */
 export function wordsFinder(words: WordForms[], reach: number): Finder {
   const longestFirst = words.map(({ core }) => core).sort((a, b) => b.length - a.length);
   return (spelled) => {
@@ -81,8 +92,8 @@ export function wordsFinder(words: WordForms[], reach: number): Finder {
         1,
       );
       const between = gap - parts.length;
-      if (between > reach) continue;
       const isPhrase = between === 0 && parts.every((part, n) => part === typed[n]);
+      if (!isPhrase && between >= reach) continue;
       const distance = isPhrase ? DISTANCE.otherForms : DISTANCE.apart + between / 1000;
       if (distance < (best?.distance ?? Infinity)) best = { parts, exact: false, distance };
       if (isPhrase) break;

@@ -1,10 +1,13 @@
 import { spell } from '@/core/text/spelling';
 
 const LINES_A_SIDE = 2;
+const SENTENCE_END = /[.؟!]\P{L}*$/u;
 /** «(1)», as it is printed and as OCR garbles it. */
-const FOOTNOTE_START = /^[^\p{L}]{0,4}[([][^\s]{0,2}[)\]([]|^[^\p{L}]{0,3}[\d٠-٩][)\]]/u;
-/** A numbered heading may come before the first footnote, and look like one. */
-const FOOTNOTE_GUESSES = 2;
+const FOOTNOTE_MARK = /^(?:\P{L}*[\d٠-٩()[\]]|\S{0,2}[\d٠-٩)\]]|[رد]?[مهء] )/u;
+/** Footnotes are in smaller type, so that their lines hold this much more. */
+const SMALLER_TYPE = 1.1;
+/** A numbered item looks like a footnote too. */
+const FOOTNOTE_GUESSES = 3;
 
 /** The lines of a page that have words. */
 export const linesOf = (text: string) => text.split('\n').filter((line) => /\p{L}{2}/u.test(line));
@@ -16,6 +19,17 @@ function isRunning(line: string | undefined, nearby: (string | undefined)[]): bo
     const spelled = spell(other ?? '');
     return words.filter((word) => spelled.includes(word)).length * 2 > words.length;
   });
+}
+
+const runsOn = (line: string | undefined) => line !== undefined && !SENTENCE_END.test(line);
+
+/** The lines at which the footnotes may begin, after a sentence that is not finished. */
+function footnoteStarts(page: string[]): number[] {
+  const lengths = page.map((line) => spell(line).length);
+  const isSmaller = (n: number) => n > 2 && (lengths[n] ?? 0) > SMALLER_TYPE * Math.max(...lengths.slice(0, n));
+  return page
+    .flatMap((line, n) => (runsOn(page[n - 1]) && (FOOTNOTE_MARK.test(line) || isSmaller(n)) ? [n] : []))
+    .slice(0, FOOTNOTE_GUESSES);
 }
 
 /**
@@ -36,8 +50,8 @@ export function turnsAfter(linesAt: (index: number) => string[], index: number) 
   const head = next.slice(Number(hasHead)).slice(0, LINES_A_SIDE).join('\n');
   if (head === '') return [];
 
-  const footnotes = page.flatMap((line, n) => (FOOTNOTE_START.test(line) ? [n] : []));
-  return [...new Set([...footnotes.slice(0, FOOTNOTE_GUESSES), page.length - Number(hasFoot)])]
-    .filter((end) => end > 0)
+  const ends = [...footnoteStarts(page), page.length - Number(hasFoot)];
+  return [...new Set(ends)]
+    .filter((end) => runsOn(page[end - 1]))
     .map((end) => ({ tail: page.slice(0, end).slice(-LINES_A_SIDE).join('\n'), head }));
 }
