@@ -13,7 +13,7 @@ import type { LessonFiles } from './lessonFiles';
 import { remembered, storeMediaJson } from './store';
 
 /** Raise it with any change under align/, so that every lesson is aligned again. */
-const ALIGNER_VERSION = 1;
+const ALIGNER_VERSION = 2;
 
 export interface LessonToFollow {
   files: LessonFiles;

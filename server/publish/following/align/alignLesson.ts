@@ -18,18 +18,27 @@ export const visitSchema = z.object({
   sheets: z.tuple([z.int(), z.int()]),
   /** How many different letters of the text it reads aloud. */
   lettersRead: z.number(),
-  /** How much of the lesson's speech that is, from 0 to 1. */
+  /** How often it takes up the text where it had just left off. */
+  resumptions: z.int(),
+  /** How much of the lesson's speech those letters are, from 0 to 1. */
   share: z.number(),
 });
 
 export type Visit = z.infer<typeof visitSchema>;
 
 /** A run this heavy is no chance likeness. */
-const SURE_WEIGHT = 9;
+const SURE_WEIGHT = 7;
 /** A line is marked when this many of its grams are heard. */
 const LEAST_MATCHES_IN_A_LINE = 3;
 /** Words that came out wrong often begin a passage, and the eye needs a moment to find it. */
 const LEAD_SEC = 1;
+
+/** Pages passed at this pace are being read through, and are explained afterwards. */
+const READ_THROUGH_SEC = 90;
+/** What is left of a reading after its last word that was recognised. */
+const PAUSE_SEC = 10;
+/** In letters: about two lines. */
+const RESUMED_WITHIN = 60;
 
 const tenths = (second: number) => Math.round(second * 10) / 10;
 
@@ -41,6 +50,15 @@ function split<T>(items: readonly T[], differ: (before: T, after: T) => boolean)
     parts.at(-1)?.push(item);
   });
   return parts;
+}
+
+function resumptionsIn(runs: Run[]): number {
+  return runs.filter(({ matches: [first] }, at) =>
+    runs.slice(Math.max(0, at - 3), at).some((before) => {
+      const passed = first!.printed - lastMatch(before).printed;
+      return passed > 0 && passed < RESUMED_WITHIN;
+    }),
+  ).length;
 }
 
 /** Where a lesson's speech follows the text. Whether to believe it is for `believedVisits`. */
@@ -55,11 +73,19 @@ export function alignLesson(index: TextIndex, speech: Speech): Visit[] {
 
   function turnsOf(runs: Run[]): Visit['turns'] {
     const stays = split(runs, (before, after) => before.sheet !== after.sheet);
-    return stays.map((stay, at) => {
-      const first = stay[0]!;
-      const left = stays[at - 1]?.at(-1);
-      const earliest = left ? Math.min(endOf(left), startOf(first)) : 0;
-      return { second: tenths(Math.max(earliest, startOf(first) - LEAD_SEC)), ...pageOf(first) };
+    const edges = stays.map((stay) => ({ first: stay[0]!, last: stay.at(-1)! }));
+    return edges.map(({ first }, at) => {
+      const [left, leftBefore] = [edges[at - 1], edges[at - 2]];
+      const leftAt = left ? Math.min(endOf(left.last), startOf(first)) : 0;
+      // He turns back as soon as the reading ends, though he may not quote a word for minutes.
+      const returns =
+        left &&
+        leftBefore &&
+        first.sheet <= leftBefore.last.sheet &&
+        leftBefore.last.sheet < left.last.sheet &&
+        leftAt - endOf(leftBefore.last) < READ_THROUGH_SEC;
+      const second = Math.min(startOf(first) - LEAD_SEC, returns ? leftAt + PAUSE_SEC : Infinity);
+      return { second: tenths(Math.max(leftAt, second)), ...pageOf(first) };
     });
   }
 
@@ -97,6 +123,7 @@ export function alignLesson(index: TextIndex, speech: Speech): Visit[] {
       lines: sure.flatMap(linesOf),
       sheets: [sheets[0]!, sheets.at(-1)!],
       lettersRead,
+      resumptions: resumptionsIn(runs),
       share: lettersRead / speech.letters.length,
     };
   });

@@ -4,16 +4,19 @@ import type { Visit } from './alignLesson';
  * In letters of the text read aloud. Any lesson may quote a verse or a hadith that the book has
  * too; only one that explains the book reads on from one to the next.
  */
-const READS = { certain: 700, likely: 400, possible: 100 };
+const EVIDENCE = { certain: 900, likely: 450, possible: 150 };
+const LETTERS_A_RESUMPTION = 30;
 /** A short lesson cannot read much, but much of it can be reading. */
-const LIKELY_SHARE = 0.2;
+const SHORT_LESSON = { letters: 100, share: 0.2 };
 /** A lesson may recall the end of the last one, or pass over a title page. */
 const SLACK_PAGES = 2;
 
-const isCertain = ({ lettersRead }: Visit) => lettersRead >= READS.certain;
-const isPossible = ({ lettersRead }: Visit) => lettersRead >= READS.possible;
+const evidenceOf = (visit: Visit) => visit.lettersRead + visit.resumptions * LETTERS_A_RESUMPTION;
+const isCertain = (visit: Visit) => evidenceOf(visit) >= EVIDENCE.certain;
+const isPossible = (visit: Visit) => evidenceOf(visit) >= EVIDENCE.possible;
 const isLikely = (visit: Visit) =>
-  visit.lettersRead >= READS.likely || (isPossible(visit) && visit.share >= LIKELY_SHARE);
+  evidenceOf(visit) >= EVIDENCE.likely ||
+  (visit.lettersRead >= SHORT_LESSON.letters && visit.share >= SHORT_LESSON.share);
 
 /** For each lesson, the last visit that passes `test` in the lessons before it. */
 function nearestBefore(lessons: Visit[][], test: (visit: Visit) => boolean): (Visit | undefined)[] {
