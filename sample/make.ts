@@ -8,6 +8,7 @@ import { chromium } from '@playwright/test';
 
 import { LAUNCH_OPTIONS } from '../e2e/support/browser';
 import { publish } from '../server/publish/publish';
+import { forgetEarlierVersions } from './parts/history';
 import { layOutBook, layOutTranscript } from './parts/layout';
 import { GREEN } from './parts/look';
 import { recordLesson } from './parts/speech';
@@ -20,6 +21,9 @@ const TRANSCRIBED = [LONG_LESSON.title, 'الورد اليومي', 'السند �
 const LIBRARY = ['1-first-month.md', '2-questions.md'];
 const INKS = [GREEN, '#1f3d5c', '#642a2a'];
 const TRANSCRIPT_INK = '#4a4033';
+// The sample names no person: these say what really spoke and wrote it.
+const SECTION_INFO = 'الشارح: صوت آلي\n';
+const BOOK_INFO = 'المؤلف: نموذج ذكاء اصطناعي\nالطبعة: نسخة للتجربة\n';
 
 const numbered = (index: number, { title }: Heading) => `${index + 1} ${title}`;
 
@@ -37,15 +41,16 @@ async function makeBook(
   prefix = '',
 ) {
   const [book] = readHeadings(join('books', textFile));
-  const file = join(folder, `${prefix}${book.title}.pdf`);
-  await printBook(studio, { title: book.title, ink, leaves: layOutBook(book) }, file);
+  const stem = join(folder, `${prefix}${book.title}`);
+  await printBook(studio, { title: book.title, ink, leaves: layOutBook(book) }, `${stem}.pdf`);
+  writeFileSync(`${stem}.info.txt`, BOOK_INFO);
 }
 
 async function makeLesson(studio: Studio, lesson: Heading, stem: string) {
   const { title, paragraphs } = lesson;
   await recordLesson(
     paragraphs,
-    `${stem}.mp3`,
+    stem,
     title === LONG_LESSON.title ? LONG_LESSON.seconds : undefined,
   );
   if (!TRANSCRIBED.includes(title)) return;
@@ -62,6 +67,7 @@ async function makeSource(studio: Studio, source: string) {
     writeFileSync(join(trackFolder, 'description.txt'), track.paragraphs.join('\n'));
     for (const [s, section] of track.children.entries()) {
       const folder = folderAt(trackFolder, numbered(s, section));
+      writeFileSync(join(folder, 'info.txt'), SECTION_INFO);
       if (t === 0 && s === 0) await makeBook(studio, 'course-text.md', GREEN, folder);
       for (const [l, lesson] of section.children.entries()) {
         await makeLesson(studio, lesson, join(folder, numbered(l, lesson)));
@@ -89,7 +95,10 @@ async function main() {
     const folder = join(scratch, 'source');
     const dataDir = join(scratch, 'data');
     await makeSource({ page: await browser.newPage(), scratch }, folder);
-    await publish({ folder, dataDir, sample: true, output: { line: console.log } });
+    // Published over the last one, whose ids learners' records hang on.
+    cpSync(CATALOG, dataDir, { recursive: true });
+    await publish({ folder, dataDir, sample: true, purge: true, output: { line: console.log } });
+    forgetEarlierVersions(dataDir);
 
     rmSync(CATALOG, { recursive: true, force: true });
     for (const name of ['catalog.db', 'media']) {

@@ -1,5 +1,5 @@
 import { star } from './look';
-import type { Heading } from './texts';
+import { unvocalised, type Heading } from './texts';
 
 /** One page. Those before the text proper carry a letter, and the rest count from 1. */
 export interface Leaf {
@@ -12,7 +12,7 @@ export interface Leaf {
 
 const ORDINALS = ['الأول', 'الثاني', 'الثالث', 'الرابع', 'الخامس'];
 const ENTRIES_A_PAGE = 20;
-const TRANSCRIPT_CHARACTERS_A_PAGE = 800;
+const TRANSCRIPT_CHARACTERS_A_PAGE = 620;
 const NOTICE =
   'نص تجريبي كتبه نموذج ذكاء اصطناعي لتطبيق «الدروس العلمية»، ولم يراجعه أحد من أهل العلم.';
 
@@ -78,11 +78,9 @@ export function layOutBook(book: Heading): Leaf[] {
   ];
 }
 
-/** The lesson's words as a transcriber would write them, without the harakat that guide the voice. */
 export function layOutTranscript({ title, paragraphs }: Heading): Leaf[] {
   const pages: string[][] = [[]];
-  for (const vocalised of paragraphs) {
-    const paragraph = vocalised.replace(/[\u064C-\u0652]/g, '');
+  for (const paragraph of paragraphs.map(unvocalised)) {
     const filled = pages[pages.length - 1].join('').length + paragraph.length;
     if (filled > TRANSCRIPT_CHARACTERS_A_PAGE) pages.push([]);
     pages[pages.length - 1].push(paragraph);

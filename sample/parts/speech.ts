@@ -1,6 +1,9 @@
 import { execFileSync } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
 
 import { runTool } from '../../server/publish/runTool';
+import { toSrt } from '../../server/testing/subtitles';
+import { unvocalised } from './texts';
 
 const SAMPLE_RATE = 22_050;
 const WAV_HEADER_BYTES = 44;
@@ -24,10 +27,11 @@ export function say(text: string): Buffer {
   return wav.subarray(WAV_HEADER_BYTES);
 }
 
-/** With `lengthSec`, the pauses stretch so that the recording is exactly that long. */
-export async function recordLesson(paragraphs: string[], file: string, lengthSec?: number) {
+/** Writes `<stem>.mp3` and its timed words. With `lengthSec`, the pauses stretch to fill it. */
+export async function recordLesson(paragraphs: string[], stem: string, lengthSec?: number) {
   const sentences = paragraphs.flatMap((paragraph) =>
     paragraph.split(/(?<=[.؟]) /).map((sentence, index, all) => ({
+      text: unvocalised(sentence),
       sound: say(sentence),
       pause: index === all.length - 1 ? PAUSE_SEC.paragraph : PAUSE_SEC.sentence,
     })),
@@ -42,5 +46,13 @@ export async function recordLesson(paragraphs: string[], file: string, lengthSec
     sentences.flatMap(({ sound, pause }) => [sound, silence(pause * stretch)]),
   );
   // The publisher follows the source's bitrate, and the lowest keeps the repository small.
-  await runTool('ffmpeg', [...PCM_INPUT, '-b:a', '24k', file], { input: pcm });
+  await runTool('ffmpeg', [...PCM_INPUT, '-b:a', '24k', `${stem}.mp3`], { input: pcm });
+
+  let next = 0;
+  const cues = sentences.map(({ text, sound, pause }) => {
+    const [second, endSec] = [next, next + secondsOf(sound)];
+    next = endSec + pause * stretch;
+    return { second, endSec, text };
+  });
+  writeFileSync(`${stem}.srt`, toSrt(cues));
 }

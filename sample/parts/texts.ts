@@ -25,3 +25,6 @@ export function readHeadings(name: string): Heading[] {
   }
   return root.children;
 }
+
+/** As a transcriber would write it, without the harakat that guide the voice. */
+export const unvocalised = (text: string) => text.replace(/[\u064C-\u0652]/g, '');

@@ -12,7 +12,10 @@ jest.mock(
 jest.mock('react-native/Libraries/Modal/Modal', () => require('./strictModal'));
 jest.mock('expo-font', () => ({ loadAsync: async () => {} }));
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { groupBy } from '@/core/groupBy';
 import { TermFinder } from '@/domain/following/termFinder';
 
 import type { SourceTerm } from '../folder/source';
@@ -7,7 +8,10 @@ import type { Workspace } from '../workspace/workspace';
 import type { LessonFiles } from './lessonFiles';
 import { digest, remembered } from './store';
 
-/** The glossary's terms that occur in each lesson's timed words. */
+/** Every app downloads the catalog, so it names only these. The app finds the rest in the words. */
+const MOST_TERMS = 8;
+
+/** The glossary's terms that each lesson's timed words have most often. */
 export class SpokenTerms {
   private readonly glossary: string;
   private finder?: TermFinder<{ term: string; at: number }>;
@@ -27,8 +31,9 @@ export class SpokenTerms {
         this.terms.map(({ term }, at) => ({ term, at })),
       ));
       const mentions = (await files.cuesAt(wordsUrl)).flatMap(({ text }) => finder.find(text));
-      return [...new Set(mentions.map(({ term }) => term.at))];
+      const counted = [...groupBy(mentions, ({ term }) => term.at)];
+      return counted.sort(([, a], [, b]) => b.length - a.length).map(([at]) => at);
     });
-    return found.flatMap((at) => this.terms[at] ?? []);
+    return found.slice(0, MOST_TERMS).flatMap((at) => this.terms[at] ?? []);
   }
 }

@@ -32,7 +32,8 @@ export async function remembered<T>(
   const key = digest(inputs);
   const record = await workspace.readRecord(file, z.object({ key: z.literal(key), value: schema }));
   if (record) return record.value as T;
-  const value = await make();
+  // Parsed, so that its keys are in the order in which a later publish will read them.
+  const value = schema.parse(await make());
   await workspace.writeRecord(file, { key, value });
   return value;
 }

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 
 import { catalogReplySchema } from '@/domain/catalog/schema';
+import { lessonMapSchema } from '@/domain/following/lessonMap';
 import { bookOutlineSchema, bookTextSchema, pagePicturePath } from '@/domain/reading/bookFiles';
 import { bookSearch } from '@test/support/bookSearch';
 
@@ -51,4 +52,15 @@ test('its ten-minute lesson has terms, a transcript, and a book whose chapters s
     ({ title, page }) => !find(title).some((hit) => hit.page === page),
   );
   assert.deepEqual(unfound, []);
+});
+
+test('its first lesson marks lines and turns a page within a minute, and every lesson has words', () => {
+  const { turns, lines, chapters } = lessonMapSchema.parse(json(lessons[0].mapUrl));
+  assert.deepEqual(
+    turns.filter(({ second }) => second < 60).map(({ page }) => page),
+    [5, 7],
+  );
+  assert.ok(lines[0].second < 20);
+  assert.equal(chapters.length, turns.length);
+  assert.ok(lessons.every(({ wordsUrl }) => json(wordsUrl).cues.length > 0));
 });

@@ -9,7 +9,7 @@ import { alignLesson } from '../align/alignLesson';
 import { believedVisits } from '../align/believedVisits';
 import { toSpeech } from '../align/speech';
 import { TextIndex } from '../align/textIndex';
-import { CHAPTERS, OTHER_PROSE } from './courseText';
+import { CHAPTERS, OTHER_PROSE } from '../../../testing/sampleProse';
 
 const PAGES_A_VOLUME = 15;
 

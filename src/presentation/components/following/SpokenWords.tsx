@@ -23,7 +23,7 @@ export function SpokenWords({ lesson }: { lesson: Lesson }) {
   const { playback } = useServices();
   const addBookmark = useAddBookmark();
   const { cues, isError, refetch } = useTimedWords(lesson);
-  const terms = useTermFinder(lesson);
+  const terms = useTermFinder();
   const testID = useFocusedTestID('cue-row');
   const lessonId = lesson.id;
 

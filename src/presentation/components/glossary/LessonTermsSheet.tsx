@@ -6,6 +6,7 @@ import { strings } from '@/core/strings';
 import type { Lesson } from '@/domain/catalog/schema';
 import { Glossary } from '@/domain/glossary/glossary';
 
+import { useLessonTermIds } from '../../hooks/following/useTermFinder';
 import { Button } from '../common/controls/Button';
 import { StateView } from '../common/feedback/StateView';
 import { LIST_PADDING } from '../common/layout/Screen';
@@ -42,9 +43,10 @@ export function LessonTermsSheet({ lesson, onClose }: Props) {
 }
 
 function LessonTerms({ all, lesson, onClose }: Props & { all: Terms }) {
+  const ids = useLessonTermIds(lesson);
   const terms = useMemo(
-    () => new Glossary(lesson.termIds.flatMap((id) => all.get(id) ?? [])).terms,
-    [all, lesson],
+    () => new Glossary(ids.flatMap((id) => all.get(id) ?? [])).terms,
+    [all, ids],
   );
   if (terms.length === 0) {
     return <StateView icon="scroll" title={words.noneInLesson} hint={words.noneInLessonHint} />;

@@ -5,17 +5,33 @@ import { TermFinder } from '@/domain/following/termFinder';
 
 import { useAppSelector } from '../useAppSelector';
 import { useServices } from '../useServices';
+import { useTimedWords } from './useLessonMap';
 
-/** Finds the lesson's terms in its words. Until the glossary has been read, it finds none. */
-export function useTermFinder({ termIds }: Lesson): TermFinder<Term> {
+const NO_TERMS: ReadonlyMap<string, Term> = new Map();
+const finders = new WeakMap<ReadonlyMap<string, Term>, TermFinder<Term>>();
+
+function finderOf(terms: ReadonlyMap<string, Term>): TermFinder<Term> {
+  const finder = finders.get(terms) ?? new TermFinder(terms.values());
+  finders.set(terms, finder);
+  return finder;
+}
+
+/** Finds the glossary's terms in a text. Until the glossary has been read, it finds none. */
+export function useTermFinder(): TermFinder<Term> {
   const { catalog } = useServices();
   const terms = useAppSelector((state) => state.catalog.terms);
-  const isMissing = !terms && termIds.length > 0;
   useEffect(() => {
-    if (isMissing) catalog.loadTerms().catch(() => undefined);
-  }, [catalog, isMissing]);
-  return useMemo(
-    () => new TermFinder(termIds.flatMap((id) => terms?.get(id) ?? [])),
-    [termIds, terms],
-  );
+    if (!terms) catalog.loadTerms().catch(() => undefined);
+  }, [catalog, terms]);
+  return finderOf(terms ?? NO_TERMS);
+}
+
+/** Those that the catalog gives a lesson, and any other that its timed words have. */
+export function useLessonTermIds(lesson: Lesson): string[] {
+  const finder = useTermFinder();
+  const { cues } = useTimedWords(lesson);
+  return useMemo(() => {
+    const spoken = cues?.flatMap(({ text }) => finder.find(text).map(({ term }) => term.id)) ?? [];
+    return [...new Set([...lesson.termIds, ...spoken])];
+  }, [lesson, cues, finder]);
 }

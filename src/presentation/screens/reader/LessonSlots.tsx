@@ -1,8 +1,12 @@
+import { strings } from '@/core/strings';
+
+import { useFollowing } from '../../components/following/FollowingProvider';
 import { FollowToggle } from '../../components/following/FollowToggle';
-import { HearLines } from '../../components/following/HearLines';
 import { LessonBeside, useLessonBeside } from '../../components/following/LessonBeside';
 import { PageExplained } from '../../components/following/PageExplained';
+import { useLinesExplanation } from '../../hooks/following/useLinesExplanation';
 import type { PageArea } from '../../hooks/reader/useReader';
+import { MenuAction } from './marking/MenuAction';
 
 /** At the start of the footer's line with the page number. */
 export function LessonControls() {
@@ -15,8 +19,22 @@ export function LessonControls() {
 }
 
 /** In the row of actions for the lines that were long-pressed. */
-export function LessonActions(props: { area: PageArea; onDone(): void }) {
-  return <HearLines {...props} />;
+export function LessonActions({ area, onDone }: { area: PageArea; onDone(): void }) {
+  const following = useFollowing();
+  const explanation = useLinesExplanation(area);
+  if (!explanation) return null;
+  const play = () => {
+    following.play(explanation, area.page);
+    onDone();
+  };
+  return (
+    <MenuAction
+      testID="line-explained"
+      icon="play"
+      label={strings.following.hearLine}
+      onPress={play}
+    />
+  );
 }
 
 /** Beside the book, which takes the room that is left. */
