@@ -20,8 +20,10 @@ export interface HitTrail {
 
 /** Searches on the device a slice at a time, and asks the server only when told to. */
 export class SearchService {
-  /** Held here because a link may not carry what the learner searched for. */
+  /** These two are held here because a link may not carry what the learner searched for. */
   readonly trail = new State<HitTrail>({ results: [] });
+  /** What another field had in it, for the search screen to begin with. */
+  carriedQuery = '';
   private lastInTurn: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly deps: Deps) {}
@@ -47,6 +49,10 @@ export class SearchService {
       () => undefined,
     );
     return opened;
+  }
+
+  carry(query: string): void {
+    this.carriedQuery = query;
   }
 
   stepThrough(results: readonly PageResult[], current?: PageResult): void {

@@ -7,7 +7,7 @@ const FOOTNOTE_MARK = /^(?:\P{L}*[\d٠-٩()[\]]|\S{0,2}[\d٠-٩)\]]|[رد]?[مه
 /** Footnotes are in smaller type, so that their lines hold this much more. */
 const SMALLER_TYPE = 1.1;
 /** A numbered item looks like a footnote too. */
-const FOOTNOTE_GUESSES = 3;
+const FOOTNOTE_GUESSES = 6;
 
 /** The lines of a page that have words. */
 export const linesOf = (text: string) => text.split('\n').filter((line) => /\p{L}{2}/u.test(line));
@@ -23,12 +23,15 @@ function isRunning(line: string | undefined, nearby: (string | undefined)[]): bo
 
 const runsOn = (line: string | undefined) => line !== undefined && !SENTENCE_END.test(line);
 
+/** OCR may make a word or two of the rule under a running head. */
+const isRule = (line = '') => runsOn(line) && (spell(line).match(/[^ \d]+/g) ?? []).length <= 2;
+
 /** The lines at which the footnotes may begin, after a sentence that is not finished. */
 function footnoteStarts(page: string[]): number[] {
   const lengths = page.map((line) => spell(line).length);
   const isSmaller = (n: number) => n > 2 && (lengths[n] ?? 0) > SMALLER_TYPE * Math.max(...lengths.slice(0, n));
   return page
-    .flatMap((line, n) => (runsOn(page[n - 1]) && (FOOTNOTE_MARK.test(line) || isSmaller(n)) ? [n] : []))
+    .flatMap((line, n) => (n > 1 && runsOn(page[n - 1]) && (FOOTNOTE_MARK.test(line) || isSmaller(n)) ? [n] : []))
     .slice(0, FOOTNOTE_GUESSES);
 }
 
@@ -47,11 +50,14 @@ export function turnsAfter(linesAt: (index: number) => string[], index: number) 
     page.at(-1),
     around(index).map((lines) => lines.at(-1)),
   );
-  const head = next.slice(Number(hasHead)).slice(0, LINES_A_SIDE).join('\n');
-  if (head === '') return [];
+  const body = next.slice(Number(hasHead));
+  const heads = (hasHead && isRule(body[0]) ? [body, body.slice(1)] : [body])
+    .map((lines) => lines.slice(0, LINES_A_SIDE).join('\n'))
+    .filter(Boolean);
 
   const ends = [...footnoteStarts(page), page.length - Number(hasFoot)];
   return [...new Set(ends)]
     .filter((end) => runsOn(page[end - 1]))
-    .map((end) => ({ tail: page.slice(0, end).slice(-LINES_A_SIDE).join('\n'), head }));
+    .map((end) => page.slice(0, end).slice(-LINES_A_SIDE).join('\n'))
+    .flatMap((tail) => heads.map((head) => ({ tail, head })));
 }

@@ -1,12 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { strings } from '@/core/strings';
 
+import { useOpenSearch } from '../../hooks/search/useOpenSearch';
 import { useFocusedTestID } from '../../hooks/useFocusedTestID';
 import { IconButton } from '../common/controls/IconButton';
 
 export function SearchButton() {
-  const navigation = useNavigation();
+  const openSearch = useOpenSearch();
   return (
     <IconButton
       testID={useFocusedTestID('search-open')}
@@ -15,7 +14,7 @@ export function SearchButton() {
       tone="primary"
       className="bg-tint"
       label={strings.search.open}
-      onPress={() => navigation.navigate('Search')}
+      onPress={() => openSearch()}
     />
   );
 }

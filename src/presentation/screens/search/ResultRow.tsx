@@ -19,6 +19,7 @@ import { useEditBookmark } from '../../hooks/bookmarks/useBookmarkEditor';
 import { useBookToRead } from '../../hooks/downloads/useBookToRead';
 import { useOpenLesson } from '../../hooks/player/useOpenLesson';
 import { usePageLabel } from '../../hooks/reader/usePageLabel';
+import { useOpenSeries } from '../../hooks/series/useSeries';
 
 const words = strings.search;
 const DEFINITION_START = 160;
@@ -83,7 +84,7 @@ function NoteRow({
 
   function open() {
     if (moment && catalog.lesson(moment.lessonId))
-      return openLesson(moment.lessonId, moment.timeSec);
+      return openLesson(moment.lessonId, moment.timeSec, moment.endSec);
     if (page && book)
       return navigation.navigate('Reader', { id: book.id, page: page.page, area: page.area });
     // Its lesson and book have been withdrawn, and the note is all that is left.
@@ -125,15 +126,13 @@ const SCREENS = { video: 'Video', book: 'Reader', term: 'Term' } as const;
 function NameRow({ result, catalog }: Props<Exclude<NamedResult, { kind: 'note' }>>) {
   const navigation = useNavigation();
   const openLesson = useOpenLesson();
+  const openSeries = useOpenSeries();
   const { kind, item, text, match } = result;
 
   function open() {
     if (kind === 'lesson') return openLesson(item.id);
-    if (kind !== 'section') return navigation.navigate(SCREENS[kind], { id: item.id });
-    navigation.navigate('Tabs', {
-      screen: 'Tracks',
-      params: { screen: 'Track', params: { id: item.trackId } },
-    });
+    if (kind === 'section') return openSeries(item.id);
+    navigation.navigate(SCREENS[kind], { id: item.id });
   }
 
   return (

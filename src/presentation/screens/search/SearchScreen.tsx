@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { strings } from '@/core/strings';
@@ -9,13 +9,16 @@ import { SearchField } from '../../components/common/controls/SearchField';
 import { CatalogGate } from '../../components/common/feedback/CatalogGate';
 import { Screen } from '../../components/common/layout/Screen';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useServices } from '../../hooks/useServices';
 import { Results } from './Results';
 import { useLibrarySearch } from './useLibrarySearch';
 
 /** What is typed stays in this screen: it is never put in a link, or saved. */
 export function SearchScreen() {
   const goBack = useGoBack();
-  const [typed, setTyped] = useState('');
+  const { search } = useServices();
+  const [typed, setTyped] = useState(search.carriedQuery);
+  useEffect(() => search.carry(''), [search]);
   const query = useDeferredValue(typed.trim());
   const matcher = useMemo(() => createMatcher(query), [query]);
   const { answer, ask } = useLibrarySearch(matcher);
