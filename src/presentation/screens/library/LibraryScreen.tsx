@@ -4,16 +4,19 @@ import { View } from 'react-native';
 
 import { strings } from '@/core/strings';
 
+import { Button } from '../../components/common/controls/Button';
 import { IconButton } from '../../components/common/controls/IconButton';
 import { SearchField } from '../../components/common/controls/SearchField';
 import { CatalogGate } from '../../components/common/feedback/CatalogGate';
 import { Screen } from '../../components/common/layout/Screen';
 import { ScreenHeader } from '../../components/common/layout/ScreenHeader';
 import { SearchButton } from '../../components/search/SearchButton';
+import { useOpenSearch } from '../../hooks/search/useOpenSearch';
 import { Shelves } from './Shelves';
 
 export function LibraryScreen() {
   const navigation = useNavigation();
+  const openSearch = useOpenSearch();
   const [query, setQuery] = useState('');
   return (
     <Screen>
@@ -39,13 +42,16 @@ export function LibraryScreen() {
       <CatalogGate>
         {(catalog) => (
           <>
-            <View className="px-4 pb-2">
+            <View className="gap-2 px-4 pb-2">
               <SearchField
                 testID="library-search"
                 placeholder={strings.library.search}
                 value={query}
                 onChangeText={setQuery}
               />
+              {query.trim() !== '' && (
+                <Button look="tinted" icon="search" label={strings.search.goOn} testID="search-on" onPress={() => openSearch(query)} />
+              )}
             </View>
             <Shelves catalog={catalog} query={query.trim()} />
           </>
