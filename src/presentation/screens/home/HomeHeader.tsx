@@ -7,6 +7,7 @@ import { strings } from '@/core/strings';
 import { Touchable } from '../../components/common/controls/Touchable';
 import { AppText } from '../../components/common/display/AppText';
 import { Pill } from '../../components/common/display/Pill';
+import { SearchButton } from '../../components/search/SearchButton';
 import { useNow } from '../../hooks/useNow';
 import { useStreaks } from '../../hooks/useStreaks';
 
@@ -50,6 +51,7 @@ export function HomeHeader() {
           label={strings.home.streak(current)}
         />
       </Touchable>
+      <SearchButton />
     </View>
   );
 }
