@@ -29,9 +29,12 @@ const isRule = (line = '') => runsOn(line) && (spell(line).match(/[^ \d]+/g) ?? 
 /** The lines at which the footnotes may begin, after a sentence that is not finished. */
 function footnoteStarts(page: string[]): number[] {
   const lengths = page.map((line) => spell(line).length);
-  const isSmaller = (n: number) => n > 2 && (lengths[n] ?? 0) > SMALLER_TYPE * Math.max(...lengths.slice(0, n));
+  const isSmaller = (n: number) =>
+    n > 2 && (lengths[n] ?? 0) > SMALLER_TYPE * Math.max(...lengths.slice(0, n));
   return page
-    .flatMap((line, n) => (n > 1 && runsOn(page[n - 1]) && (FOOTNOTE_MARK.test(line) || isSmaller(n)) ? [n] : []))
+    .flatMap((line, n) =>
+      n > 1 && runsOn(page[n - 1]) && (FOOTNOTE_MARK.test(line) || isSmaller(n)) ? [n] : [],
+    )
     .slice(0, FOOTNOTE_GUESSES);
 }
 

@@ -50,7 +50,13 @@ export function LibraryScreen() {
                 onChangeText={setQuery}
               />
               {query.trim() !== '' && (
-                <Button look="tinted" icon="search" label={strings.search.goOn} testID="search-on" onPress={() => openSearch(query)} />
+                <Button
+                  look="tinted"
+                  icon="search"
+                  label={strings.search.goOn}
+                  testID="search-on"
+                  onPress={() => openSearch(query)}
+                />
               )}
             </View>
             <Shelves catalog={catalog} query={query.trim()} />
