@@ -25,12 +25,12 @@ export function HomeScreen() {
             <ContinueCard catalog={catalog} />
             <UnclaimedCertificates tracks={catalog.tracks} />
             <ContinueReadingRow />
-            <NotebookRow />
             <View className="flex-row gap-3">
               <GoalTile />
               <NextReminderTile />
             </View>
             <SeriesInProgress />
+            <NotebookRow />
             <CatalogNotice />
             <ClipsRow />
           </ScreenScroll>

@@ -16,9 +16,18 @@ import type { RootState } from '../../store/createStore';
 
 const words = strings.series;
 
+/** That of the lesson last heard comes last, since the card above already offers it. */
 const selectSeries = createSelector(
-  [(state: RootState) => state.catalog.catalog, (state: RootState) => state.progress],
-  (catalog, progress) => (catalog ? seriesInProgress(catalog, progress) : []),
+  [
+    (state: RootState) => state.catalog.catalog,
+    (state: RootState) => state.progress,
+    (state: RootState) => state.listening.lessonId,
+  ],
+  (catalog, progress, lessonId) => {
+    const heard = catalog?.lesson(lessonId ?? '')?.sectionId;
+    const sections = catalog ? seriesInProgress(catalog, progress) : [];
+    return sections.sort((a, b) => Number(a.id === heard) - Number(b.id === heard));
+  },
 );
 
 /** So that a taste of one series never hides the main course. */
