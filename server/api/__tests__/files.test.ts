@@ -21,6 +21,7 @@ test('media is immutable, with ranges and ETags', async (t) => {
   const cases: [object, number, string][] = [
     [{ range: 'bytes=2-4' }, 206, '234'],
     [{ range: 'bytes=-2' }, 206, '89'],
+    [{ range: 'bytes=-99999999' }, 206, '0123456789'],
     [{ range: 'bytes=7-', 'if-range': etag }, 206, '789'],
     [{ range: 'bytes=7-', 'if-match': etag }, 206, '789'],
     [{ range: 'bytes=7-', 'if-range': '"another"' }, 200, '0123456789'],
