@@ -3,6 +3,8 @@ import { getStateFromPath, type LinkingOptions } from '@react-navigation/native'
 import { parseWholeNumber } from '@/core/numbers';
 import type { RootRoutes } from '@/presentation/routes';
 
+const ID_PARAMETERS = ['certificateId', 'sectionId', 'lessonId', 'bookId'];
+
 /** Keeps one sound value of each parameter that a link may carry, and drops the rest. */
 function withKnownQuery(link: string): string {
   const [path = '', query] = link.split('#')[0]?.split('?') ?? [];
@@ -18,7 +20,7 @@ function withKnownQuery(link: string): string {
     t: given.has('end') ? tenths('t') : wholeNumber('t'),
     end: tenths('end'),
     page: wholeNumber('page'),
-    certificateId: given.get('certificateId')?.match(/^[\w-]+$/)?.[0],
+    ...Object.fromEntries(ID_PARAMETERS.map((name) => [name, given.get(name)?.match(/^[\w-]+$/)?.[0]])),
   }).flatMap(([name, value]) => (value === undefined ? [] : [`${name}=${value}`]));
   return known.length > 0 ? `${path}?${known.join('&')}` : path;
 }
