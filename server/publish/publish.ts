@@ -21,7 +21,7 @@ import { planChanges, withHistories } from './plan';
 import { publishSearchIndex } from './searchStage';
 import { markStartOfPublish, refuseLostCatalog } from './workspace/lostCatalog';
 import { SourceHashes } from './workspace/sourceHashes';
-import { Withdrawal } from './workspace/withdrawal';
+import { purgeableUrls, Withdrawal } from './workspace/withdrawal';
 import { Workspace } from './workspace/workspace';
 
 export interface PublishOptions {
@@ -88,13 +88,15 @@ export async function publish(options: PublishOptions): Promise<void> {
   }
 
   if (dryRun) {
-    const { plan } = await compareWithCatalog();
+    const { stored, plan } = await compareWithCatalog();
+    const purged = purge ? purgeableUrls(stored, plan.removals) : [];
     await pipeline.rehearse();
     printNotes();
     findings.refuseIfProblems();
     print([
       ...report.block('Would change:', changeLines(plan, published)),
       ...lossLines(plan, allowRemovals ? ':' : ', with --allow-removals:'),
+      ...report.block('Would be deleted, with the old media of whatever changes:', purged),
       `Dry run: found ${report.contentsLine(source)}. Nothing was changed.`,
     ]);
     return;

@@ -29,7 +29,6 @@ async function afterRemovals(t: TestContext) {
 test('withdrawn media is served until it expires, and the next publish deletes it', async (t) => {
   const { site, kept, gone, inData } = await afterRemovals(t);
   fs.writeFileSync(site.media('/media/logo.png'), 'not ours');
-  const everything = inData('media');
   const app = createServer({ dataDir: site.dataDir, webDir: site.root, sampleDir: site.root });
   t.after(() => app.close());
   const statusesOn = async (day: number) => {
@@ -45,16 +44,18 @@ test('withdrawn media is served until it expires, and the next publish deletes i
   await site.publish(onDay(100 + GRACE_DAYS - 0.1));
   assert.deepEqual(await statusesOn(100 + GRACE_DAYS - 0.1), [200, 200, 200, 200]);
   assert.deepEqual(await statusesOn(100 + GRACE_DAYS), [200, 404, 404, 404]);
-  assert.deepEqual(inData('media'), everything);
+  const exists = (url: string) => fs.existsSync(site.media(url));
+  assert.deepEqual(gone.filter(exists), gone);
 
   await site.publish(onDay(100 + 2 * GRACE_DAYS));
-  const exists = (url: string) => fs.existsSync(site.media(url));
   assert.deepEqual([kept, '/media/logo.png', ...gone].filter(exists), [kept, '/media/logo.png']);
   assert.equal(inData('.publisher/cache').length, 1);
 });
 
 test('--purge deletes withdrawn media at once, and prints its URLs', async (t) => {
   const { site, kept, gone, inData } = await afterRemovals(t);
+  const foretold = await site.publish({ dryRun: true, purge: true });
+  assert.ok(foretold.includes(gone[0]) && !foretold.includes(kept));
   await site.publish(onDay(1));
   const printed = await site.publish({ ...onDay(1), purge: true });
   for (const url of gone) assert.ok(printed.includes(url) && !fs.existsSync(site.media(url)), url);

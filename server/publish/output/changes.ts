@@ -28,9 +28,10 @@ const FIELD_NAMES: Record<string, string> = {
 };
 const MOST_SHIFTS_SHOWN = 4;
 
-function lengthChange({ row, oldLength, length }: Replacement): string {
+function lengthChange({ row, oldLength, length, blankFrom }: Replacement): string {
   if (row.kind === 'book') return `${oldLength} → ${counted(length, 'page')}`;
-  return `${formatClock(oldLength)} → ${formatClock(length)}`;
+  const blank = blankFrom === undefined ? '' : `, blank from ${formatClock(blankFrom)}`;
+  return `${formatClock(oldLength)} → ${formatClock(length)}${blank}`;
 }
 
 function replacementOf(replacement: Replacement): [verb: string, detail: string] {

@@ -57,6 +57,6 @@ export async function findReplacements(
 }
 
 /** Most often a copy that stopped midway, or a save from an editor with one part selected. */
-export function hasLostMost({ row, length, oldLength }: Replacement): boolean {
-  return row.kind !== 'book' && length * 2 < oldLength;
+export function hasLostMost({ row, length, oldLength, blankFrom }: Replacement): boolean {
+  return row.kind !== 'book' && (length * 2 < oldLength || blankFrom !== undefined);
 }

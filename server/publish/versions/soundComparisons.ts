@@ -4,6 +4,7 @@ import type { ItemRow } from '../../db/catalogFile';
 import { lessonsOf, type Source, type SourceFile } from '../folder/source';
 import { originOf } from '../ids/identities';
 import { inspectMedia } from '../media/checks';
+import { FRAMES_PER_SEC } from '../media/sound/frames';
 import { surveySound, type Survey } from '../media/sound/survey';
 import { waveformOf } from '../media/sound/waveform';
 import type { StageContext } from '../pipeline/stage';
@@ -15,6 +16,8 @@ export interface Compared {
   /** The new file's seconds or pages. */
   length: number;
   kept: Stretch[];
+  /** Where its sound stops, if that is before half of the old one's, and blank samples follow. */
+  blankFrom?: number;
 }
 
 type Audio = Pick<PublishedLesson, 'audioUrl' | 'durationSec' | 'waveform'>;
@@ -24,6 +27,8 @@ const EQUAL_WITHIN_SEC = 1.5;
 /** Room for a bleeped name or a new opening of the same length. */
 const SAME_SOUND = 0.9;
 const CANDIDATES_TRIED = 3;
+/** Quieter than any microphone. */
+const BLANK_BELOW = 1e-11;
 
 /** Compares changed recordings with the published audio in media/. Writes nothing. */
 export class SoundComparisons {
@@ -43,7 +48,12 @@ export class SoundComparisons {
       if (!(error instanceof ToolFailedError) || error.exitCode === null) throw error;
     });
     const kept = published ? findSoundShift(published.energies, source.energies) : [];
-    const result = { length: Math.max(1, Math.round(source.seconds)), kept };
+    const result: Compared = { length: Math.max(1, Math.round(source.seconds)), kept };
+    // A download that stopped midway may have its whole size, filled with zeros.
+    const end = endOfSound(source);
+    if (published && end * 2 < endOfSound(published) && end < source.seconds / 2) {
+      result.blankFrom = end;
+    }
     this.results.set(key, result);
     return result;
   }
@@ -94,6 +104,9 @@ export class SoundComparisons {
     return twins;
   }
 }
+
+const endOfSound = ({ energies }: Survey) =>
+  (energies.findLastIndex((energy) => energy > BLANK_BELOW) + 1) / FRAMES_PER_SEC;
 
 async function survey({ file }: SourceFile): Promise<Survey> {
   return surveySound(file, (await inspectMedia(file, 'audio')).channels);

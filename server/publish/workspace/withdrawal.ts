@@ -30,6 +30,16 @@ async function unusedIn(folder: string, used: Set<string>): Promise<string[]> {
   return (await readdir(folder)).filter((name) => OUR_NAME.test(name) && !used.has(name));
 }
 
+/** For a dry run: the URLs that are withdrawn already, and those of the items that are removed. */
+export function purgeableUrls(stored: StoredCatalog | undefined, removals: ItemRow[]): string[] {
+  const gone = new Set(removals);
+  const kept = mediaUsedBy(
+    stored && { ...stored, rows: stored.rows.filter((it) => !gone.has(it)) },
+  );
+  const names = [...Object.keys(stored?.withdrawn ?? {}), ...mediaUsedBy(stored)];
+  return names.filter((name) => !kept.has(name)).map((name) => `/media/${name}`);
+}
+
 /** What becomes of the media and cached work that a new catalog no longer uses. */
 export class Withdrawal {
   constructor(

@@ -58,6 +58,8 @@ test('a lesson that is edited again and again', async (t) => {
   });
 
   await t.test('its own first part needs permission', async () => {
+    site.write({ [name]: wavOf(during(lesson, 17, 27), Buffer.alloc(23 * 16_000)) });
+    await assert.rejects(site.publish(), /under half[^]*0:33 → 0:33, blank from 0:(09|10)/);
     site.write({ [name]: wavOf(during(lesson, 17, 27)) });
     const loss = /under half[^]*1\.wav \(0:33 → 0:10\)/;
     assert.match(await site.publish({ dryRun: true }), loss);
