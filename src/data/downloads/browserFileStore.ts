@@ -1,6 +1,6 @@
 import { openDB, type DBSchema, type IDBPDatabase, type IDBPTransaction } from 'idb';
 
-import { MediaError, type FileStore } from '@/domain/downloads/ports';
+import { MediaError, type FetchOptions, type FileStore } from '@/domain/downloads/ports';
 
 import { newId } from '../system/newId';
 import { fetchInPieces } from './fetchInPieces';
@@ -20,15 +20,31 @@ interface Tables extends DBSchema {
 const TABLES: ['files', 'pieces'] = ['files', 'pieces'];
 type Writing = IDBPTransaction<Tables, typeof TABLES, 'readwrite'>;
 
-const piecesOf = (id: string) => IDBKeyRange.bound([id, 0], [id, Infinity]);
 const keyOf = (name: string) => (name.includes('/') ? name.split('/') : name);
+const piecesOf = (id: string) => IDBKeyRange.bound([id, 0], [id, Infinity]);
 // IndexedDB sorts every array after every string.
 const outsideFolders = () => IDBKeyRange.upperBound([], true);
-const inside = (folder: string) => IDBKeyRange.bound([folder], [folder, []]);
+const filesIn = (folder: string) => IDBKeyRange.bound([folder], [folder, []]);
+/** The id of a file in a folder is its name. */
+const piecesIn = (folder: string) => IDBKeyRange.bound([`${folder}/`], [`${folder}/\uffff`]);
+
+async function drop(transaction: Writing, name: string): Promise<void> {
+  const [files, pieces] = [transaction.objectStore('files'), transaction.objectStore('pieces')];
+  const file = await files.get(keyOf(name));
+  if (!file) return;
+  await Promise.all([
+    pieces.delete(piecesOf(file.id)),
+    files.delete(keyOf(name)),
+    pieces.delete(piecesIn(name)),
+    files.delete(filesIn(name)),
+  ]);
+}
 
 /** IndexedDB, since browsers offer their other file stores on https only. */
 export function createBrowserFileStore(): FileStore {
   let connection: Promise<IDBPDatabase<Tables>> | undefined;
+  /** A small file stays in memory until it gets its name, so that it costs one write. */
+  const unnamed = new Map<string, { content: ArrayBuffer; type: string }>();
 
   function database() {
     connection ??= openDB<Tables>('durus-media', 1, {
@@ -50,13 +66,6 @@ export function createBrowserFileStore(): FileStore {
     });
   }
 
-  async function drop(transaction: Writing, keys: string | string[] | IDBKeyRange): Promise<void> {
-    const files = transaction.objectStore('files');
-    const pieces = transaction.objectStore('pieces');
-    const found = await files.getAll(keys);
-    await Promise.all([...found.map(({ id }) => pieces.delete(piecesOf(id))), files.delete(keys)]);
-  }
-
   /** Stored blobs stay on disk, and so does one that is joined from them. */
   async function read(name: string): Promise<Blob> {
     const transaction = (await database()).transaction(TABLES);
@@ -66,50 +75,74 @@ export function createBrowserFileStore(): FileStore {
     return new Blob(pieces, { type: file.type });
   }
 
+  const contentOf = async (name: string) =>
+    unnamed.get(name)?.content ?? (await read(name)).arrayBuffer();
+
+  async function fetchLarge(url: string, name: string, options: FetchOptions): Promise<void> {
+    const held = await (await database()).get('files', name);
+    const id = held?.id ?? newId();
+    for await (const { offset, piece } of fetchInPieces(url, held?.size ?? 0, options)) {
+      const file = { id, type: piece.type, size: offset + piece.size, storedAt: Date.now() };
+      await write((transaction) =>
+        Promise.all([
+          offset === 0 && transaction.objectStore('pieces').delete(piecesOf(id)),
+          transaction.objectStore('pieces').put(piece, [id, offset]),
+          transaction.objectStore('files').put(file, name),
+        ]),
+      );
+    }
+  }
+
+  /** Not as a blob, which Safari's private windows cannot store: a book must open there too. */
+  async function fetchSmall(url: string, name: string, options: FetchOptions): Promise<void> {
+    const pieces = [];
+    for await (const { piece } of fetchInPieces(url, 0, options)) pieces.push(piece);
+    const content = await new Blob(pieces).arrayBuffer();
+    unnamed.set(name, { content, type: pieces[0]?.type ?? '' });
+  }
+
+  function storeSmall(name: string, content: ArrayBuffer, type: string): Promise<void> {
+    const file = { id: name, type, size: content.byteLength, storedAt: Date.now() };
+    const key = keyOf(name);
+    return write((transaction) =>
+      Promise.all([
+        transaction.objectStore('pieces').put(content, [name, 0]),
+        transaction.objectStore('files').put(file, key),
+        Array.isArray(key) && transaction.objectStore('files').put({ ...file, id: '' }, key[0]),
+      ]),
+    );
+  }
+
   return {
     list: async () => (await (await database()).getAllKeys('files', outsideFolders())).map(String),
-    stat: async (name) => (await database()).get('files', keyOf(name)),
-    async fetch(url, name, options) {
-      const held = options.resumable ? await (await database()).get('files', name) : undefined;
-      const id = held?.id ?? newId();
-      for await (const { offset, piece } of fetchInPieces(url, held?.size ?? 0, options)) {
-        // Safari's private windows store no blobs, and a book's outline must open there too.
-        const value = options.resumable ? piece : await piece.arrayBuffer();
-        const file = { id, type: piece.type, size: offset + piece.size, storedAt: Date.now() };
-        await write((transaction) => {
-          const pieces = transaction.objectStore('pieces');
-          return Promise.all([
-            held && offset === 0 && pieces.delete(piecesOf(id)),
-            pieces.put(value, [id, offset]),
-            transaction.objectStore('files').put(file, name),
-          ]);
-        });
-      }
+    async stat(name) {
+      const size = unnamed.get(name)?.content.byteLength;
+      if (size !== undefined) return { size, storedAt: Date.now() };
+      return (await database()).get('files', keyOf(name));
     },
-    rename: (from, to) =>
-      write(async (transaction) => {
+    fetch: (url, name, options) =>
+      (options.resumable ? fetchLarge : fetchSmall)(url, name, options),
+    rename(from, to) {
+      const small = unnamed.get(from);
+      unnamed.delete(from);
+      if (small) return storeSmall(to, small.content, small.type);
+      return write(async (transaction) => {
         const files = transaction.objectStore('files');
         const file = await files.get(from);
         if (!file) throw new MediaError('missing');
-        await drop(transaction, keyOf(to));
-        const key = keyOf(to);
-        const folder = { id: '', type: '', size: 0, storedAt: file.storedAt };
-        await Promise.all([
-          files.put(file, key),
-          files.delete(from),
-          typeof key !== 'string' && files.put(folder, key[0]),
-        ]);
-      }),
+        await drop(transaction, to);
+        await Promise.all([files.put(file, to), files.delete(from)]);
+      });
+    },
     async open(name) {
       const uri = URL.createObjectURL(await read(name));
       return { uri, release: () => URL.revokeObjectURL(uri) };
     },
-    readText: async (name) => (await read(name)).text(),
-    readBytes: async (name) => new Uint8Array(await (await read(name)).arrayBuffer()),
-    remove: (name) =>
-      write((transaction) =>
-        Promise.all([drop(transaction, keyOf(name)), drop(transaction, inside(name))]),
-      ),
+    readText: async (name) => new TextDecoder().decode(await contentOf(name)),
+    readBytes: async (name) => new Uint8Array(await contentOf(name)),
+    async remove(name) {
+      if (!unnamed.delete(name)) await write((transaction) => drop(transaction, name));
+    },
     clear: () =>
       write((transaction) => Promise.all(TABLES.map((t) => transaction.objectStore(t).clear()))),
     async freeBytes() {

@@ -12,8 +12,6 @@ const CACHEABLE = /\.(pdf|json)$/;
 const CACHE_FILES = 400;
 /** Reading opens a small file every few pages, which is too often to trim the cache. */
 const OPENINGS_BETWEEN_TRIMS = 100;
-/** Another tab fetches a book's JSON without waiting for its turn at the queue. */
-const JSON_PART_LIFE_MS = 10 * 60_000;
 
 type Deps = Pick<Foundation, 'records' | 'storage' | 'clock' | 'serverUrl' | 'newId'> &
   DownloadDevices;
@@ -78,16 +76,10 @@ export class MediaFiles {
     await this.discardNames((await this.deps.files.list()).filter((name) => !name.endsWith(PART)));
   }
 
-  /** Deletes what a kill left behind. Only for the tab whose turn it is. */
+  /** Deletes what a kill left behind. Only for the tab that runs the queue. */
   async tidy(): Promise<void> {
-    const { files, clock } = this.deps;
-    const leftovers: string[] = [];
-    for (const name of await files.list()) {
-      if (CACHEABLE.test(name) || this.claims.has(name)) continue;
-      const json = name.includes('.json.') ? await files.stat(name) : undefined;
-      if (!json || clock.now() - json.storedAt > JSON_PART_LIFE_MS) leftovers.push(name);
-    }
-    await this.discardNames(leftovers);
+    const names = await this.deps.files.list();
+    await this.discardNames(names.filter((name) => !CACHEABLE.test(name)));
     await this.trimCache();
   }
 

@@ -78,7 +78,7 @@ export class Transfers {
 
   private start(file: NamedFile, stopping: Transfer | undefined): Transfer {
     const { name, path, sizeBytes } = file;
-    // Two tabs may fetch the same small file at once, so each has a part of its own.
+    // A small file is not resumed, so each attempt at it has a part of its own.
     const part = partOf(
       sizeBytes === undefined ? `${fileNameOf(path)}.${this.deps.newId()}` : name,
     );
