@@ -40,7 +40,7 @@ export function planNotifications(
     const asksToRenew = occurrence === last || occurrence === lastToFit;
     const sentences = [
       body,
-      kind === 'fajr' && travelled && words.fajr.travelled,
+      kind === 'fajr' && travelled && `${words.fajr.travelled} ${words.notification.relocate}`,
       asksToRenew && words.notification.renew,
     ];
     return {

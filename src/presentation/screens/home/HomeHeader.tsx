@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { hijriDate } from '@/core/format/hijri';
 import { strings } from '@/core/strings';
+import { wallClock } from '@/domain/localTime';
 
 import { Touchable } from '../../components/common/controls/Touchable';
 import { AppText } from '../../components/common/display/AppText';
@@ -13,7 +14,7 @@ import { useStreaks } from '../../hooks/useStreaks';
 
 export function HomeHeader() {
   const navigation = useNavigation();
-  const today = new Date(useNow());
+  const today = new Date(wallClock(useNow()));
   const hijri = hijriDate(today);
   const { weekdays, months, hijriMonths } = strings.calendar;
   const { current } = useStreaks();
