@@ -35,12 +35,12 @@ const clamp = (value: number, least: number, most: number) =>
   Math.min(most, Math.max(least, value));
 const rounded = (fraction: number) => Math.round(fraction * 1e4) / 1e4;
 
-/** The least length that holds the print of every ordinary page. */
+/** The least length that holds the print of nearly every ordinary page. */
 function steadyLength(lengths: number[]): number {
   const usual = quantile(lengths, 0.65);
   return quantile(
     lengths.filter((length) => length <= usual * STEADY_WITHIN),
-    1,
+    0.95,
   );
 }
 
@@ -57,12 +57,13 @@ function steadySpans(leaves: Leaf[], spanOf: (box: Box) => Span, air: number): S
   return leaves.map(({ print, within, side }) => {
     const room = spanOf(within);
     const own = print && spanOf(print);
-    const wanted = Math.max(steady, own ? lengthOf(own) : 0) + 2 * air;
+    // Print a little larger than usual gives up half its air before the scale changes.
+    const wanted = Math.max(steady + air, own ? lengthOf(own) : 0) + air;
     const length = clamp(wanted, SMALLEST_CROP * lengthOf(room), lengthOf(room));
     // A short page keeps its place on the sheet, where a full one is centred.
     const middle = own && isFull(own) ? middleOf(own) : usualMiddles[side] || middleOf(room);
     let from = middle - length / 2;
-    if (own) from = clamp(from, own.to + air - length, own.from - air);
+    if (own) from = clamp(from, own.to + air / 2 - length, own.from - air / 2);
     from = clamp(from, room.from, room.to - length);
     return { from, to: from + length };
   });

@@ -1,3 +1,5 @@
+import { groupBy } from '@/core/groupBy';
+
 import type { Blot } from '../ink/blots';
 import type { Block } from '../ink/columns';
 import { gapX, holdsMiddleOf, middleY, rectAround } from '../ink/rect';
@@ -19,24 +21,33 @@ export interface Recognised {
   sureWords: string[];
 }
 
+/** Blots of one block that are read together. */
+interface Group {
+  block: number;
+  blots: Blot[];
+}
+
 interface ReadLine extends PlacedLine {
   words: ReadWord[];
-  block: number;
+  group: Group;
+  by: Reading['by'];
   /** About how many letters of real words it has right. */
   worth: number;
 }
 
 /**
- * Each gets different words wrong. The first is the better; the second copes with curved lines, and
- * with typefaces whose dots look like harakat. Letters are scaled to `letter` pixels.
+ * Each gets different words wrong. The first, without fathas and kasras, is the better; the second
+ * copes with curved lines, and with dots that look like harakat. Letters are scaled to `letter` pixels.
  */
 const READINGS = {
-  first: { by: 'line', letter: 24, withHarakat: false, trust: 1 },
-  second: { by: 'block', letter: 26, withHarakat: true, trust: 0.95 },
+  first: { by: 'line', letter: 24, trust: 1 },
+  second: { by: 'block', letter: 26, trust: 0.95 },
 } as const;
 type Reading = (typeof READINGS)[keyof typeof READINGS];
 
+/** Confidences: of a word, and of a line on average. */
 const SURE = 88;
+const SETTLED = 80;
 /** More blots than this are a photograph's grain, over which tesseract would take minutes. */
 const MOST_BLOTS = 40_000;
 
@@ -58,17 +69,16 @@ function isText({ words }: ReadLine): boolean {
   return letters >= Math.max(5, 2.5 * words.length) && long.length > 0;
 }
 
-async function read(sheet: Sheet, reading: Reading): Promise<ReadLine[]> {
-  const { print, blocks, letter } = sheet;
-  const isWanted = (blot: Blot) =>
-    !isDrawing(blot, letter) && (reading.withHarakat || !isSlantedHaraka(blot, letter));
-  const wanted = print.filter(isWanted);
-  if (wanted.length === 0 || wanted.length > MOST_BLOTS) return [];
-  const groups = blocks.flatMap((rect, block) => {
-    const blots = wanted.filter((blot) => holdsMiddleOf(rect, blot));
-    const parts = reading.by === 'line' ? findTextLines(blots, letter) : [blots];
-    return parts.filter((part) => part.length > 0).map((part) => ({ block, blots: part }));
+function rowsOf({ print, blocks, letter }: Sheet): Group[] {
+  const letters = print.filter((blot) => !isDrawing(blot, letter));
+  if (letters.length > MOST_BLOTS) return [];
+  return blocks.flatMap((rect, block) => {
+    const own = letters.filter((blot) => holdsMiddleOf(rect, blot));
+    return findTextLines(own, letter).map((blots) => ({ block, blots }));
   });
+}
+
+async function read(groups: Group[], letter: number, reading: Reading): Promise<ReadLine[]> {
   if (groups.length === 0) return [];
   const { tiff, onSheet } = await drawForOcr(
     groups.map(({ blots }) => blots),
@@ -76,37 +86,65 @@ async function read(sheet: Sheet, reading: Reading): Promise<ReadLine[]> {
   );
   return (await recognise(tiff, reading.by))
     .map((words) => ({
+      group: groups[words[0]!.page]!,
+      by: reading.by,
       worth: worthOf(words) * reading.trust,
-      block: groups[words[0]!.page]!.block,
       words: words.map((word) => ({ ...word, ...onSheet(word, word.page) })),
     }))
     .filter(isText);
 }
 
+/** Reading these again would mostly cost time. */
+function isSettled({ words }: ReadLine): boolean {
+  const letters = sum(words, ({ text }) => lettersIn(text));
+  return sum(words, (word) => lettersIn(word.text) * word.confidence) >= SETTLED * letters;
+}
+
+async function readLines(sheet: Sheet, twice: boolean): Promise<ReadLine[]> {
+  const { letter } = sheet;
+  const rows = rowsOf(sheet);
+  const bare = rows.map(({ block, blots }) => ({
+    block,
+    blots: blots.filter((blot) => !isSlantedHaraka(blot, letter)),
+  }));
+  const first = await read(bare, letter, READINGS.first);
+  if (!twice) return first;
+
+  const settled = new Set(first.filter(isSettled).map(({ group }) => group));
+  const doubtful = rows.filter((_, index) => !settled.has(bare[index]!));
+  const blocks = [...groupBy(doubtful, ({ block }) => block)].map(([block, own]) => ({
+    block,
+    blots: own.flatMap(({ blots }) => blots),
+  }));
+  return [...first, ...(await read(blocks, letter, READINGS.second))];
+}
+
 /** Each line once: its better reading, with the other beside it. */
-function bestOfEach(readings: ReadLine[][], letter: number): ReadLine[] {
+function bestOfEach(readings: ReadLine[], letter: number): ReadLine[] {
   const kept: ReadLine[] = [];
-  for (const line of readings.flat().sort((a, b) => b.worth - a.worth)) {
+  for (const line of [...readings].sort((a, b) => b.worth - a.worth)) {
     const rect = rectAround(line.words);
-    const better = kept.find(
-      (other) =>
-        other.block === line.block &&
-        Math.abs(levelOf(other) - levelOf(line)) < 0.8 * letter &&
-        gapX(rectAround(other.words), rect) < 0,
-    );
-    if (!better) kept.push(line);
-    else if (textOf(line) !== textOf(better)) better.second ??= textOf(line);
+    const keptWithin = (letters: number) =>
+      kept.find(
+        (other) =>
+          other.group.block === line.group.block &&
+          Math.abs(levelOf(other) - levelOf(line)) < letters * letter &&
+          gapX(rectAround(other.words), rect) < 0,
+      );
+    const better = keptWithin(0.8);
+    // Tesseract, left to find lines itself, makes one of the harakat above a real one.
+    const isGhost = line.by === 'block' && !isSettled(line) && keptWithin(1.5);
+    if (better && textOf(line) !== textOf(better)) better.second ??= textOf(line);
+    if (!better && !isGhost) kept.push(line);
   }
   return kept;
 }
 
 /** Reads a sheet once, or `twice` where nothing else says what is on it. */
 export async function recogniseSheet(sheet: Sheet, twice: boolean): Promise<Recognised> {
-  const readings = [await read(sheet, READINGS.first)];
-  if (twice) readings.push(await read(sheet, READINGS.second));
-  const lines = bestOfEach(readings, sheet.letter);
+  const lines = bestOfEach(await readLines(sheet, twice), sheet.letter);
   const { blocks } = sheet;
-  const linesOfEach = blocks.map((_, index) => lines.filter(({ block }) => block === index));
+  const linesOfEach = blocks.map((_, index) => lines.filter(({ group }) => group.block === index));
   const sure = lines.flatMap(({ words }) => words).filter(({ confidence }) => confidence >= SURE);
   return {
     lines: inReadingOrder(blocks, linesOfEach),
