@@ -4,6 +4,7 @@ import { Pressable, Text } from 'react-native';
 
 import { formatClock } from '@/core/format/time';
 import { strings } from '@/core/strings';
+import { FONTS } from '@/core/theme/tokens';
 import type { Term } from '@/domain/catalog/schema';
 import type { TermFinder } from '@/domain/following/termFinder';
 import type { Cue } from '@/domain/following/timedWords';
@@ -66,7 +67,8 @@ function Linked({ text, terms }: { text: string; terms: TermFinder<Term> }) {
       <Text
         key={start}
         role="link"
-        style={{ color: primary, textDecorationLine: 'underline', textDecorationStyle: 'dotted' }}
+        // An underline would run through the dots of the letters.
+        style={{ color: primary, fontFamily: FONTS.strong }}
         onPress={() => navigation.navigate('Term', { id: term.id })}
       >
         {text.slice(start, end)}

@@ -13,7 +13,6 @@ import { Pill } from '../common/display/Pill';
 /** The row being heard rests a little below the top, under the end of the one before. */
 const ROOM_ABOVE_PX = 36;
 const PADDING = { paddingBottom: 8 };
-const NO_ANCHOR = { disabled: true };
 
 interface Props<T> {
   entries: readonly T[];
@@ -68,7 +67,8 @@ export function FollowingList<T extends Timed>({ entries, renderRow }: Props<T>)
         data={entries}
         renderItem={renderItem}
         initialScrollIndex={first}
-        maintainVisibleContentPosition={NO_ANCHOR}
+        // The rows above were only estimated, so the first offset may be some rows out.
+        onLoad={() => first > 0 && show(last.current.current, false)}
         contentContainerStyle={PADDING}
         onViewableItemsChanged={onViewableItemsChanged}
         onScrollBeginDrag={() => (last.current.isDragging = true)}

@@ -91,7 +91,7 @@ function useLinesBeingRead(map: LessonMap) {
 }
 
 function Follower({ map, isOn }: { map: LessonMap; isOn: boolean }) {
-  const { book, pagesShown, guideTo, highlight } = useReader();
+  const { book, page: shown, guideTo, highlight } = useReader();
   const navigation = useNavigation<ScreenProps<'Reader'>['navigation']>();
   const inFront = useIsFocused();
   const turn = useAtPosition((second) => teachersPage(map.turns, second));
@@ -114,7 +114,7 @@ function Follower({ map, isOn }: { map: LessonMap; isOn: boolean }) {
       if (canOpen) navigation.setParams({ id: bookId, page, guided: true });
     } else if (spoken) guideTo(spoken);
     // While he explains, a zoomed page stays where the last line or the learner has left it.
-    else if (!pagesShown.includes(page)) guideTo({ page });
+    else if (page !== shown) guideTo({ page });
   });
   useEffect(() => {
     if (isOn && inFront && turn) goTo(turn);

@@ -1,22 +1,10 @@
 import { strings } from '@/core/strings';
 
 import { useFollowing } from '../../components/following/FollowingProvider';
-import { FollowToggle } from '../../components/following/FollowToggle';
 import { LessonBeside, useLessonBeside } from '../../components/following/LessonBeside';
-import { PageExplained } from '../../components/following/PageExplained';
 import { useLinesExplanation } from '../../hooks/following/useLinesExplanation';
 import type { PageArea } from '../../hooks/reader/useReader';
 import { MenuAction } from './marking/MenuAction';
-
-/** At the start of the footer's line with the page number. */
-export function LessonControls() {
-  return (
-    <>
-      <FollowToggle />
-      <PageExplained />
-    </>
-  );
-}
 
 /** In the row of actions for the lines that were long-pressed. */
 export function LessonActions({ area, onDone }: { area: PageArea; onDone(): void }) {

@@ -10,9 +10,10 @@ import { IconButton } from '../../components/common/controls/IconButton';
 import { Touchable } from '../../components/common/controls/Touchable';
 import { AppText } from '../../components/common/display/AppText';
 import { ReturnPill } from '../../components/common/feedback/ReturnPill';
+import { FollowToggle } from '../../components/following/FollowToggle';
+import { PageExplained } from '../../components/following/PageExplained';
 import { useNightPage } from '../../hooks/reader/useNightPage';
 import { useReader } from '../../hooks/reader/useReader';
-import { LessonControls } from './LessonSlots';
 import { MarginMarks } from './MarginMarks';
 import { PageSlider } from './PageSlider';
 import type { PlaceControls } from './usePlace';
@@ -65,6 +66,7 @@ export function ReaderFooter({ place, whole, chapters, printed, marks, low, ...o
       <View className={oneLine ? 'flex-row items-center gap-1' : ''}>
         {oneLine && offers}
         <View className={`z-10 flex-row items-center ${oneLine ? 'min-w-[160px] flex-1' : ''}`}>
+          {!oneLine && <FollowToggle />}
           <IconButton
             icon="chevron-right"
             size={15}
@@ -89,7 +91,8 @@ export function ReaderFooter({ place, whole, chapters, printed, marks, low, ...o
         </View>
         <View className="shrink flex-row items-center">
           <View className="shrink grow flex-row items-center">
-            <LessonControls />
+            {oneLine && <FollowToggle />}
+            <PageExplained />
           </View>
           <PageNumber printed={printed} onPress={on.onPageNumber} />
           <IconButton
