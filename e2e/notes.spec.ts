@@ -61,6 +61,10 @@ test('a note is stored as it is typed while the lesson plays on, and Escape lose
   await page.keyboard.insertText('👨‍👩‍👧'.repeat(200));
   const full = `أول ثم ${'👨‍👩‍👧'.repeat(190)}آخر`;
   await expect(note).toHaveValue(full);
+  await page.keyboard.type('ت');
+  expect(
+    await note.evaluate((field: HTMLTextAreaElement) => field.value.slice(field.selectionStart)),
+  ).toBe('آخر');
   await expect
     .poll(() => storedRecords(page, 'bookmarks'))
     .toMatchObject([{ lessonId: sample.lesson.id, note: full }]);
@@ -111,6 +115,17 @@ test('the notebook searches, and saves links that open the moment and the page',
   const [moment, place] = readFileSync(await downloadBy(page, 'notebook-save'), 'utf8').match(
     /^http.*/gm,
   );
+
+  await page.evaluate('window.printed = new Promise((resolve) => (window.print = resolve)), 0');
+  await page.getByTestId('notebook-booklet').click();
+  await page.getByTestId('booklet-save').click();
+  await page.evaluate('printed');
+  await page.emulateMedia({ media: 'print' });
+  await expect(page.locator('#booklet article')).toHaveText([/4:32صفحة 37.*<b>السؤال<\/b>/]);
+  await expect(page.getByTestId('bookmark-row')).toBeHidden();
+  await page.emulateMedia({ media: 'screen' });
+  await page.getByRole('button', { name: 'إغلاق' }).click();
+  await expect(page.locator('#booklet')).toHaveCount(0);
 
   await page.getByTestId('bookmark-page').click();
   await expect(page.getByTestId('page-drawn-37')).toBeAttached();

@@ -34,7 +34,8 @@ export const BOOKLET_STYLE =
     '.body': 'flex: 1; min-width: 0',
     '.kind': `margin-left: 5pt; color: ${COLORS.green}`,
     '.note': 'white-space: pre-wrap',
-    '.lines': `display: block; width: 100%; max-height: 520pt; margin: 4pt 0; border: 0.5pt solid ${border}`,
+    '.blank': `height: 22pt; margin-bottom: 3pt; border-bottom: 0.5pt dotted ${secondary}`,
+    '.lines': `display: block; box-sizing: border-box; width: 100%; max-height: 520pt; margin: 4pt 0; padding: 3pt; border: 0.5pt solid ${border}`,
     a: `display: block; direction: ltr; text-align: right; font-size: 9pt; line-height: 1.5; color: ${secondary}; text-decoration: none`,
   });
 
@@ -77,7 +78,8 @@ function entryHtml(entry: BookletEntry, pictures: string[]): string {
     kind || note
       ? `<p class="note">${tag('span', 'kind', kind && `${kind}:`)}${escapeHtml(note)}</p>`
       : '',
-    lines && linesHtml(lines, pictures),
+    // Room to write the note by hand.
+    lines ? linesHtml(lines, pictures) : note ? '' : '<p class="blank"></p>',
     tag('p', 'aside', [source, caution].filter(Boolean).join(' · ')),
     ...links.map((link) => `<a href="${escapeHtml(link)}">${escapeHtml(link)}</a>`),
   ];

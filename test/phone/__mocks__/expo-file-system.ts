@@ -96,7 +96,9 @@ export class File extends Entry {
   copySync(destination: File | Directory, { overwrite = false } = {}) {
     const target = destination instanceof File ? destination : new File(destination, this.name);
     if (target.exists && !overwrite) throw new Error(`${target.path} already exists`);
-    target.write(this.content());
+    if (!phoneFiles.has(parentOf(target.path))) throw new Error(`No folder for ${target.path}`);
+    phoneFiles.set(target.path, Buffer.from(this.content()));
+    writtenAt.set(target.content(), Date.now());
     return target;
   }
 

@@ -6,13 +6,12 @@ import type { Bookmark } from '@/domain/bookmarks/record';
 
 import { useServices } from '../../hooks/useServices';
 import { TextField } from '../common/controls/TextField';
-import { Notice } from '../common/feedback/Notice';
 
 const words = strings.bookmarks.sheet;
 
 /** Holds no draft: every keystroke is stored, so there is no way to leave it and lose the note. */
 export function NoteField({ mark, autoFocus }: { mark: Bookmark; autoFocus?: boolean }) {
-  const { id, note, previousNote } = mark;
+  const { id, note } = mark;
   const { bookmarks } = useServices();
   const [overflowed, setOverflowed] = useState(false);
   // A field whose text is put back sends its caret to the end, unless it is told otherwise.
@@ -28,35 +27,22 @@ export function NoteField({ mark, autoFocus }: { mark: Bookmark; autoFocus?: boo
   }
 
   return (
-    <>
-      <TextField
-        testID="bookmark-note"
-        multiline
-        autoFocus={autoFocus}
-        label={words.note}
-        aside={strings.outOf(noteLength(note), NOTE_LIMIT)}
-        placeholder={words.placeholder}
-        error={overflowed ? words.full(NOTE_LIMIT) : undefined}
-        className="h-[6.25rem] leading-[1.625rem]"
-        value={note}
-        selection={selection}
-        onSelectionChange={({ nativeEvent }) => {
-          caret.current = nativeEvent.selection.end;
-          setSelection(undefined);
-        }}
-        onChangeText={write}
-      />
-      {previousNote && previousNote !== note ? (
-        <Notice
-          icon="history"
-          message={words.previous(previousNote)}
-          action={{
-            label: words.bringBack,
-            testID: 'bookmark-previous',
-            onPress: () => bookmarks.swapNotes(id),
-          }}
-        />
-      ) : null}
-    </>
+    <TextField
+      testID="bookmark-note"
+      multiline
+      autoFocus={autoFocus}
+      label={words.note}
+      aside={strings.outOf(noteLength(note), NOTE_LIMIT)}
+      placeholder={words.placeholder}
+      error={overflowed ? words.full(NOTE_LIMIT) : undefined}
+      className="h-[6.25rem] leading-[1.625rem]"
+      value={note}
+      selection={selection}
+      onSelectionChange={({ nativeEvent }) => {
+        caret.current = nativeEvent.selection.end;
+        setSelection(undefined);
+      }}
+      onChangeText={write}
+    />
   );
 }

@@ -85,6 +85,17 @@ export function NoteSheet({ id, mark, isNew, offeredMoment, onClose }: Props) {
         />
       </View>
       {/* Last, so that the note and its buttons fit above a small phone's keyboard. */}
+      {mark.previousNote && mark.previousNote !== mark.note ? (
+        <Notice
+          icon="undo"
+          message={words.previous(mark.previousNote)}
+          action={{
+            label: words.bringBack,
+            testID: 'bookmark-previous',
+            onPress: () => bookmarks.swapNotes(id),
+          }}
+        />
+      ) : null}
       {caution && <Notice tint="mark" icon="history" message={caution} />}
       {page && (
         <MomentLink

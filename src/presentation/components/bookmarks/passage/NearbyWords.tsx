@@ -36,7 +36,8 @@ export function NearbyWords({ cues, ends, onChoose }: Props) {
         <AppText variant="label" tone="secondary" className="flex-1">
           {words.fromWords}
         </AppText>
-        {(['timeSec', 'endSec'] as const).map((one) => (
+        {/* The start lies on the left, as it does on the waveform. */}
+        {(['endSec', 'timeSec'] as const).map((one) => (
           <Chip
             key={one}
             role="radio"
@@ -47,24 +48,26 @@ export function NearbyWords({ cues, ends, onChoose }: Props) {
           />
         ))}
       </View>
-      {cues.slice(first, first + LINES.before + 1 + LINES.after).map((cue, row) => {
-        const isInside = middleOf(cue) > ends.timeSec && middleOf(cue) < ends.endSec;
-        return (
-          <Touchable
-            key={row}
-            testID="passage-cue"
-            onPress={() => onChoose(end, cue)}
-            className={`min-h-[44px] flex-row items-center gap-3 px-3 ${isInside ? 'bg-mark-tint' : 'bg-transparent'}`}
-          >
-            <AppText variant="caption" tone="secondary">
-              {formatClock(cue.second)}
-            </AppText>
-            <AppText variant="caption" numberOfLines={2} className="flex-1">
-              {cue.text}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      <View className="overflow-hidden rounded-2xl border border-border bg-card">
+        {cues.slice(first, first + LINES.before + 1 + LINES.after).map((cue, row) => {
+          const isInside = middleOf(cue) > ends.timeSec && middleOf(cue) < ends.endSec;
+          return (
+            <Touchable
+              key={row}
+              testID="passage-cue"
+              onPress={() => onChoose(end, cue)}
+              className={`min-h-[44px] flex-row items-center gap-3 px-3 py-1 ${isInside ? 'bg-mark-tint' : 'bg-transparent'}`}
+            >
+              <AppText variant="caption" tone="secondary">
+                {formatClock(cue.second)}
+              </AppText>
+              <AppText variant="caption" numberOfLines={2} className="flex-1">
+                {cue.text}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
       <AppText variant="tiny" tone="secondary" align="center" className="pt-1">
         {strings.following.machineMadeNotice}
       </AppText>

@@ -1,16 +1,21 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Asset } from 'expo-asset';
 import { readFileSync } from 'node:fs';
-import { DeviceEventEmitter, Modal, Platform } from 'react-native';
+import { DeviceEventEmitter, Modal, Platform, Share } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { asyncStorageDisk } from '@test/phone/__mocks__/@react-native-async-storage/async-storage';
 import { speaker } from '@test/phone/__mocks__/expo-audio';
 import { picker } from '@test/phone/__mocks__/expo-document-picker';
-import { Directory, phoneFiles } from '@test/phone/__mocks__/expo-file-system';
+import { Directory, File, phoneFiles, phoneMedia } from '@test/phone/__mocks__/expo-file-system';
 import { impactAsync } from '@test/phone/__mocks__/expo-haptics';
 import { scheduledNotifications } from '@test/phone/__mocks__/expo-notifications';
+import { printJobs } from '@test/phone/__mocks__/expo-print';
 import { sharedFiles } from '@test/phone/__mocks__/expo-sharing';
 import { launchApp, pass, tap, tapLabel, type } from '@test/phone/app';
 import { phone } from '@test/phone/phone';
+import { aLesson } from '@test/support/catalogFixture';
 
 const BACKUP = readFileSync('src/domain/backup/__tests__/fixtures/backup-v1.json', 'utf8');
 
@@ -35,8 +40,13 @@ test('a note typed in the player survives a kill with its sheet open, and is edi
   await launchApp('/lesson/l1?t=272');
   await tap('bookmark-add');
   expect(impactAsync).toHaveBeenCalled();
+  const blockingWrite = jest.spyOn(File.prototype, 'write');
   await type('bookmark-note', 'بَّ'.repeat(205));
   expect(screen.getByText('200 من 200')).toBeOnTheScreen();
+  expect(blockingWrite).not.toHaveBeenCalled();
+  expect([...phoneFiles.values()].join()).toContain('بَّ'.repeat(200));
+  await type('bookmark-note', `بَّت${'بَّ'.repeat(199)}`);
+  expect(screen.getByTestId('bookmark-note').props.selection).toEqual({ start: 3, end: 3 });
 
   await launchApp('/lesson/l1');
   await tap('bookmarks-open');
@@ -50,6 +60,85 @@ test('a note typed in the player survives a kill with its sheet open, and is edi
   expect(rows()).toHaveLength(0);
   await tap('toast-action');
   expect(rows()[0]).toHaveTextContent(/4:27بَّ/);
+});
+
+test('a mark becomes a passage that settles on pauses, and is heard and shared without moving the place', async () => {
+  const lesson = phone.server.catalog.lessons.find(({ id }) => id === 'l1');
+  phone.server.publish({
+    lessons: [aLesson('l1', { ...lesson, soundUrl: '/media/l1-sound.json' })],
+  });
+  // Pauses of 0.4 s, at 4:31, 4:51.4 and 5:01.8.
+  phoneMedia.serve('/media/l1-sound.json', {
+    v: 1,
+    peaks: '',
+    runs: [13_550, 20, 1000, 20, 500, 20],
+  });
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const { records, playback } = await launchApp('/lesson/l1?t=272');
+  const stored = () => records.bookmarks.get().values()[0];
+  await tap('bookmark-add');
+  await tap('bookmark-kind-evidence');
+  await tap('passage-edit');
+  await pass(50);
+  expect(stored()).toMatchObject({ timeSec: 271.2, endSec: 291.6, kind: 'evidence' });
+
+  fireEvent(screen.getByTestId('passage-close-up', { includeHiddenElements: true }), 'layout', {
+    nativeEvent: { layout: { width: 367 } },
+  });
+  await pass();
+  const dragged = { x: 375, translationX: 90 };
+  act(() =>
+    fireGestureHandler(getByGestureTestId('passage-drag'), [
+      { state: State.ACTIVE, ...dragged },
+      { state: State.END, ...dragged },
+    ]),
+  );
+  await pass(50);
+  expect(stored()).toMatchObject({ timeSec: 271.2, endSec: 302 });
+  await tap('passage-share');
+  expect(share.mock.lastCall[0].message).toMatch(/\/lesson\/l1\?t=271\.2&end=302$/);
+
+  await tap('passage-listen');
+  await listen(5);
+  expect(playback.positionSec()).toBeGreaterThan(275);
+  await tap('passage-remove');
+  expect(stored()).toMatchObject({ timeSec: 271, endSec: undefined });
+  expect(records.progress.find('l1')?.positionSec ?? 272).toBe(272);
+  await tap('toast-action');
+  expect(stored()).toMatchObject({ timeSec: 271.2, endSec: 302 });
+});
+
+test("a series' notes are filtered, brought back from the deleted, and printed with their lines", async () => {
+  const { bookmarks } = await launchApp('/notebook?sectionId=s1');
+  await act(async () => {
+    const area = [{ x: 0.1, y: 0.2, width: 0.8, height: 0.05 }];
+    const lines = bookmarks.add({ page: { bookId: 'b1', page: 12, area } });
+    await bookmarks.setNote(lines.id, '<img src=x> & حاشية');
+    for (const lessonId of ['l1', 'l4']) bookmarks.add({ moment: { lessonId, timeSec: 10 } });
+    bookmarks.remove(lines.id);
+  });
+  await pass(50);
+  expect(rows()).toHaveLength(1);
+  await tap('notebook-deleted');
+  await tap('deleted-restore');
+  expect(screen.getByTestId('page-lines')).toBeOnTheScreen();
+  await tap('notebook-unwritten');
+  expect(rows()).toHaveLength(1);
+  await tap('notebook-unwritten');
+
+  const font = { localUri: 'file:///app/cache/amiri.ttf' };
+  phoneFiles.set(font.localUri, Buffer.from('font'));
+  jest.spyOn(Asset, 'fromModule').mockReturnValueOnce({ downloadAsync: async () => font } as Asset);
+  await tap('notebook-booklet');
+  await tap('booklet-share');
+  await pass(50);
+  expect(printJobs).toMatchObject([{ width: 595, height: 842 }]);
+  const [{ html }] = printJobs;
+  expect(html).toContain('&lt;img src=x&gt; &amp; حاشية');
+  expect(html).toContain(`data:image/webp;base64,${btoa('RIFF....WEBP')}`);
+  expect(html).toContain(`base64,${btoa('font')}`);
+  expect(html).not.toContain('/lesson/l4');
+  expect(sharedFiles[0].name).toBe('فوائد من كتاب التوكل.pdf');
 });
 
 test('acceptance 11: a term typed without harakat is found, and its lesson opens the player', async () => {
