@@ -11,7 +11,7 @@ import { nameFromHash, saveJson } from './mediaFiles';
 import { RECIPE } from './recipe';
 import type { PageStudy, StoredLine } from './studyPage';
 import { readLayerTexts } from './words/layerText';
-import { checkLayer, isFlawless, isSoundLayer, isUsable } from './words/soundness';
+import { checkLayer, isQuotable, isSoundLayer, isUsable } from './words/soundness';
 
 /** The files that say what is on a book's pages. */
 export interface ReadingFiles {
@@ -34,13 +34,14 @@ type PageBoxes = StoredBoxes['pages'][number];
 const textOf = ({ words }: StoredLine) => words.map(([text]) => text).join(' ');
 
 function summaryOf({ print, spread, numberOutlines, layer, isOverScan, ocr }: PageStudy) {
-  const check = checkLayer(layer.map(textOf).join('\n'), isOverScan, ocr?.sureWords ?? []);
   const read = ocr?.lines ?? [];
+  const first = read.map(textOf).join('\n');
+  const check = checkLayer(layer.map(textOf).join('\n'), isOverScan, ocr?.sureWords ?? [], first);
   const numbers = [layer, read].flatMap((lines) => numbersAtEnds(lines.map(textOf)));
   return {
     ...{ print, spread, check, wasRead: ocr !== undefined },
     signs: { numbers, outlines: numberOutlines },
-    first: read.map(textOf).join('\n'),
+    first,
     second: read.some(({ second }) => second)
       ? read.map((line) => line.second ?? textOf(line)).join('\n')
       : '',
@@ -107,7 +108,7 @@ export async function saveReading(workspace: Workspace, book: StudiedBook): Prom
   const boxesOf = async (page: number): Promise<PageBoxes> => {
     const { layer, ocr: read } = await studyOf(page);
     const check = checks[page - 1]!;
-    if (soundText && isFlawless(check)) return { page, source: 'layer', lines: layer };
+    if (soundText && isQuotable(check)) return { page, source: 'layer', lines: layer };
     if (!isUsable(check) && read?.lines.length) return { page, source: 'ocr', lines: read.lines };
     const lines = withOcrBeside(respelled(layer, mended[page - 1]!.text), read?.lines ?? []);
     // In a sound book, `layer` is what lets a page be quoted.

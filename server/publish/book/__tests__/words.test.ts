@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { inReadingOrder, textOf } from '../words/lines';
 import { inLogicalOrder } from '../words/logicalOrder';
-import { checkLayer, isSoundLayer } from '../words/soundness';
+import { checkLayer, isQuotable, isSoundLayer } from '../words/soundness';
 import { pdfOf, prepare, saveFile } from './testBooks';
 
 const placed = (texts: string[], top = 0) =>
@@ -36,6 +36,23 @@ test('harakat stay on their letters, whether they are drawn before or after them
     ]),
     word,
   );
+});
+
+test('kerned words stay apart, and a tanwin tells where a page puts its harakat', () => {
+  const [books, three] = placed(['كتب', 'ثلاثة'].map(backwards));
+  const kerned = [books, { ...three, left: books.right }];
+  assert.equal(textOf({ words: inLogicalOrder([kerned])(kerned) }), 'ثلاثة كتب');
+  assert.equal(logical(['ابًاب', 'عقّوت']), 'توقّع بابًا');
+});
+
+test('a page is not quoted if a word may be split, or its harakat a letter early', () => {
+  const quotable = (layer: string, seen = layer) => isQuotable(checkLayer(layer, false, [], seen));
+  assert.deepEqual(
+    ['هذا الطريق', 'توقّع بابًا'].map((it) => quotable(it)),
+    [true, true],
+  );
+  assert.equal(quotable('هذا الطر يق', 'هذا الطريق'), false);
+  assert.equal(quotable('توّقع الخير'), false);
 });
 
 test('columns are read one after the other, and verses across', () => {

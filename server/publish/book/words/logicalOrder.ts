@@ -8,6 +8,11 @@ const UNITS = {
   marksFirst: new RegExp(`${LEFT_TO_RIGHT_RUN.source}|.`, 'gsu'),
   marksLast: new RegExp(`${LEFT_TO_RIGHT_RUN.source}|.\\p{M}*`, 'gsu'),
 };
+/** As drawn, where harakat could only belong to the first letter, or to the last but its alef. */
+const SIGNS = {
+  marksFirst: /^\P{L}*\p{M}|^\P{L}*[اى]\p{M}*\u064B/u,
+  marksLast: /\p{M}\P{L}*$|^\P{L}*[اى]\p{L}\p{M}*\u064B/u,
+};
 const PRESENTATION_FORMS = /[\uFB50-\uFDEF\uFE70-\uFEFC]+/g;
 const [OPENING, CLOSING] = ['([{«', ')]}»'];
 /** A gap narrower than this share of a line's height is not a space. */
@@ -16,11 +21,12 @@ const NO_SPACE = 0.05;
 const count = (words: PlacedWord[], pattern: RegExp) =>
   words.filter(({ text }) => pattern.test(text)).length;
 
+/** Only harakat and punctuation join a neighbour: kerning can close the gap between two words. */
 function joinBrokenWords(words: PlacedWord[]): PlacedWord[] {
   const whole: PlacedWord[] = [];
   for (const word of words) {
     const last = whole.at(-1);
-    if (last && gapX(last, word) < NO_SPACE * heightOf(word)) {
+    if (last && count([last, word], /\p{L}/u) < 2 && gapX(last, word) < NO_SPACE * heightOf(word)) {
       whole[whole.length - 1] = { ...rectAround([last, word]), text: last.text + word.text };
     } else whole.push(word);
   }
@@ -49,7 +55,7 @@ function reverseRuns(words: PlacedWord[], against: RegExp, along: RegExp): Place
  */
 export function inLogicalOrder(page: PlacedWord[][]): (line: PlacedWord[]) => PlacedWord[] {
   const arabic = page.flat().filter(({ text }) => ARABIC.test(text));
-  const marksLast = count(arabic, /\p{M}\P{L}*$/u) > count(arabic, /^\P{L}*\p{M}/u);
+  const marksLast = count(arabic, SIGNS.marksLast) > count(arabic, SIGNS.marksFirst);
   const units = marksLast ? UNITS.marksLast : UNITS.marksFirst;
   const mirrored = [0, 1, 2, 3].filter((pair) => {
     const onRight = (bracket = '') => arabic.filter(({ text }) => text.endsWith(bracket)).length;

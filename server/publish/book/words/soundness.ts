@@ -8,6 +8,8 @@ export interface LayerCheck {
   /** The words of which OCR is sure, and how many of them the layer has. */
   sure: number;
   agreed: number;
+  /** OCR saw one word where the layer has two. */
+  hasSplitWord: boolean;
 }
 
 /** What a font's own codes turn into: controls, private and unknown letters, and glyph numbers. */
@@ -17,6 +19,11 @@ const MISPLACED = /(?:^|[^\p{L}\p{M}])\p{M}|[\u064B-\u0650]{2}|ة\p{M}*[ء-ي]|[
 /** Arabic has next to no words of one letter, so these are pieces of broken ones. */
 const FRAGMENT = /(?<=[ء-ي]\p{M}* )[ء-هي]\p{M}*(?= [ء-ي])/u;
 
+/** Were harakat a letter early, as poppler leaves some, none would end a word. */
+const FINAL_HARAKA = /\p{M}(?![\p{L}\p{M}])|\u064B\p{M}*[اى](?!\p{L})/u;
+/** poppler may take the gap after these for a space. */
+const WORDS_AT_A_GAP = /([\p{L}\p{M}]*[رزو\p{M}]) (?=([\p{L}\p{M}]+))/gu;
+
 const AGREEMENT = { usable: 0.6, soundPage: 0.85, soundBook: 0.94 };
 const SOUND_PAGES_NEEDED = 0.8;
 
@@ -24,10 +31,25 @@ export function wordsOf(text: string): string[] {
   return foldArabic(text).match(/[\p{L}]+/gu) ?? [];
 }
 
-export function checkLayer(text: string, isOverScan: boolean, sureWords: string[]): LayerCheck {
+export function checkLayer(
+  text: string,
+  isOverScan: boolean,
+  sureWords: string[],
+  seen = '',
+): LayerCheck {
+  const seenWords = new Set(wordsOf(seen));
+  const hasSplitWord = [...text.matchAll(WORDS_AT_A_GAP)].some(([, first, next]) =>
+    seenWords.has(foldArabic(`${first}${next}`)),
+  );
   const own = new Set(wordsOf(text));
   const sure = sureWords.flatMap(wordsOf);
-  return { text, isOverScan, sure: sure.length, agreed: sure.filter((it) => own.has(it)).length };
+  return {
+    text,
+    isOverScan,
+    hasSplitWord,
+    sure: sure.length,
+    agreed: sure.filter((it) => own.has(it)).length,
+  };
 }
 
 /** One word is forgiven, since OCR can be sure and wrong. */
@@ -37,9 +59,15 @@ const agrees = ({ sure, agreed }: Pick<LayerCheck, 'sure' | 'agreed'>, share: nu
 /** Whether the layer, flaws and all, is a better reading of the page than OCR's. */
 export const isUsable = (page: LayerCheck) => page.text !== '' && agrees(page, AGREEMENT.usable);
 
-export function isFlawless(page: LayerCheck): boolean {
+function isFlawless(page: LayerCheck): boolean {
   const hasFlaw = [JUNK, MISPLACED, FRAGMENT].some((flaw) => flaw.test(page.text));
   return page.text !== '' && !page.isOverScan && !hasFlaw && agrees(page, AGREEMENT.soundPage);
+}
+
+/** Whether a page of a sound book is beyond doubt. */
+export function isQuotable(page: LayerCheck): boolean {
+  const harakatAreSure = !/\p{M}/u.test(page.text) || FINAL_HARAKA.test(page.text);
+  return isFlawless(page) && harakatAreSure && !page.hasSplitWord;
 }
 
 /**
