@@ -18,13 +18,20 @@ async function download(page: Page, item: { id: string }) {
   await expect(button(page, item)).toHaveAccessibleName(/^منزَّل/);
 }
 
-/** How many files and pieces of files the browser holds. */
+/** How many recordings the browser holds, whole or not, and how many pieces of large files. */
 const stored = (page: Page) =>
   page.evaluate(`new Promise((resolve) => {
     indexedDB.open('durus-media').onsuccess = ({ target: { result: db } }) => {
       const transaction = db.transaction(['files', 'pieces']);
-      const counts = ['files', 'pieces'].map((table) => transaction.objectStore(table).count());
-      transaction.oncomplete = () => { db.close(); resolve(counts.map(({ result }) => result)); };
+      const names = transaction.objectStore('files').getAllKeys();
+      const pieces = transaction.objectStore('pieces').getAll();
+      transaction.oncomplete = () => {
+        db.close();
+        resolve([
+          names.result.filter((name) => name.includes('.mp3')).length,
+          pieces.result.filter((piece) => piece instanceof Blob).length,
+        ]);
+      };
     };
   })`);
 
