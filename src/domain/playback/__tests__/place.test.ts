@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { settle } from '@test/rules/world';
 import { aLesson } from '@test/support/catalogFixture';
 
+import { hasStudiedSince } from '../../progress/sittings';
 import { aListener, Listener } from './listener';
 
 describe('saving and resuming', () => {
@@ -299,4 +300,33 @@ test('a restored backup gives an empty player its lesson', async () => {
   const { records, state } = await aListener();
   await records.listening.patch({ lessonId: 'l2' });
   expect(state()).toMatchObject({ lessonId: 'l2', playing: false });
+});
+
+test('a closed player stays closed, and its lesson is still the one to continue', async () => {
+  const { listenAt, playback, world } = await aListener();
+  await listenAt('l2', 806);
+  playback.stop();
+  await settle();
+  const next = await world.start();
+  expect([next.state().lessonId, next.records.listening.get().lessonId]).toEqual([null, 'l2']);
+  next.playback.play('l2');
+  expect([next.playback.positionSec(), next.offered()]).toEqual([803, undefined]);
+  await settle();
+  expect((await world.start()).state().lessonId).toBe('l2');
+});
+
+test('a minute of listening since a moment is study, over any number of sittings', async () => {
+  const { playback, engine, saved, world } = await aListener();
+  playback.play('l2');
+  await engine.run(500);
+  playback.pause();
+  const stamp = new Date(world.clock.now()).toISOString();
+  for (const [sec, studied] of [[2, false], [40, false], [20, true]] as const) {
+    world.clock.advance(3600_000);
+    playback.toggle();
+    await engine.run(sec);
+    playback.pause();
+    await settle();
+    expect(hasStudiedSince(saved('l2'), stamp)).toBe(studied);
+  }
 });

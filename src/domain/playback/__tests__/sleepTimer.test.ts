@@ -130,3 +130,74 @@ test("another tab that clears the stored timer does not leave the sleeper's less
   await engine.run(901);
   expect(engine.playing).toBe(false);
 });
+
+describe('the morning after', () => {
+  async function sleptThroughAnEnding() {
+    const night = await asleep(15, 'l2', 1700 + 120);
+    await night.engine.run(901);
+    expect([night.state().lessonId, night.completedToday()]).toEqual(['l3', 1]);
+    night.world.clock.advance(8 * 3600_000);
+    return night.world.start();
+  }
+
+  test('going back to where the fade began undoes what was played to a sleeper', async () => {
+    const { playback, saved, state, completedToday } = await sleptThroughAnEnding();
+    playback.goBack();
+    await settle();
+    expect([state().lessonId, playback.positionSec(), completedToday()]).toEqual(['l2', 2420, 0]);
+    expect([saved('l2').completed, saved('l3').positionSec]).toEqual([false, 0]);
+  });
+
+  test('someone who was awake can turn the offer down, and keeps the completion', async () => {
+    const { playback, offered, saved } = await sleptThroughAnEnding();
+    playback.stayHere();
+    expect([offered(), saved('l2').completed]).toEqual([undefined, true]);
+  });
+
+  test('the offer outlasts an app that was killed in the fade', async () => {
+    const { engine, world } = await asleep(15);
+    await engine.run(800);
+    world.clock.advance(3600_000);
+    const { playback, offered, engine: next } = await world.start();
+    playback.toggle();
+    await next.run(30);
+    expect(offered().timeSec).toBe(600);
+  });
+});
+
+test('a fade that a touch cancels offers no way back', async () => {
+  const { engine, timer, offered } = await asleep(15);
+  await engine.run(700);
+  timer.noticeLearner();
+  expect(offered()).toBeUndefined();
+});
+
+test('a timer set inside its fade survives the touches of the next few seconds', async () => {
+  const { engine, timer } = await asleep('end', 'l1', 400);
+  await engine.run(2);
+  timer.noticeLearner();
+  expect(timer.remainingSec()).toBe(198);
+  await engine.run(10);
+  timer.noticeLearner();
+  expect(timer.remainingSec()).toBeUndefined();
+});
+
+test.each([false, true])('an unused "end of lesson" lapses (relaunched: %s)', async (relaunch) => {
+  const night = await asleep('end', 'l1', 100);
+  night.playback.pause();
+  await settle();
+  night.world.clock.advance(20 * 3600_000);
+  const { playback, engine, state } = relaunch ? await night.world.start() : night;
+  playback.play('l1', { atSec: 590 });
+  await engine.run(15);
+  expect(engine.heard.every(({ volume }) => volume === 1)).toBe(true);
+  expect(state()).toMatchObject({ lessonId: 'l2', playing: true });
+});
+
+test('"end of lesson" outlasts an hour for as long as the lesson plays', async () => {
+  const { engine, records, state } = await asleep('end');
+  await records.settings.patch({ speed: 0.75 });
+  engine.tickMs = 2000;
+  await engine.run(3700);
+  expect(state()).toMatchObject({ lessonId: 'l2', playing: false });
+});

@@ -96,3 +96,30 @@ test('a lesson that is downloaded while it streams goes on from the download', a
   expect(engine.uri).not.toMatch(/^http/);
   expect([engine.sec, engine.loads.length, state().interrupted]).toEqual([241, 2, false]);
 });
+
+test('offline at the end of a lesson, the next one says so, and starts with the connection', async () => {
+  const { engine, world, state, listenAt, saved } = await aListener();
+  await listenAt('l1', 597);
+  await world.setNetwork('none');
+  await engine.run(3);
+  engine.failing = true;
+  engine.report('failed');
+  await engine.run(60);
+  expect(state()).toMatchObject({ lessonId: 'l2', interrupted: true, unplayable: false });
+
+  engine.failing = false;
+  await world.setNetwork('wifi');
+  await engine.run(1);
+  expect([engine.sec, state().interrupted, saved('l1').completed]).toEqual([1, false, true]);
+});
+
+test('a file that fails while the server answers is not blamed on the connection', async () => {
+  const { engine, playback, state } = await aListener();
+  engine.failing = true;
+  playback.play('l1');
+  await engine.run(1);
+  expect(state()).toMatchObject({ interrupted: true, unplayable: true });
+  engine.failing = false;
+  playback.play('l2');
+  expect(state()).toMatchObject({ interrupted: false, unplayable: false });
+});
