@@ -88,8 +88,7 @@ export class DetourKeeper {
     way.dropRemoved();
     const before = way.detour;
     if (reason === 'switch') this.switchFrom(origin);
-    else if (scrubs) this.scrubFrom(target);
-    else this.jumpFrom(origin, target);
+    else this.seekFrom(origin, target, scrubs);
     if (distance > SHORT_MOVE_SEC || way.detour?.from !== before?.from) this.settling.restart();
     if (reason !== 'switch') way.change((detour) => touch(detour, target));
     if (reason === 'jump') way.change((detour) => markVisited(detour, target.lessonId, true));
@@ -100,22 +99,18 @@ export class DetourKeeper {
     if (!way.detour && origin && way.isRealPlace(origin)) way.begin('loose', origin);
   }
 
-  private scrubFrom(place: ReturnPoint): void {
-    const { way } = this;
-    if (this.beginFirmly(place) || way.detour) return;
-    if (way.secondOf(place) !== undefined) way.begin('loose', place);
-  }
-
-  /** Where the learner had not begun, the way back is to the place that the note's lesson had. */
-  private jumpFrom(origin: ReturnPoint | undefined, target: ReturnPoint): void {
+  /** Where the learner had not begun, the way back is to the place that the sought lesson had. */
+  private seekFrom(origin: ReturnPoint | undefined, target: ReturnPoint, scrubs: boolean): void {
     const { way } = this;
     if (origin && this.beginFirmly(origin)) return;
     const { detour } = way;
     if (detour?.kind === 'loose' && way.isRealPlace(detour.from)) {
       return way.change((loose) => ({ ...loose, kind: 'firm' }));
     }
-    if (this.beginFirmly(target) || detour) return;
-    if (origin && way.secondOf(origin)) way.begin('loose', origin);
+    if (this.beginFirmly(target) || detour || !origin) return;
+    // A link into a lesson that was never played leaves nothing behind, but a slip there does.
+    const sec = way.secondOf(origin);
+    if (sec !== undefined && (sec > 0 || scrubs)) way.begin('loose', origin);
   }
 
   /** False if a firm detour is under way already, or the place is not one that was studied. */

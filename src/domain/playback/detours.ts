@@ -25,11 +25,10 @@ export function offerOf(listening: Listening, catalog: Catalog | undefined): Off
   if (!catalog) return undefined;
   const { lessonId, detours, returnPoints } = listening;
   const detour = detours.filter(({ from }) => catalog.lesson(from.lessonId)).pop();
-  const here = returnPoints.filter((point) => point.lessonId === lessonId).pop();
-  // The lesson that a switch left resumes at its place anyway. Nothing else leads to `here`.
-  const onlySwitched = detour?.kind === 'loose' && detour.from.lessonId !== lessonId;
-  if (detour && !(here && onlySwitched)) return { point: detour.from, detour };
-  const point = here ?? returnPoints.filter((p) => comesAfter(catalog, p.lessonId, lessonId)).pop();
+  if (detour) return { point: detour.from, detour };
+  const point =
+    returnPoints.filter((here) => here.lessonId === lessonId).pop() ??
+    returnPoints.filter((ahead) => comesAfter(catalog, ahead.lessonId, lessonId)).pop();
   return point && { point };
 }
 

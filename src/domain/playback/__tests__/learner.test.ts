@@ -22,7 +22,7 @@ class Onlooker {
   studied: Spot;
   /** The learner is at the studied place, so that listening moves it along. */
   private there = true;
-  /** They have done nothing since but open another lesson, where it had stopped. */
+  /** They have done nothing since but open a lesson at a place that it already had. */
   private onlyHopped = false;
   private listenedSec = 0;
 
@@ -48,7 +48,7 @@ class Onlooker {
     if (distance < 5) return;
     // A lesson that was opened by choice is being studied, once it is past its first seconds.
     if (move === 'seek' && !this.there && this.onlyHopped && at.sec >= 10) this.studied = at;
-    this.onlyHopped = move === 'hop' && (this.there || this.onlyHopped);
+    this.onlyHopped = move !== 'seek' && (this.there || this.onlyHopped);
     if (distance > 120 || this.there) this.listenedSec = 0;
     this.there = move !== 'seek' && near(to, this.studied);
   }

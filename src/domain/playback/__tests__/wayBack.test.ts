@@ -72,6 +72,8 @@ describe('undoing a slip', () => {
     await engine.run(310);
     expect(offered()).toBeUndefined();
     playback.play('l2');
+    expect(offered().lessonId).toBe('l4');
+    playback.stayHere();
     expect(offered()).toMatchObject({ lessonId: 'l2', timeSec: 806 });
   });
 

@@ -10,11 +10,11 @@ import { nextToHear, type NextToHear } from '@/domain/progress/nextToHear';
 import { Button, ButtonFace } from '../../components/common/controls/Button';
 import { Touchable } from '../../components/common/controls/Touchable';
 import { AppText } from '../../components/common/display/AppText';
-import { IconChip } from '../../components/common/display/IconChip';
 import { Pill } from '../../components/common/display/Pill';
 import { ProgressBar } from '../../components/common/display/ProgressBar';
 import { StateView } from '../../components/common/feedback/StateView';
 import { HeroCard } from '../../components/common/layout/HeroCard';
+import { SeriesCover } from '../../components/series/SeriesCover';
 import { useCanOpen } from '../../hooks/downloads/useCanOpen';
 import { useOpenLesson } from '../../hooks/player/useOpenLesson';
 import { usePositionSec } from '../../hooks/player/usePlayback';
@@ -109,7 +109,7 @@ function LessonHero({ located, positionSec, status, action, onPress }: HeroProps
       <HeroCard>
         <Pill label={status} className="self-start" />
         <View className="flex-row items-center gap-4">
-          <IconChip icon="headphones" large />
+          <SeriesCover section={section} size={80} />
           <View className="flex-1">
             <AppText variant="title" numberOfLines={2}>
               {strings.tracks.numbered(number, lesson.title)}

@@ -6,8 +6,8 @@ import type { LessonInTrack } from '@/domain/catalog/catalog';
 
 import { IconButton } from '../../components/common/controls/IconButton';
 import { AppText } from '../../components/common/display/AppText';
-import { IconChip } from '../../components/common/display/IconChip';
 import { DownloadButton } from '../../components/downloads/DownloadButton';
+import { SeriesCover } from '../../components/series/SeriesCover';
 import { useGoBack } from '../../hooks/useGoBack';
 
 const words = strings.player;
@@ -27,7 +27,7 @@ export function PlayerHeader(props: { located?: LessonInTrack; children?: ReactN
 function LessonName({ lesson, section, track, number, count }: LessonInTrack) {
   return (
     <View className="flex-1 flex-row items-center gap-3">
-      <IconChip icon="headphones" />
+      <SeriesCover section={section} size={48} />
       <View className="flex-1">
         <AppText role="heading" variant="heading" numberOfLines={2}>
           {lesson.title}
