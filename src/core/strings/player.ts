@@ -37,7 +37,7 @@ export const player = {
   afterSleep: {
     status: 'من حيث خفت الصوت',
     action: 'تابع مما قبل النوم',
-    dismiss: 'كنت مستيقظًا',
+    dismiss: 'لم أنم، ابقَ حيث توقف الدرس',
   },
   passage: {
     name: 'مقطع من الدرس',

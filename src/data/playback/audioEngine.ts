@@ -161,6 +161,9 @@ class PhoneAudioEngine implements AudioEngine {
       this.setRate(this.rate);
       this.player.play();
       this.watch();
+      // A player that ran all through a load or a seek sends no word of starting.
+      const status = this.player.currentStatus;
+      if (activityOf(status, true) === 'playing') this.report(status);
     } catch {
       // iOS refuses during a phone call.
       this.wantsToPlay = false;

@@ -92,8 +92,9 @@ export class SleepTimer {
     const { fading, endOfLesson } = this.state.get();
     if (left === undefined || !(fading || (!endOfLesson && left <= FADE_SEC))) return;
     if (this.deps.clock.now() - this.setAtMs < GRACE_MS) return;
+    if (left <= 0) return this.runOut();
     this.cancel();
-    if (left > 0) this.woken.emit();
+    this.woken.emit();
   }
 
   /** True if the timer ends here, so that no other lesson may follow. */
@@ -142,7 +143,7 @@ export class SleepTimer {
   }
 
   private dropIfLapsed(): void {
-    if (this.state.get().endOfLesson && this.deps.clock.now() >= this.lapsesAtMs) this.cancel();
+    if (this.state.get().endOfLesson && this.deps.clock.now() >= this.lapsesAtMs) this.runOut();
   }
 
   private review(): void {
@@ -168,10 +169,15 @@ export class SleepTimer {
   }
 
   private finish(): void {
+    this.runOut(() => this.deck.pause());
+  }
+
+  /** Nobody cancelled it, so whoever heard its fade is taken to have slept. */
+  private runOut(stop?: () => void): void {
     const { fading } = this.state.get();
-    // Pausing reports the last moment heard, which must find no timer to review.
+    // Stopping reports the last moment heard, which must find no timer to review.
     this.state.patch(OFF);
-    this.deck.pause();
+    stop?.();
     if (fading) this.fadeEnded.emit({ asleep: true });
     this.cancel();
   }

@@ -36,6 +36,7 @@ class Player {
   keepsPitch = !IOS;
   hasFocus = false;
   stalled = false;
+  inCall = false;
   lockScreen?: { metadata: Record<string, string>; options: Record<string, boolean> };
   activations = 0;
   private state: 'idle' | 'loading' | 'ready' | 'ended' = 'idle';
@@ -105,6 +106,7 @@ class Player {
   }
 
   play() {
+    if (IOS && this.inCall) throw new Error('Session activation failed');
     this.hasFocus = true;
     this.setPlaying(true);
   }
@@ -161,8 +163,14 @@ class Player {
     else this.setPlaying(button === 'play');
   }
 
+  /** A call, or headphones pulled out, shows only as a pause. */
+  interrupt() {
+    this.setPlaying(false);
+  }
+
   /** iOS comes back from a call at normal speed. */
   resumeAfterCall() {
+    this.inCall = false;
     if (IOS) this.rate = 1;
     this.setPlaying(true);
   }

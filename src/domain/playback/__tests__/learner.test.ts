@@ -66,7 +66,9 @@ function aPhone() {
   const world = new Listener();
   const lessons = world.server.catalog.lessons.filter(({ id }) => id in LENGTHS);
   world.server.publish({
-    lessons: lessons.map((lesson) => aLesson(lesson.id, { ...lesson, durationSec: LENGTHS[lesson.id] })),
+    lessons: lessons.map((lesson) =>
+      aLesson(lesson.id, { ...lesson, durationSec: LENGTHS[lesson.id] }),
+    ),
   });
   return world;
 }
@@ -155,6 +157,6 @@ test('whatever the learner does, the last place really studied is current, or on
         });
       }
     }),
-    { numRuns: Number(process.env.RUNS ?? 25) },
+    { numRuns: 40 },
   );
-}, 600000);
+}, 60_000);

@@ -15,33 +15,35 @@ async function studying() {
   app.engine.tickMs = STATUS_EVERY_MS;
   const { revision } = app.playback;
   /** The stretches between seeks, as the last second of each and its volume. */
-  const rounds = () =>
-    app.engine.heard.filter(({ sec }, i, all) => (all[i + 1]?.sec ?? 0) < sec);
+  const rounds = () => app.engine.heard.filter(({ sec }, i, all) => (all[i + 1]?.sec ?? 0) < sec);
   return { ...app, revision, rounds };
 }
 
 test.each([
   ['another lesson', PASSAGE],
   ['the same lesson', { lessonId: 'l2', timeSec: 2600, endSec: 2610 }],
-])('a passage of %s stops at its end, and moves neither place nor completion', async (_, passage) => {
-  const { playback, engine, state, records, world, offered } = await studying();
-  const before = [records.progress.get().values(), records.listening.get()];
-  playback.play(passage.lessonId, { atSec: passage.timeSec, endSec: passage.endSec });
-  await engine.run(3);
-  playback.skip('back');
-  await engine.run(20);
-  await world.goTo('background');
-  expect(state().playing).toBe(false);
-  expect(engine.sec).toBeCloseTo(passage.endSec, 0);
-  expect([records.progress.get().values(), records.listening.get()]).toEqual(before);
+])(
+  'a passage of %s stops at its end, and moves neither place nor completion',
+  async (_, passage) => {
+    const { playback, engine, state, records, world, offered } = await studying();
+    const before = [records.progress.get().values(), records.listening.get()];
+    playback.play(passage.lessonId, { atSec: passage.timeSec, endSec: passage.endSec });
+    await engine.run(3);
+    playback.skip('back');
+    await engine.run(20);
+    await world.goTo('background');
+    expect(state().playing).toBe(false);
+    expect(engine.sec).toBeCloseTo(passage.endSec, 0);
+    expect([records.progress.get().values(), records.listening.get()]).toEqual(before);
 
-  playback.toggle();
-  await engine.run(1);
-  expect(engine.sec).toBeCloseTo(passage.timeSec + 1);
-  playback.leavePassages();
-  expect(state()).toMatchObject({ lessonId: 'l2', playing: false, revising: false });
-  expect([playback.positionSec(), offered()]).toEqual([803, undefined]);
-});
+    playback.toggle();
+    await engine.run(1);
+    expect(engine.sec).toBeCloseTo(passage.timeSec + 1);
+    playback.leavePassages();
+    expect(state()).toMatchObject({ lessonId: 'l2', playing: false, revising: false });
+    expect([playback.positionSec(), offered()]).toEqual([803, undefined]);
+  },
+);
 
 test.each(SPEEDS)('at %fx it repeats within 0.5 s of its ends, and never pauses', async (speed) => {
   const { playback, engine, records, revision, rounds, listened } = await studying();

@@ -321,7 +321,11 @@ test('a minute of listening since a moment is study, over any number of sittings
   await engine.run(500);
   playback.pause();
   const stamp = new Date(world.clock.now()).toISOString();
-  for (const [sec, studied] of [[2, false], [40, false], [20, true]] as const) {
+  for (const [sec, studied] of [
+    [2, false],
+    [40, false],
+    [20, true],
+  ] as const) {
     world.clock.advance(3600_000);
     playback.toggle();
     await engine.run(sec);

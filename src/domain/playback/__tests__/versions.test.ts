@@ -74,7 +74,8 @@ test('what was heard of a replaced recording does not complete the new one', asy
 
 test("1.0.0's place and way back are dated by their stamps", async () => {
   const world = new Listener();
-  const store = (key, data) => world.disk.values.set(`learner/${key}`, JSON.stringify({ v: 1, data }));
+  const store = (key, data) =>
+    world.disk.values.set(`learner/${key}`, JSON.stringify({ v: 1, data }));
   store('progress/l1', {
     lessonId: 'l1',
     positionSec: 100,

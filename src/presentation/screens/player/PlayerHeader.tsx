@@ -15,7 +15,7 @@ const words = strings.player;
 export function PlayerHeader(props: { located?: LessonInTrack; children?: ReactNode }) {
   const goBack = useGoBack();
   return (
-    <View className="min-h-[60px] flex-row items-center gap-1 px-2 py-1">
+    <View className="min-h-[60px] flex-row items-center gap-1 px-2 py-2">
       <IconButton icon="chevron-down" label={words.minimise} onPress={goBack} />
       {props.located && <LessonName {...props.located} />}
       {props.children}

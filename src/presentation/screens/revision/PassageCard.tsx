@@ -3,12 +3,15 @@ import { View } from 'react-native';
 import { formatClock } from '@/core/format/time';
 import { clamp, percentOf } from '@/core/numbers';
 import { strings } from '@/core/strings';
+import { cautionOf, kindLabel } from '@/domain/notebook/entry';
 import type { Passage } from '@/domain/playback/passage';
 
+import { MarkedLines, WithPageLabel } from '../../components/bookmarks/MarkedPage';
 import { AppText } from '../../components/common/display/AppText';
 import { Pill } from '../../components/common/display/Pill';
 import { ProgressBar } from '../../components/common/display/ProgressBar';
 import { HeroCard } from '../../components/common/layout/HeroCard';
+import { SpokenThere } from '../../components/following/SpokenThere';
 import { usePositionSec } from '../../hooks/player/usePlayback';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useCatalog } from '../../hooks/useCatalog';
@@ -23,12 +26,28 @@ export function PassageCard({ passage }: { passage: Passage }) {
   const count = useAppSelector(({ revision }) =>
     strings.outOf(String(revision.index + 1), String(revision.passages.length)),
   );
+  const [kind, caution] = mark ? [kindLabel(mark), cautionOf(mark)] : [];
   return (
     <HeroCard>
-      <Pill label={count} icon="bookmark" tint="mark" className="self-start" />
+      <View className="flex-row flex-wrap gap-2">
+        <Pill label={count} icon="bookmark" tint="mark" />
+        {kind && <Pill label={kind} />}
+        {mark?.page && (
+          <WithPageLabel mark={mark}>
+            {(label) => <Pill icon="book-open" label={strings.reader.shortPage(label)} />}
+          </WithPageLabel>
+        )}
+      </View>
       <AppText testID="revision-note" variant="reading" tone={mark?.note ? 'ink' : 'secondary'}>
         {mark?.note || words.noNote}
       </AppText>
+      {caution && (
+        <AppText variant="caption" tone="secondary">
+          {caution}
+        </AppText>
+      )}
+      {mark?.area && <MarkedLines mark={mark} />}
+      <SpokenThere moment={passage} withoutPage={Boolean(mark?.page)} />
       {located && (
         <View>
           <AppText variant="strong" numberOfLines={2}>
