@@ -207,6 +207,48 @@ test("a link's second applies once, and keys work only where nothing else wants 
   await expect(page.getByTestId('speed')).toHaveText('1.5x');
 });
 
+test('a shared passage stops at its end, repeats, and leaves the place where it was', async ({
+  page,
+  sample,
+}) => {
+  await startFirstLesson(page);
+  await page.getByTestId('skip-forward').click();
+  await page.getByTestId('play-toggle').click();
+  await expect.poll(() => storedRecords(page, 'progress')).toMatchObject([{ positionSec: expect.closeTo(34, -1) }]);
+  await openWithoutAutoplay(page, `/lesson/${sample.lesson.id}?t=570.5&end=572`);
+  await expect(page.getByTestId('position')).toHaveText('9:30');
+  const before = await storedRecords(page, 'progress');
+  await page.getByTestId('play-toggle').click();
+  await expect(page.getByTestId('passage-status')).toHaveText('انتهى المقطع');
+  await audio(page, 'paused').toBe(true);
+  await expectAccessible(page);
+
+  await page.getByTestId('passage-repeat').click();
+  await expect(page.getByTestId('passage-status')).toHaveText(/المرة [2-9]/);
+  await page.getByTestId('passage-leave').click();
+  await expect(page.getByTestId('position')).toHaveText(/^0:[23]/);
+  expect(await storedRecords(page, 'progress')).toEqual(before);
+});
+
+test("the browser's back button leaves the notebook's list, and a missing file is named", async ({
+  page,
+}) => {
+  await startFirstLesson(page);
+  await page.getByTestId('bookmark-add').click({ delay: 900 });
+  await expect.poll(() => storedRecords(page, 'bookmarks')).toHaveLength(1);
+  await page.goto('/notebook');
+  await page.getByTestId('notebook-listen').click();
+  await expect(page.getByTestId('revision-note')).toBeVisible();
+  await audio(page, 'paused').toBe(false);
+  await page.goBack();
+  await audio(page, 'paused').toBe(true);
+
+  await page.route('**/*.mp3', (route) => route.fulfill({ status: 404 }));
+  await page.getByTestId('player-open').click();
+  await page.getByTestId('next-lesson').click();
+  await expect(page.getByTestId('playback-interrupted')).toContainText('مفقود من الخادم');
+});
+
 test('the main controls show without scrolling on a small phone, upright or sideways', async ({
   page,
 }) => {
