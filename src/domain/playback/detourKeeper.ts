@@ -6,7 +6,7 @@ import { markVisited, pointsOf, touch } from './detours';
 import { revisesAfter, type Move } from './moves';
 import type { Detour } from './record';
 import type { Recording } from './recording';
-import { SKIP_SEC } from './rules';
+import { seekable, SKIP_SEC } from './rules';
 import { Settling } from './settling';
 import { NEARBY_SEC, type WayBack } from './wayBack';
 
@@ -52,11 +52,12 @@ export class DetourKeeper {
   beginFade(): void {
     const { way, deck } = this;
     const origin = this.origin();
-    if (deck.revising || !origin) return;
+    const { recording } = deck;
+    if (deck.revising || !origin || !recording) return;
     if (way.detour?.kind === 'sleep') way.accept(way.detour);
     this.settling.beginFade();
-    const timeSec = Math.floor(deck.playhead.sec);
-    way.begin('sleep', { ...origin, timeSec, version: deck.recording?.version });
+    const timeSec = Math.floor(seekable(recording, deck.playhead.sec));
+    way.begin('sleep', { ...origin, timeSec, version: recording.version });
   }
 
   endFade(asleep: boolean): void {

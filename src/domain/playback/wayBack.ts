@@ -101,18 +101,23 @@ export class WayBack {
     const { detour } = this;
     const point = detour && pointsOf(detour).find(isPassed);
     if (!detour || !point) return;
-    if (point === detour.from) return this.isRealPlace(point) ? this.undo(detour) : undefined;
+    if (point === detour.from) {
+      if (!this.isRealPlace(point)) return;
+      // Only the pill takes back what was heard in other lessons, which may have been meant.
+      this.accept(detour, detour.touched);
+      return this.unhear(point);
+    }
     // A lesson that merely followed the last is still the detour's to take back.
     if (!byChoice && !point.visited) return;
     this.change((d) => ({ ...d, touched: d.touched.filter((other) => !isPassed(other)) }));
   }
 
-  /** A lesson that was only visited for a note gets its own place back. */
+  /** A lesson that was only visited for a note gets its own place back, if it had one. */
   endVisit(lessonId: string): void {
     const points = this.listening.detours.flatMap(pointsOf);
     const visit = points.find((point) => point.lessonId === lessonId && point.visited);
     if (!visit) return;
-    this.restorePlace(visit);
+    if (visit.timeSec > 0) this.restorePlace(visit);
     this.change((detour) => markVisited(detour, lessonId, false));
   }
 

@@ -20,6 +20,8 @@ const near = (a: Spot | undefined, b: Spot) =>
 /** Someone who watches the learner, and knows nothing of the app but what its speaker plays. */
 class Onlooker {
   studied: Spot;
+  /** The end of one lesson and the opening of the next are one place. */
+  private sameAsStudied?: Spot;
   /** The learner is at the studied place, so that listening moves it along. */
   private there = true;
   /** They have done nothing since but open a lesson at a place that it already had. */
@@ -34,11 +36,18 @@ class Onlooker {
     const { at, studied } = this;
     const from = at.lesson === to.lesson ? at.sec : to.sec - TICK_SEC;
     const passes = to.lesson === studied.lesson && from < studied.sec && to.sec >= studied.sec;
+    const heardSec = (at.lesson === to.lesson ? to.sec : LENGTHS[at.lesson]) - at.sec;
     this.at = to;
-    this.listenedSec = awake ? this.listenedSec + TICK_SEC : 0;
+    this.listenedSec = awake ? this.listenedSec + heardSec : 0;
     this.there = awake && (this.there || passes || this.listenedSec >= 300);
     this.onlyHopped &&= awake;
-    if (this.there) this.studied = to;
+    if (!this.there) return;
+    this.studied = to;
+    this.sameAsStudied = at.lesson === to.lesson ? undefined : { ...at, sec: LENGTHS[at.lesson] };
+  }
+
+  isStudied(spot: Spot) {
+    return near(spot, this.studied) || near(this.sameAsStudied, spot);
   }
 
   sees(move: 'seek' | 'hop' | 'back', to: Spot) {
@@ -135,26 +144,30 @@ test('whatever the learner does, the last place really studied is current, or on
         } else {
           const file = (await app.backup.create()).content;
           const world = aPhone();
-          world.clock.set(new Date(app.world.clock.now() + 3600_000));
+          world.clock.set(new Date(app.world.clock.now() + 360_000));
           app = await start(world);
           app.playback.play(first);
-          await app.engine.run(TICK_SEC);
+          app.engine.tickMs = 1000;
+          await app.engine.run(2);
+          app.engine.tickMs = TICK_SEC * 1000;
           app.documents.picked = file;
           await app.backup.restore();
         }
         await settle();
 
         const { studied } = onlooker;
-        if (studied.sec < 10 || near(app.spot(), studied)) continue;
+        if (studied.sec < 10 || onlooker.isStudied(app.spot())) continue;
         // The tap is made on a copy of the phone, so that the learner's own day goes on.
         const copy = aPhone();
         for (const entry of app.world.disk.values) copy.disk.values.set(...entry);
         const tapped = await start(copy);
         tapped.playback.goBack();
-        expect({ studied, oneTapAway: near(tapped.spot(), studied) || tapped.spot() }).toEqual({
-          studied,
-          oneTapAway: true,
-        });
+        expect({ studied, oneTapAway: onlooker.isStudied(tapped.spot()) || tapped.spot() }).toEqual(
+          {
+            studied,
+            oneTapAway: true,
+          },
+        );
       }
     }),
     { numRuns: 40 },

@@ -154,15 +154,18 @@ describe('the morning after', () => {
     expect([offered(), saved('l2').completed]).toEqual([undefined, true]);
   });
 
-  test.each([15, 'end'] as const)('the offer outlasts a pause in the fade of %s', async (choice) => {
-    const { engine, world, timer, offered } = await asleep(choice, 'l2', 1810);
-    await engine.run(700);
-    engine.pause();
-    await settle();
-    world.clock.advance(8 * 3600_000);
-    timer.noticeLearner();
-    expect([timer.remainingSec(), offered().timeSec]).toEqual([undefined, 2410]);
-  });
+  test.each([15, 'end'] as const)(
+    'the offer outlasts a pause in the fade of %s',
+    async (choice) => {
+      const { engine, world, timer, offered } = await asleep(choice, 'l2', 1810);
+      await engine.run(700);
+      engine.pause();
+      await settle();
+      world.clock.advance(8 * 3600_000);
+      timer.noticeLearner();
+      expect([timer.remainingSec(), offered().timeSec]).toEqual([undefined, 2410]);
+    },
+  );
 
   test('the offer outlasts an app that was killed in the fade', async () => {
     const { engine, world } = await asleep(15);

@@ -5,16 +5,17 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { PALETTES } from '@/core/theme/tokens';
 import { setAudioModeAsync, speaker } from '@test/phone/__mocks__/expo-audio';
-import { launchApp, pass, setAppState, setNetwork, tap, type } from '@test/phone/app';
+import { launchApp, pass, setAppState, setNetwork, tap, tapLabel, type } from '@test/phone/app';
+import { phone } from '@test/phone/phone';
 
 const WIDTH = 300;
 const text = (testID: string) => expect(screen.getByTestId(testID));
 
 /** Audio plays and the clock runs, but no timer fires, as on Android with the screen locked. */
-async function listen(seconds: number) {
+async function listen(seconds: number, tickMs = 500) {
   await act(async () => {
-    for (let tick = 0; tick < seconds * 2; tick++) {
-      speaker.player.tick();
+    for (let tick = 0; tick < (seconds * 1000) / tickMs; tick++) {
+      speaker.player.tick(tickMs);
       await new Promise(setImmediate);
     }
   });
@@ -103,11 +104,14 @@ test('acceptance 5: a 15-minute timer fades from 10:00 and pauses at 15:00, whil
   // Back in the player, which has turned dark.
   text('position').toHaveStyle({ color: PALETTES.dark.primary });
   await setAppState('background');
-  await listen(599);
+  await listen(595, 5000);
+  await listen(4);
   expect(speaker.player.volume).toBe(1);
-  await listen(151);
+  await listen(6);
+  await listen(145, 5000);
   expect(speaker.player.volume).toBeCloseTo(0.5);
-  await listen(160);
+  await listen(140, 5000);
+  await listen(20);
   expect(speaker.player).toMatchObject({ sounding: false, currentTime: 900 });
   expect(records.settings.get().sleepTimer.endsAt).toBeNull();
   expect(screen.queryByTestId('sleep-remaining')).toBeNull();
@@ -239,4 +243,162 @@ test('a screen reader adjusts the waveform, and a finished track offers its cert
   await tap('offer-certificate');
   expect(screen.getByTestId('mini-player')).toBeOnTheScreen();
   expect(speaker.player.sounding).toBe(true);
+});
+
+const audible = () => speaker.heard.filter(({ volume }) => volume > 0);
+
+test('locked, the next lesson starts at its own place, and the player is never paused', async () => {
+  const { playback, progress, catalog } = await launchApp('/lesson/l1?t=597');
+  await act(() => progress.savePosition(catalog.current.lesson('l2'), 1000, { heard: true }));
+  await setAppState('background');
+  const pause = jest.spyOn(speaker.player, 'pause');
+  await listen(6);
+  expect(pause).not.toHaveBeenCalled();
+  expect(playback.state.get()).toMatchObject({ lessonId: 'l2', playing: true });
+  expect(audible().find(({ uri }) => uri.endsWith('l2.mp3'))).toMatchObject({ fromSec: 997 });
+});
+
+test('a slip past the end is undone from the pill, and an unmeasured waveform takes none', async () => {
+  const { records } = await launchApp('/lesson/l1?t=200');
+  act(() => fireGestureHandler(getByGestureTestId('waveform-tap'), [{ state: State.END, x: 90 }]));
+  await listen(1);
+  text('position').toHaveTextContent('3:21');
+
+  await scrubTo(700);
+  await listen(3);
+  text('undo-seek').toHaveTextContent(/3:21 من «1. مقدمة الكتاب»/);
+  text('time-left').toHaveTextContent(/المتبقي/);
+  await tap('undo-seek');
+  text('position').toHaveTextContent('3:21');
+  expect(records.progress.find('l1').completed).toBe(false);
+  expect(records.days.find('2027-01-06').lessonsCompleted).toBe(0);
+});
+
+test("in a fade, the lock screen's seek cancels the timer, and after its pause Home offers the start", async () => {
+  const { records } = await launchApp('/lesson/l1?t=100');
+  await tap('night-open');
+  await tap('sleep-end');
+  await setAppState('background');
+  await listen(250, 5000);
+  expect(speaker.player.volume).toBeLessThan(0.9);
+  await outside((player) => player.pressOnLockScreen({ seekTo: 335 }));
+  await listen(1);
+  expect([speaker.player.volume, screen.queryByTestId('sleep-remaining')]).toEqual([1, null]);
+
+  await tap('night-open');
+  await tap('sleep-end');
+  await listen(220, 5000);
+  await outside((player) => player.pressOnLockScreen('pause'));
+  expect([speaker.player.sounding, records.progress.find('l1').completed]).toEqual([false, true]);
+
+  jest.setSystemTime(Date.now() + 8 * 3600_000);
+  await setAppState('active');
+  await tapLabel('صغّر المشغّل');
+  text('continue-listening').toHaveTextContent(/من حيث خفت الصوت.*5:(3[6-9]|4[01]) من 10:00/);
+  await tap('continue-listening');
+  await listen(1);
+  expect(speaker.heard.at(-1)).toMatchObject({ toSec: expect.closeTo(340, -1), volume: 1 });
+  expect(records.progress.find('l1').completed).toBe(false);
+});
+
+test('a call, or unplugged headphones, pause the lesson with its place saved', async () => {
+  const { records } = await launchApp('/lesson/l1?t=100');
+  await tap('speed');
+  await listen(4);
+  await outside((player) => Object.assign(player, { inCall: true }).interrupt());
+  await listen(60, 5000);
+  await pass(10_000);
+  expect(speaker.player.sounding).toBe(false);
+  expect(records.progress.find('l1').positionSec).toBe(105);
+  expect(records.days.find('2027-01-06').listenSec).toBeCloseTo(4, 0);
+  if (Platform.OS === 'ios') await tap('play-toggle');
+  expect(screen.getByTestId('play-toggle')).toHaveAccessibleName('تشغيل');
+
+  await outside((player) => player.resumeAfterCall());
+  await listen(1);
+  expect(speaker.heard.at(-1).toSec).toBe(106.25);
+  expect(screen.queryByTestId('undo-seek')).toBeNull();
+});
+
+test('locked, a stream that dies between Wi-Fi and cellular carries on from its second', async () => {
+  await launchApp('/lesson/l1?t=239');
+  await listen(1);
+  await setAppState('background');
+  await setNetwork('CELLULAR');
+  await outside((player) => player.loseSource());
+  await listen(0.5);
+  expect(speaker.heard.at(-1)).toMatchObject({ fromSec: expect.closeTo(240, 0), volume: 1 });
+  expect(screen.queryByTestId('playback-interrupted')).toBeNull();
+});
+
+test('a linked passage repeats while locked, within half a second, with a silence to recite in', async () => {
+  const { records } = await launchApp('/lesson/l1?t=560.4&end=567.3');
+  for (let taps = 0; taps < 4; taps++) await tap('speed');
+  await tap('passage-silence');
+  await tap('passage-repeat');
+  await setAppState('background');
+  const pause = jest.spyOn(speaker.player, 'pause');
+  await listen(15, speaker.player.options.updateInterval);
+  const turns = speaker.heard.filter(({ toSec }, i, all) => all[i + 1]?.fromSec < toSec);
+  expect(turns.map(({ volume }) => volume)).toEqual([1, 0, 1, 0]);
+  for (const { toSec } of turns) expect(Math.abs(toSec - 567.3)).toBeLessThan(0.5);
+  expect(Math.min(...speaker.heard.map(({ fromSec }) => fromSec))).toBe(560.4);
+  expect(pause).not.toHaveBeenCalled();
+  expect([records.progress.find('l1'), records.listening.get().lessonId]).toEqual([
+    undefined,
+    null,
+  ]);
+});
+
+test('holding marks ten seconds back; the notebook plays the marks, and returns to the place', async () => {
+  const { records, playback } = await launchApp('/lesson/l1?t=100');
+  fireEvent(screen.getByTestId('bookmark-add'), 'longPress');
+  await tap('next-lesson');
+  await listen(30, 5000);
+  await tap('night-open');
+  await tap('night-bookmark');
+  expect(screen.queryByTestId('bookmark-note')).toBeNull();
+  expect(records.bookmarks.get().values()).toMatchObject([{ timeSec: 90 }, { timeSec: 20 }]);
+  act(() => playback.pause());
+
+  await launchApp('/notebook');
+  await tapLabel('استمع إلى فوائدي');
+  await setAppState('background');
+  speaker.heard = [];
+  await listen(50, 2500);
+  const starts = audible().filter(({ uri }, i, all) => uri !== all[i - 1]?.uri);
+  expect(starts.map(({ fromSec }) => fromSec).sort()).toEqual([20, 90]);
+  await setAppState('active');
+  await tap('previous-passage');
+  await tapLabel('رجوع');
+  text('mini-player').toHaveTextContent(/حقيقة التوكل0:27 من 45:10/);
+  expect(speaker.player.sounding).toBe(false);
+});
+
+test('Home agrees with the mini player, offline too, and still offers a lesson that was closed', async () => {
+  await launchApp('/lesson/l1?t=272');
+  await launchApp();
+  text('continue-listening').toHaveTextContent(/4:29 من 10:00/);
+  text('mini-player').toHaveTextContent(/4:29 من 10:00.*15/);
+  await tap('play-toggle');
+  await setNetwork('NONE');
+  text('continue-listening').not.toHaveTextContent(/يتطلب اتصالًا/);
+  await setNetwork('WIFI');
+  await tap('mini-close');
+  expect([screen.queryByTestId('mini-player'), speaker.player.sounding]).toEqual([null, false]);
+  text('continue-listening').toHaveTextContent(/مقدمة الكتاب.*4:32 من 10:00/);
+});
+
+test('the player and the lock screen name the teacher and the series, with its cover', async () => {
+  const [section] = phone.server.catalog.sections;
+  phone.server.publish({
+    sections: [{ ...section, teacher: 'الشارح', coverUrl: '/media/s1.jpg' }],
+  });
+  await launchApp('/lesson/l1');
+  text('player-series').toHaveTextContent('كتاب التوكل · الشارح');
+  expect(speaker.player.lockScreen.metadata).toMatchObject({
+    artist: 'الشارح',
+    albumTitle: 'كتاب التوكل',
+    artworkUrl: expect.stringMatching('s1.jpg'),
+  });
 });
