@@ -27,7 +27,7 @@ export const search = {
   machineRead: 'قراءة آلية: افتح الصفحة لترى نصّها',
   goOn: 'ابحث عنه في النصوص والدروس وفوائدي',
   ask: 'ابحث في كل الكتب والدروس',
-  askHint: 'يشمل ما لم تنزّله. تُرسَل كلمات بحثك وحدها، ولا تُحفَظ.',
+  askHint: 'تُرسَل كلمات بحثك وحدها، ولا تُحفَظ.',
   asking: 'جارٍ البحث في كل الكتب والدروس…',
   preparing: 'جارٍ البحث في تنزيلاتك…',
   more: 'النتائج كثيرة، وهذا بعضها. زد كلمة لتصل إلى ما تريد.',
@@ -36,8 +36,8 @@ export const search = {
   notIndexed: 'البحث في المكتبة كلها غير متاح بعد. نزّل الكتاب أو الدرس لتبحث في نصّه.',
   offline: (books: number, lessons: number) => {
     const left = [
-      ...(books > 0 ? [counted(books, nouns.book, 'oblique')] : []),
-      ...(lessons > 0 ? [counted(lessons, nouns.lesson, 'oblique')] : []),
+      ...(books > 0 ? [counted(books, nouns.book)] : []),
+      ...(lessons > 0 ? [counted(lessons, nouns.lesson)] : []),
     ];
     return `لا اتصال، فلم يشمل البحث نصّ ما لم تنزّله: ${left.join(' و')}.`;
   },

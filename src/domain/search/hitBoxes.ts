@@ -32,12 +32,16 @@ function laidOut(lines: Line[], wordsOf: (line: Line) => Word[]) {
 
 type Reading = ReturnType<typeof laidOut>;
 
-/** Where a hit lies on one of its pages: a box for each line, or none if its words are not there. */
-export function* hitBoxes(
-  { page, lines }: PageBoxes,
-  hit: PageHit,
-  query: string,
-): Steps<{ page: number; boxes: Box[] }> {
+export interface HitArea {
+  page: number;
+  /** Around its words, one for each line. There are none if the page's boxes do not have them. */
+  boxes: Box[];
+  /** The whole lines to show it in. */
+  lines: Box[];
+}
+
+/** Where a hit lies on one of its pages. */
+export function* hitBoxes({ page, lines }: PageBoxes, hit: PageHit, query: string): Steps<HitArea> {
   const sought = [
     { matcher: createMatcher(hit.letters[page - hit.page] ?? ''), offset: HANDICAP },
     { matcher: hit.letters.length === 1 ? createMatcher(query) : undefined, offset: -hit.distance },
@@ -54,15 +58,28 @@ export function* hitBoxes(
     // The first reading marks single words, so it wins wherever it fits about as well.
     if (best && best.misfit < CLOSE_ENOUGH) break;
   }
-  return { page, boxes: best ? boxesOf(best.reading, best.match) : [] };
+  const marked = best ? wordsByLine(best.reading, best.match) : new Map<Line, never[]>();
+  return {
+    page,
+    boxes: [...marked.values()].map((words) => boxAround(words.map(({ box }) => box))),
+    lines: withNeighbour([...marked.keys()], lines).map(({ box }) => box),
+  };
 }
 
-function boxesOf({ text, words }: Reading, { parts }: Match): Box[] {
+function wordsByLine({ text, words }: Reading, { parts }: Match): Map<Line, { box: Box }[]> {
   const ranges = writtenRanges(text, parts);
   const marked = words.filter((word) =>
     ranges.some(({ start, end }) => word.start < end && word.end > start),
   );
-  return [...groupBy(marked, ({ line }) => line).values()].map((line) =>
-    boxAround(line.map(({ box }) => box)),
-  );
+  return groupBy(marked, ({ line }) => line);
+}
+
+/** One line alone says little, so it is shown with the line that follows it closely, or else leads it. */
+function withNeighbour(marked: Line[], all: Line[]): Line[] {
+  const [line] = marked;
+  if (!line || marked.length > 1) return marked;
+  const at = all.indexOf(line);
+  const isClose = (other?: Line) =>
+    other && Math.abs(other.box.y - line.box.y) < 2 * line.box.height;
+  return all.filter((each) => each === line || each === [all[at + 1], all[at - 1]].find(isClose));
 }

@@ -60,9 +60,10 @@ function HitLines({ book, result }: Pick<Props, 'book' | 'result'>) {
     const timer = setTimeout(() => setSettled(true), SETTLE_MS);
     return () => clearTimeout(timer);
   }, []);
-  const boxes = useHitBoxes(book, page, settled ? result : undefined);
-  if (!boxes) return <View className="h-[40px] rounded-lg bg-well" />;
-  if (boxes.length > 0) return <PageLines book={book} page={page} boxes={boxes} />;
+  const area = useHitBoxes(book, page, settled ? result : undefined);
+  if (!area) return <View className="h-[44px] rounded-lg bg-well" />;
+  if (area.boxes.length > 0)
+    return <PageLines book={book} page={page} boxes={area.lines} marked={area.boxes} />;
   return (
     <AppText variant="caption" tone="secondary">
       {words.machineRead}

@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
 
 import type { Book } from '@/domain/catalog/schema';
-import type { Box } from '@/domain/reading/bookFiles';
-import { hitBoxes } from '@/domain/search/hitBoxes';
+import { hitBoxes, type HitArea } from '@/domain/search/hitBoxes';
 import type { PageResult } from '@/domain/search/results';
 
 import { usePageBoxes } from '../reader/useBookFiles';
@@ -13,7 +12,7 @@ export function useHitBoxes(
   book: Book,
   page: number,
   result: PageResult | undefined,
-): Box[] | undefined {
+): HitArea | undefined {
   const boxes = usePageBoxes(book, page, result !== undefined);
   const { value } = useSliced(
     useMemo(
@@ -21,5 +20,5 @@ export function useHitBoxes(
       [boxes, result],
     ),
   );
-  return value?.page === page ? value.boxes : undefined;
+  return value?.page === page ? value : undefined;
 }

@@ -105,7 +105,7 @@ function useMarkedHit(result: PageResult): void {
   const hit = result.hit();
   const isPastTurn = hit.letters.length > 1 && pagesShown[0] === hit.page + 1;
   const page = hit.page + Number(isPastTurn);
-  const boxes = useHitBoxes(book, page, result);
+  const boxes = useHitBoxes(book, page, result)?.boxes;
   const bringIntoView = useEffectEvent((marked: Box[]) => {
     // The learner may have turned on while the boxes were on their way.
     if (!isPastTurn && pagesShown.includes(page)) jumpTo({ page, boxes: marked });
