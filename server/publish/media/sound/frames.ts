@@ -70,6 +70,9 @@ export class FrameMeter {
   }
 }
 
+/** Longer frames filter faster. No longer: ffmpeg drops one where a joined file changes format. */
+export const TO_SAMPLE_RATE = `aresample=${SAMPLE_RATE},asetnsamples=4096:p=0`;
+
 /** A file that hid its length stops just past the limit. */
 const WITHIN_LIMIT = `atrim=end_sample=${(MAX_SECONDS.audio + 1) * SAMPLE_RATE}`;
 
@@ -82,9 +85,9 @@ export async function measureFrames(
   const meter = new FrameMeter();
   await runFfmpeg(
     [
-      // Long frames on one thread: handing short ones between threads costs more than filtering.
+      // Handing such small work between threads costs more than doing it.
       ...['-filter_threads', '1', ...inputOptions(file), '-map', '0:a:0'],
-      ...['-af', `asetnsamples=16384:p=0,${filter},${WITHIN_LIMIT}`],
+      ...['-af', `${filter},${WITHIN_LIMIT}`],
       ...['-flush_packets', '0', '-f', 'f32le', 'pipe:1'],
     ],
     {

@@ -6,7 +6,7 @@ import {
   FRAMES_PER_SEC,
   measureFrames,
   quantile,
-  SAMPLE_RATE,
+  TO_SAMPLE_RATE,
   type Energies,
 } from './frames';
 import { K_WEIGHTING, loudnessOf } from './loudness';
@@ -25,7 +25,7 @@ export interface Heard {
 
 export async function listenTo(file: string): Promise<Heard> {
   const filter = [
-    `aformat=sample_fmts=fltp:sample_rates=${SAMPLE_RATE}:channel_layouts=mono,asplit[a][b]`,
+    `aformat=sample_fmts=fltp:channel_layouts=mono,${TO_SAMPLE_RATE},asplit[a][b]`,
     `[a]${K_WEIGHTING}[weighted]`,
     `[b]${VOICE_BAND}[voice]`,
     '[weighted][voice]join=inputs=2:channel_layout=stereo:map=0.0-FL|1.0-FR',

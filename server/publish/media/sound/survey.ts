@@ -1,4 +1,11 @@
-import { blockMeans, measureFrames, SAMPLE_RATE, type Energies, type Frames } from './frames';
+import {
+  blockMeans,
+  measureFrames,
+  SAMPLE_RATE,
+  TO_SAMPLE_RATE,
+  type Energies,
+  type Frames,
+} from './frames';
 import { BLOCK_FRAMES, K_WEIGHTING, loudnessOf, lufsOf, SILENT_BELOW_LUFS } from './loudness';
 
 /** What a recording sounds like, once its channels are made one. */
@@ -52,7 +59,7 @@ export async function surveySound(
   channels: number,
   { sampleRate = SAMPLE_RATE, onProgress }: SurveyOptions = {},
 ): Promise<Survey> {
-  const weighted = `${stereoFilter(channels)},aresample=${SAMPLE_RATE},${K_WEIGHTING}`;
+  const weighted = `${stereoFilter(channels)},${TO_SAMPLE_RATE},${K_WEIGHTING}`;
   const frames = await measureFrames(file, weighted, onProgress);
   const { seconds, left, right, product } = frames;
   const mixed = product.map((both, at) => Math.max(0, left[at]! + right[at]! + 2 * both) / 4);
