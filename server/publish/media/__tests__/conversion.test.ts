@@ -37,7 +37,7 @@ test('real recordings publish with their true lengths', NEEDS_SHARED_DATA, async
   await site.publish();
   const lengths = {
     example: 11.36,
-    'speech-mono-24kbps': 5,
+    'speech-mono': 5,
     'speech-stereo': 5,
     'vbr-no-xing': 10.71,
     'vbr-xing': 8.91,
@@ -52,7 +52,7 @@ test('real recordings publish with their true lengths', NEEDS_SHARED_DATA, async
     const { seconds, kbps } = measureMp3(site.media(audioUrl));
     assert.ok(Math.abs(seconds - lengths[title]) <= 0.1, `${title} lasts ${seconds} s`);
     assert.equal(durationSec, Math.round(lengths[title]));
-    assert.equal(kbps, { example: 40, 'speech-mono-24kbps': 24 }[title] ?? 48);
+    assert.equal(kbps, { example: 40, 'speech-mono': 24 }[title] ?? 48);
   }
 });
 
