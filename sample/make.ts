@@ -16,6 +16,8 @@ import { filmClip, printBook, type Studio } from './parts/studio';
 import { readHeadings, TEXT_FOLDER, type Heading } from './parts/texts';
 
 const CATALOG = join(__dirname, 'catalog');
+/** A rebuild converts no recording again, and makes every other file anew. */
+const KEPT = /(catalog|media|catalog\.db|\.mp[34])$/;
 const LONG_LESSON = { title: 'كيف تدرس درسًا', seconds: 600 };
 const TRANSCRIBED = [LONG_LESSON.title, 'الورد اليومي', 'السند والمتن'];
 const LIBRARY = ['1-first-month.md', '2-questions.md'];
@@ -96,7 +98,7 @@ async function main() {
     const dataDir = join(scratch, 'data');
     await makeSource({ page: await browser.newPage(), scratch }, folder);
     // Published over the last one, whose ids learners' records hang on.
-    cpSync(CATALOG, dataDir, { recursive: true });
+    cpSync(CATALOG, dataDir, { recursive: true, filter: (file) => KEPT.test(file) });
     await publish({ folder, dataDir, sample: true, purge: true, output: { line: console.log } });
     forgetEarlierVersions(dataDir);
 

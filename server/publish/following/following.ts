@@ -22,7 +22,7 @@ import { enrichedOutline, pagesOfChapters } from './headings';
 import { LessonFiles } from './lessonFiles';
 import { SpokenTerms } from './spokenTerms';
 import { storeMediaJson } from './store';
-import { summaryLines } from './summary';
+import { PagesSummary } from './summary';
 import { typedPageFaults } from './typedPages';
 
 /** What the rest of the publish has made of each file. */
@@ -44,6 +44,7 @@ export interface Followed {
 export class Following {
   private readonly files: Map<SourceLesson, LessonFiles>;
   private readonly booksOf: Map<SourceLesson | SourceSection | undefined, SourceBook[]>;
+  private readonly pageCounts = new Map<SourceBook, Promise<number>>();
 
   constructor(
     private readonly source: Source,
@@ -77,7 +78,7 @@ export class Following {
       summary: [],
     };
     const terms = new SpokenTerms(this.source.terms, workspace);
-    const sought: FollowedLesson[] = [];
+    const summary = new PagesSummary();
     const textOf = (books: SourceBook[] = []) =>
       new CourseText(
         books.map((book) => ({ ...converted.book(book), contentHash: hashes.of(book) })),
@@ -99,14 +100,14 @@ export class Following {
         const { files, mapUrl, wordsUrl, pageRanges } = lesson;
         result.lessons.set(files.lesson, { mapUrl, wordsUrl, pageRanges });
         result.spokenTerms.set(files.lesson, await terms.in(files, wordsUrl));
-        if (pageRanges || (wordsUrl && books)) sought.push(lesson);
+        if (pageRanges || (wordsUrl && books)) summary.add(lesson);
       }
       for (const [at, book] of books?.entries() ?? []) {
         const gained = await this.enrich(text, text.volumes[at]!, followed);
         if (gained) result.books.set(book, gained);
       }
     }
-    return { ...result, summary: summaryLines(sought) };
+    return { ...result, summary: summary.lines() };
   }
 
   private async checkTypedPages(lesson: SourceLesson, books: SourceBook[], findings: Findings) {
@@ -117,11 +118,19 @@ export class Following {
       findings.notes.push({ file, cause: 'its pages are left out, since its section has no PDF' });
       return;
     }
-    const { inspectPdf } = await import('../book/inspectPdf');
-    const pageCounts = [];
-    for (const book of books) pageCounts.push((await inspectPdf(book.file)).pages);
+    const pageCounts = await Promise.all(books.map((book) => this.countPages(book)));
     const faults = typedPageFaults(typed, pageCounts).slice(0, 10);
     findings.problems.push(...faults.map((cause) => ({ file, cause })));
+  }
+
+  private countPages(book: SourceBook): Promise<number> {
+    const count = async () => {
+      const { inspectPdf } = await import('../book/inspectPdf');
+      return (await inspectPdf(book.file)).pages;
+    };
+    const pages = this.pageCounts.get(book) ?? count();
+    this.pageCounts.set(book, pages);
+    return pages;
   }
 
   private async enrich(text: CourseText, volume: Volume, lessons: FollowedLesson[]) {

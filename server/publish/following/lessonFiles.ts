@@ -26,7 +26,7 @@ const CHAPTERS_FILE = {
   howToSave: 'In Notepad, choose Save As and the encoding UTF-8.',
 };
 
-const embeddedSchema = lessonMapSchema.shape.chapters;
+const recordingSchema = z.object({ chapters: lessonMapSchema.shape.chapters, seconds: z.number() });
 const wordsRecordSchema = z.object({ wordsUrl: z.string(), bytes: z.int(), recording: z.string() });
 
 type WordsRecord = z.infer<typeof wordsRecordSchema>;
@@ -35,9 +35,10 @@ type WordsRecord = z.infer<typeof wordsRecordSchema>;
 export class LessonFiles {
   typed: TypedLine[] = [];
   embedded: LessonChapter[] = [];
-  private isEmbeddedRecorded = false;
+  private isRecordingRecorded = false;
   private length?: Promise<number>;
-  private cues?: Cue[];
+  /** Cues as JSON, off the heap: a first publish holds those of every lesson at once. */
+  private unpublished?: Buffer;
   private published?: WordsRecord;
 
   constructor(
@@ -57,16 +58,25 @@ export class LessonFiles {
   async publish({ audioUrl, durationSec }: { audioUrl: string; durationSec: number }) {
     const { workspace, hashes } = this.context;
     const { words } = this.lesson;
-    if (!this.isEmbeddedRecorded) await workspace.writeRecord(this.embeddedRecord(), this.embedded);
+    if (!this.isRecordingRecorded) {
+      this.embedded = this.embedded.filter(({ second }) => second < durationSec);
+      await workspace.writeRecord(this.recordingRecord(), {
+        chapters: this.embedded,
+        seconds: durationSec,
+      });
+    }
     if (!words) return undefined;
     if (this.published?.recording === audioUrl && this.isWhole(this.published)) {
       return this.published.wordsUrl;
     }
 
-    const cues = (this.cues ?? tidyCues(await readSubtitles(words.file)))
+    const read: Cue[] = this.unpublished
+      ? JSON.parse(this.unpublished.toString())
+      : tidyCues(await readSubtitles(words.file));
+    this.unpublished = undefined;
+    const cues = read
       .filter(({ second }) => second < durationSec)
       .map((cue) => ({ ...cue, endSec: Math.min(cue.endSec, durationSec) }));
-    this.cues = cues;
     if (cues.length === 0) return undefined;
     const file = { v: 1, cues, recording: audioUrl };
     const wordsUrl = await storeMediaJson(workspace, file);
@@ -79,7 +89,7 @@ export class LessonFiles {
 
   async cuesAt(wordsUrl: string): Promise<Cue[]> {
     const { workspace } = this.context;
-    return this.cues ?? (await readMediaJson(workspace, wordsUrl, timedWordsSchema)).cues;
+    return (await readMediaJson(workspace, wordsUrl, timedWordsSchema)).cues;
   }
 
   /** Where work on this recording with these words is remembered. */
@@ -92,14 +102,18 @@ export class LessonFiles {
     );
   }
 
-  private embeddedRecord(): string {
+  private recordingRecord(): string {
     return this.context.workspace.recordPath(this.context.hashes.of(this.lesson), 'chapters');
   }
 
   private async inspectRecording(): Promise<void> {
-    const recorded = await this.context.workspace.readRecord(this.embeddedRecord(), embeddedSchema);
-    this.isEmbeddedRecorded = recorded !== undefined;
-    this.embedded = recorded ?? (await readEmbeddedChapters(this.lesson.file));
+    const recorded = await this.context.workspace.readRecord(
+      this.recordingRecord(),
+      recordingSchema,
+    );
+    this.isRecordingRecorded = recorded !== undefined;
+    this.length = recorded && Promise.resolve(recorded.seconds);
+    this.embedded = recorded?.chapters ?? (await readEmbeddedChapters(this.lesson.file));
   }
 
   private async inspectWords(words: SourceFile, findings: Findings): Promise<void> {
@@ -108,8 +122,9 @@ export class LessonFiles {
     this.published = await workspace.readRecord(this.record('words'), wordsRecordSchema);
     if (this.published) return;
 
-    this.cues = tidyCues(await readSubtitles(words.file));
-    const last = this.cues.at(-1);
+    const cues = tidyCues(await readSubtitles(words.file));
+    this.unpublished = Buffer.from(JSON.stringify(cues));
+    const last = cues.at(-1);
     if (!last) return void findings.notes.push({ file: words.shown, cause: 'holds no words' });
     const seconds = await this.seconds();
     if (last.second <= mostSecondsOfWords(seconds)) return;

@@ -19,14 +19,23 @@ interface Props<T> {
   renderRow(entry: T, isCurrent: boolean): ReactElement;
 }
 
+type Rows = { first: number; last: number };
+
+/** Where a row lies from those in view. One that is about to scroll in counts as in view. */
+function sideOf(inView: Rows | undefined, index: number): 'up' | 'down' | undefined {
+  if (inView && index < inView.first - 1) return 'up';
+  return inView && index > inView.last + 1 ? 'down' : undefined;
+}
+
 /** Scrolls with the sound, unless the learner has scrolled the row being heard out of sight. */
 export function FollowingList<T extends Timed>({ entries, renderRow }: Props<T>) {
   const list = useRef<FlashListRef<T>>(null);
   const current = useAtPosition((second) => indexAt(entries, second));
   const [first] = useState(() => Math.max(0, current));
-  const [inView, setInView] = useState<{ first: number; last: number }>();
+  const [away, setAway] = useState<'up' | 'down'>();
   const reducedMotion = useReducedMotion();
-  const last = useRef({ current, inView, isDragging: false });
+  // Kept out of state, so that scrolling draws nothing but the new rows.
+  const seen = useRef<{ row: number; inView?: Rows; isDragging?: boolean }>({ row: current });
 
   const show = useCallback(
     (index: number, animated: boolean) =>
@@ -39,18 +48,20 @@ export function FollowingList<T extends Timed>({ entries, renderRow }: Props<T>)
   );
 
   useEffect(() => {
-    const before = last.current;
-    last.current = { ...before, current, inView };
-    if (current === before.current || before.isDragging) return;
-    const isNext = current > before.current && current - before.current <= 2;
-    if (!isNext || holds(inView, before.current)) show(current, isNext);
-  }, [current, inView, show]);
+    const { row: before, inView, isDragging } = seen.current;
+    seen.current.row = current;
+    if (current === before) return;
+    const isNext = current > before && current - before <= 2;
+    if (isDragging || (isNext && sideOf(inView, before))) setAway(sideOf(inView, current));
+    else show(current, isNext);
+  }, [current, show]);
 
   const onViewableItemsChanged = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<T>[] }) => {
       const indices = viewableItems.flatMap(({ index }) => index ?? []);
-      if (indices.length > 0)
-        setInView({ first: Math.min(...indices), last: Math.max(...indices) });
+      if (indices.length === 0) return;
+      seen.current.inView = { first: Math.min(...indices), last: Math.max(...indices) };
+      setAway(sideOf(seen.current.inView, seen.current.row));
     },
     [],
   );
@@ -68,20 +79,20 @@ export function FollowingList<T extends Timed>({ entries, renderRow }: Props<T>)
         renderItem={renderItem}
         initialScrollIndex={first}
         // The rows above were only estimated, so the first offset may be some rows out.
-        onLoad={() => first > 0 && show(last.current.current, false)}
+        onLoad={() => first > 0 && show(seen.current.row, false)}
         contentContainerStyle={PADDING}
         onViewableItemsChanged={onViewableItemsChanged}
-        onScrollBeginDrag={() => (last.current.isDragging = true)}
-        onScrollEndDrag={() => (last.current.isDragging = false)}
+        onScrollBeginDrag={() => (seen.current.isDragging = true)}
+        onScrollEndDrag={() => (seen.current.isDragging = false)}
       />
-      {!holds(inView, current) && (
+      {away && (
         <Touchable
           testID="back-to-sound"
           onPress={() => show(current, false)}
           className="absolute bottom-0 min-h-[44px] justify-center self-center"
         >
           <Pill
-            icon={current < (inView?.first ?? 0) ? 'arrow-up' : 'arrow-down'}
+            icon={`arrow-${away}`}
             label={strings.following.backToSound}
             className="border border-primary"
           />
@@ -89,9 +100,4 @@ export function FollowingList<T extends Timed>({ entries, renderRow }: Props<T>)
       )}
     </View>
   );
-}
-
-/** A row that is about to scroll in counts as in view. */
-function holds(inView: { first: number; last: number } | undefined, index: number): boolean {
-  return !inView || (index >= inView.first - 1 && index <= inView.last + 1);
 }
