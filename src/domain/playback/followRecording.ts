@@ -24,9 +24,11 @@ export function followRecording(deck: Deck, deps: Pick<Foundation, 'records' | '
       if (copyOf(download())?.path !== copyAtLoad) deck.load();
       return;
     }
+    // A held passage's ends are seconds of the audio that is playing, so that audio stays.
+    if (deck.revising) return;
     const { at } = carry(lesson, deck.playhead.exactSec(), held, recording.version);
     // Held at the end of a shorter recording, it would complete unheard.
-    deck.goTo(recording, at < recording.durationSec ? at : 0, deck.revising ? 'passage' : 'resume');
+    deck.goTo(recording, at < recording.durationSec ? at : 0, 'resume');
   }
 
   records.downloads.subscribe(follow);

@@ -1,4 +1,3 @@
-import type { Lesson } from '../catalog/schema';
 import type { Version } from '../catalog/versions';
 import type { Foundation } from '../foundation';
 import type { Moment } from '../moment';
@@ -8,17 +7,16 @@ import { Deck, type PlaybackState } from './deck';
 import { DetourKeeper } from './detourKeeper';
 import { followRecording } from './followRecording';
 import { countListeningTime } from './listeningTime';
-import type { MoveReason } from './moves';
 import { showNowPlaying } from './nowPlaying';
 import type { Passage } from './passage';
 import { PlaceKeeper } from './placeKeeper';
-import type { Recording } from './recording';
 import { Revision } from './revision';
-import { nextSpeed, resumeSecond, SKIP_SEC } from './rules';
+import { nextSpeed, SKIP_SEC } from './rules';
 import { skipSilence } from './skipSilence';
 import { SleepTimer } from './sleepTimer';
 import type { LessonMedia } from './sourceLoader';
 import { StreamRecovery } from './streamRecovery';
+import { StudiedLesson } from './studiedLesson';
 import { WayBack } from './wayBack';
 
 export type PlaybackDeps = Foundation & { audioEngine: AudioEngine; media: LessonMedia };
@@ -32,6 +30,7 @@ export class PlaybackService {
   readonly revision: Revision;
   private readonly deck: Deck;
   private readonly way: WayBack;
+  private readonly studied: StudiedLesson;
   private readonly detours: DetourKeeper;
 
   constructor(private readonly deps: PlaybackDeps) {
@@ -52,26 +51,22 @@ export class PlaybackService {
     followRecording(deck, deps);
     skipSilence(deck, deps);
     showNowPlaying(deck, deps);
+    this.studied = new StudiedLesson(deck, this.way, deps);
 
     this.sleepTimer.fadeBegan.subscribe(() => this.detours.beginFade());
     this.sleepTimer.fadeEnded.subscribe(({ asleep }) => this.detours.endFade(asleep));
-    deck.ended.subscribe((lesson) => this.advanceFrom(lesson));
+    deck.ended.subscribe((lesson) => {
+      if (deck.revising || this.sleepTimer.endWithLesson() || !deck.playing) return;
+      this.studied.advanceFrom(lesson);
+    });
     deps.audioEngine.onCommand((command) => this.obey(command));
     deps.records.settings.subscribe(() => this.applySpeed());
-    deps.catalog.state.subscribe(() => this.followCatalog());
-    let lastLessonId = this.way.listening.lessonId;
-    deps.records.listening.subscribe(({ lessonId }) => {
-      // A restored backup, or another tab, may give an idle player its lesson.
-      const changed = lessonId !== lastLessonId && lessonId !== deck.lesson?.id;
-      lastLessonId = lessonId;
-      if (changed && !deck.playing && !deck.revising) this.holdStudied();
-    });
     deps.storage.erasing.subscribe(() => {
       this.sleepTimer.forget();
       deck.drop();
     });
     this.applySpeed();
-    this.holdStudied();
+    this.studied.hold();
   }
 
   /** The exact second now. */
@@ -97,7 +92,7 @@ export class PlaybackService {
     this.sleepTimer.noticeLearner();
     const held = deck.lesson?.id === lessonId && !deck.revising;
     if (atSec !== undefined) deck.goTo(recording, atSec, 'jump');
-    else if (!held || !deck.playing) this.goToPlace(recording, held ? 'resume' : 'switch');
+    else if (!held || !deck.playing) this.studied.goToPlace(recording, held ? 'resume' : 'switch');
     this.playOn();
   }
 
@@ -117,8 +112,8 @@ export class PlaybackService {
     if (!deck.revising || !deck.recording) return;
     deck.pause();
     // Someone who came by a shared link has no lesson of their own yet, and is left with this one.
-    if (this.way.listening.lessonId === null) this.goToPlace(deck.recording, 'resume');
-    else this.holdStudied();
+    if (this.way.listening.lessonId === null) this.studied.goToPlace(deck.recording, 'resume');
+    else this.studied.hold();
   }
 
   toggle(): void {
@@ -154,7 +149,7 @@ export class PlaybackService {
     this.sleepTimer.noticeLearner();
     if (passage && sec >= passage.timeSec && sec <= passage.endSec) return this.revision.seek(sec);
     this.deck.seek(sec, passage ? 'jump' : 'scrub');
-    this.remember();
+    this.studied.remember();
   }
 
   playNeighbour(step: 1 | -1): void {
@@ -173,7 +168,7 @@ export class PlaybackService {
   goBack(): void {
     this.detours.goBack((recording, atSec) => {
       this.deck.goTo(recording, atSec, 'return');
-      this.remember();
+      this.studied.remember();
     });
   }
 
@@ -184,25 +179,7 @@ export class PlaybackService {
   private playOn(): void {
     if (this.deck.revising) return this.revision.play();
     this.deck.play();
-    this.remember();
-  }
-
-  private goToPlace(recording: Recording, reason: MoveReason): void {
-    const { deck } = this;
-    const atSec = resumeSecond(recording, this.deps.records.progress.find(recording.lesson.id));
-    // A lesson that is ready at its place must not lose its buffer to a seek.
-    const ready = deck.lesson?.id === recording.lesson.id && atSec === deck.playhead.sec;
-    if (!ready || deck.revising) deck.goTo(recording, atSec, reason);
-  }
-
-  /** Offline too: the next lesson then says that it waits for the connection, and starts with it. */
-  private advanceFrom(lesson: Lesson): void {
-    const { deck, deps } = this;
-    if (deck.revising || this.sleepTimer.endWithLesson() || !deck.playing) return;
-    const next = this.way.recordingOf(deps.catalog.current?.neighbourOf(lesson.id, 1)?.id);
-    if (!next || !deps.records.settings.get().autoAdvance) return;
-    this.goToPlace(next, 'advance');
-    this.remember();
+    this.studied.remember();
   }
 
   private obey(command: RemoteCommand): void {
@@ -216,30 +193,10 @@ export class PlaybackService {
     }
   }
 
-  private remember(): void {
-    const { lesson, revising } = this.deck;
-    if (lesson && !revising) this.way.store({ lessonId: lesson.id, closed: undefined });
-  }
-
   private applySpeed(): void {
     const { speed } = this.deps.records.settings.get();
     if (speed === this.deck.playhead.rate) return;
     this.deck.playhead.rate = speed;
     this.deps.audioEngine.setRate(speed);
-  }
-
-  /** Holds the lesson being studied, ready at its place. */
-  private holdStudied(): void {
-    const { lessonId, closed } = this.way.listening;
-    const recording = closed ? undefined : this.way.recordingOf(lessonId);
-    if (recording) this.goToPlace(recording, 'resume');
-    else if (this.deck.lesson) this.deck.close();
-  }
-
-  /** The catalog may bring the last lesson after the launch, or take away the one that is held. */
-  private followCatalog(): void {
-    const { lesson } = this.deck;
-    if (lesson && !this.deps.catalog.current?.lesson(lesson.id)) this.deck.close();
-    if (!this.deck.lesson) this.holdStudied();
   }
 }
