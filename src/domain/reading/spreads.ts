@@ -31,6 +31,7 @@ export interface PagePlace {
   spot?: Spot;
 }
 
+const ROUNDING = 0.001;
 const GUTTER = 40;
 /** Two leaves are paired where they would still fill this much of the window's height. */
 const PAIRED_HEIGHT = 0.7;
@@ -117,9 +118,8 @@ export class Spreads {
 
   /** The spread and leaf that hold a place. The page must be one of the book's. */
   find({ page, spot }: PagePlace): { spread: Spread; leaf: LaidLeaf } {
-    const [right, left] = this.leaves.filter((leaf) => leaf.page === page);
-    // A spot is a top right corner, so one at the fold belongs to the left half.
-    const half = left && spot && spot.x <= right!.window.x + 0.001 ? 1 : 0;
+    const left = this.leaves.find((leaf) => leaf.page === page && leaf.half === 1);
+    const half = left && spot && spot.x <= spotOf(left).x + ROUNDING ? 1 : 0;
     const isIt = (leaf: Leaf) => leaf.page === page && leaf.half === half;
     const spread = this.at(this.groups.findIndex((group) => group.some(isIt)))!;
     return { spread, leaf: spread.leaves.find(isIt)! };
