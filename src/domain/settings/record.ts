@@ -15,6 +15,7 @@ export const settingsSchema = z.object({
   sleepTimer: z.object({ endsAt: z.iso.datetime().nullable(), endOfLesson: z.boolean() }),
   /** The hint that a book turns with its lesson has done its work. */
   knowsFollowing: z.boolean().optional(),
+  /** Only kept from 1.0.0: each book's reading record now has its own look. */
   pageFit: z.enum(['width', 'page']),
   nightPage: z.enum(['theme', 'on', 'off']),
 });

@@ -1,5 +1,5 @@
 import { Component } from 'react';
-import { PixelRatio, Platform, View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { phone } from '../phone';
 
@@ -45,23 +45,8 @@ export default class Pdf extends Component<any> {
     if (pdfView.current === this) pdfView.current = undefined;
   }
 
-  setPage(page: number) {
-    this.sentTo = page;
-    if (this.showing !== undefined) setTimeout(() => this.arrive(page), 10);
-  }
-
   swipe(pages: number) {
     this.arrive(this.position(this.showing) + pages);
-  }
-
-  tap(xInPoints: number) {
-    const x = Platform.OS === 'android' ? xInPoints * PixelRatio.get() : xInPoints;
-    this.props.onPageSingleTap(this.position(this.showing), x, 100);
-  }
-
-  /** iOS goes back to the page that it was last sent to whenever its frame changes. */
-  resize() {
-    if (Platform.OS === 'ios') this.arrive(this.sentTo);
   }
 
   render() {

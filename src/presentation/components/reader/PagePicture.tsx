@@ -23,6 +23,8 @@ export function PagePicture({ path, zoomable, ...rest }: Props) {
       source={{ uri }}
       contentFit="fill"
       loading="eager"
+      // A download is on the disk already.
+      cachePolicy={uri.startsWith('file:') ? 'none' : 'disk'}
       draggable={false}
       allowDownscaling={!zoomable}
       style={StyleSheet.absoluteFill}

@@ -21,6 +21,8 @@ import type { PlaceControls } from './usePlace';
 const words = strings.reader;
 /** From here all the controls share one line. */
 const ONE_LINE_WIDTH = 640;
+/** Under this the page number makes room for the lesson's controls. */
+const NARROW_WIDTH = 350;
 
 /** Undefined at that end of the book. */
 export interface Turns {
@@ -43,7 +45,9 @@ export function ReaderFooter({ place, whole, chapters, printed, marks, low, ...o
   const { night, toggle: toggleNight } = useNightPage();
   const [width, setWidth] = useState(0);
   const oneLine = low || width >= ONE_LINE_WIDTH;
+  const narrow = width > 0 && width < NARROW_WIDTH;
   const { returnPage } = place;
+  const number = <PageNumber printed={printed} onPress={on.onPageNumber} />;
 
   const offers = (
     <View className={`shrink flex-row items-center ${oneLine ? 'max-w-[40%]' : ''}`}>
@@ -88,13 +92,14 @@ export function ReaderFooter({ place, whole, chapters, printed, marks, low, ...o
             onPress={on.onNext}
             testID="page-next"
           />
+          {narrow && number}
         </View>
         <View className="shrink flex-row items-center">
           <View className="shrink grow flex-row items-center">
             {oneLine && <FollowToggle />}
             <PageExplained />
           </View>
-          <PageNumber printed={printed} onPress={on.onPageNumber} />
+          {!narrow && number}
           <IconButton
             role="switch"
             aria-checked={night}

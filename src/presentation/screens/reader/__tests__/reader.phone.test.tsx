@@ -120,6 +120,8 @@ it('gives the UI thread only worklets and plain data', async () => {
     if (/^(withTiming|Easing|scheduleOnRN|onRest)$/.test(name)) return;
     const plain = Array.isArray(value) || Object.getPrototypeOf(value) === Object.prototype;
     if (!plain && !value.__workletHash) return void strays.push(name);
+    // A worklet takes what it uses when it is defined, and finds nothing of a later one.
+    if (Object.values(value.__closure ?? {}).includes(undefined)) strays.push(name);
     for (const [key, part] of Object.entries(value.__closure ?? value)) visit(part, key);
   }
   for (const testID of ['page-drag', 'page-pinch']) {
@@ -227,6 +229,23 @@ describe('the original file', () => {
     await setNetwork('WIFI');
     await tapLabel('رجوع');
     expect([drawn(), place().lastPage, pdfView.loads]).toEqual([['page-drawn-38'], 38, 1]);
+  });
+
+  it('opens offline for a book that was downloaded without its pictures', async () => {
+    const { downloads, records } = await open('/read/b1?page=37');
+    await act(() => downloads.add('book', ['b1']));
+    await pass(5000);
+    await act(() =>
+      records.downloads.update('b1', (done) => ({
+        ...done,
+        wanted: { ...done.wanted, folders: [] },
+      })),
+    );
+    await setNetwork('NONE');
+    await launchApp('/read/b1');
+    await pass(1000);
+    await pass(1000);
+    expect([drawn(), pdfView.current.showing]).toEqual([[], 37]);
   });
 
   it.each(['damaged', 3] as const)('is fetched again when it is %s', async (file) => {

@@ -61,21 +61,21 @@ class MountedOnce extends Component<Props & { reading: ReadingService }> {
     clearTimeout(this.settling);
     this.settling = setTimeout(() => {
       this.loaded = true;
-      this.watch();
+      this.keep(this.page);
     }, SETTLE_MS);
   }
 
   private onPage(page: number) {
-    if (!this.loaded || page === this.page) return;
-    const { reading, book } = this.props;
-    const isNext = Math.abs(page - (reading.resumePage(book) ?? page)) <= 1;
-    void (isNext ? reading.turnTo(book, { page }) : reading.jump(book, { page }));
-    this.page = page;
-    this.watch();
+    if (this.loaded && page !== this.page) this.keep(page);
   }
 
-  private watch() {
+  private keep(page: number) {
+    const { reading, book } = this.props;
+    const distance = Math.abs(page - (reading.resumePage(book) ?? 1));
+    if (distance > 1) void reading.jump(book, { page });
+    if (distance === 1) void reading.turnTo(book, { page });
+    this.page = page;
     this.stopWatching?.();
-    this.stopWatching = this.props.reading.watchPage(this.props.book, this.page);
+    this.stopWatching = reading.watchPage(book, page);
   }
 }

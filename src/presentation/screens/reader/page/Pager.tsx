@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -67,8 +67,10 @@ export function Pager({ book, spreads, laidOut, place, inFront, ...props }: Prop
   const element = useRef<View>(null);
   useDesktopInput(motion, element, inFront);
 
+  // A turn shows a neighbour that is there already. The next one is got ready afterwards.
+  const around = useDeferredValue(current.index);
   const expected = place.expected && spreads.find({ page: place.expected }).spread.index;
-  const indexes = new Set([current.index - 1, current.index, current.index + 1, expected ?? -1]);
+  const indexes = new Set([around - 1, around, around + 1, current.index, expected ?? -1]);
   const near = [...indexes].sort((a, b) => a - b).flatMap((index) => spreads.at(index) ?? []);
 
   const leavesOf = ({ index, leaves }: Spread) =>
@@ -103,6 +105,7 @@ export function Pager({ book, spreads, laidOut, place, inFront, ...props }: Prop
                   key={`${spread.leaves[0].page} ${spread.leaves[0].half}`}
                   {...{ spread, motion }}
                   stage={spreads.stage}
+                  opensAt={place.zoom}
                 >
                   {leavesOf(spread)}
                 </SpreadView>

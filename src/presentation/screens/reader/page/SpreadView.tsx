@@ -13,11 +13,13 @@ interface Props {
   spread: Spread;
   stage: Size;
   motion: Motion;
+  /** The zoom at rest. The neighbours take up a pinch only when it ends. */
+  opensAt: number;
   children: ReactNode;
 }
 
 /** Follows the fingers with no render. The next spread lies to the left. */
-export function SpreadView({ spread: { index, extent }, stage, motion, children }: Props) {
+export function SpreadView({ spread: { index, extent }, stage, motion, opensAt, children }: Props) {
   const { pose, leaving, position } = motion;
   const slid = useAnimatedStyle(() => ({
     transform: [{ translateX: (position.get() - index) * stage.width }],
@@ -27,7 +29,7 @@ export function SpreadView({ spread: { index, extent }, stage, motion, children 
     const own = current.index === index ? current : left?.index === index ? left : undefined;
     const { zoom, x, y } = own
       ? keepOnStage(own, extent, stage)
-      : openingPose(current.zoom, extent, stage);
+      : openingPose(opensAt, extent, stage);
     // A view is scaled about its centre.
     const translateX = x + (extent.width * (zoom - 1)) / 2;
     const translateY = y + (extent.height * (zoom - 1)) / 2;

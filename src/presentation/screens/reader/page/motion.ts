@@ -105,8 +105,11 @@ export function arrive(motion: Motion, at: SpreadPose, rect: Rect | undefined): 
   const from = motion.pose.get();
   const staysOnPage = rect !== undefined && from.index === at.index && from.zoom === at.zoom;
   const start = staysOnPage ? from : at;
-  motion.leaving.set(undefined);
   motion.pose.set(start);
-  slideTo(motion, at.index, 0);
+  // A page's marks may change the footer's height while a swipe is still sliding it in.
+  if (from.index !== at.index) {
+    motion.leaving.set(undefined);
+    slideTo(motion, at.index, 0);
+  }
   if (rect) moveTo(motion, reveal(start, rect, extent, stage), staysOnPage ? GLIDE_MS : 0);
 }
