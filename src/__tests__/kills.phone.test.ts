@@ -88,7 +88,7 @@ test(`${KILLS} kills at random points lose no confirmed bookmark or page, and no
 
   function turnPage() {
     const [book, page] = [pick(BOOKS), 1 + upTo(120)];
-    pages.tried(book.id, page, app.reading.turnTo(book, page));
+    pages.tried(book.id, page, app.reading.turnTo(book, { page }));
   }
 
   function publish() {
