@@ -26,7 +26,7 @@ export class MemoryDisk {
     const under = (prefix: string) => [...this.readable()].filter(([k]) => k.startsWith(prefix));
     const store: KeyValueStore = {
       read: async (keys) => keys.map((key) => this.readable().get(key)),
-      readPrefix: async (prefix) => under(prefix),
+      readPrefix: async (prefix, parse) => under(prefix).map(([key, value]) => [key, parse(value)]),
       change: async (keys, plan) => {
         const entries = plan(keys.map((key) => this.readable().get(key))).flat();
         this.write(entries);

@@ -92,7 +92,7 @@ test('thousands of records are read whole, in order and a few at a time', async 
   const entries = Array.from({ length: 2001 }, (_, n): [string, string] => [`kind/${n}`, `${n}`]);
   asyncStorageDisk.values = new Map(entries);
   const multiGet = jest.spyOn(AsyncStorage, 'multiGet');
-  expect(await createKeyValueStore().readPrefix('kind/')).toEqual(entries);
+  expect(await createKeyValueStore().readPrefix('kind/', String)).toEqual(entries);
   expect(Math.max(...multiGet.mock.calls.map(([keys]) => keys.length))).toBeLessThanOrEqual(250);
   multiGet.mockRestore();
 });

@@ -21,9 +21,8 @@ export function createKeyValueStore(): KeyValueStore {
   async function read(keys: string[]): Promise<(string | undefined)[]> {
     // Android answers in its own order.
     const values = new Map<string, string | null>();
-    for (let from = 0; from < keys.length; from += KEYS_PER_READ) {
-      const pairs = await AsyncStorage.multiGet(keys.slice(from, from + KEYS_PER_READ));
-      for (const [key, value] of pairs) values.set(key, value);
+    for (const part of inParts(keys)) {
+      for (const [key, value] of await AsyncStorage.multiGet(part)) values.set(key, value);
     }
     return keys.map((key) => values.get(key)?.trimEnd());
   }
@@ -47,11 +46,14 @@ export function createKeyValueStore(): KeyValueStore {
 
   return {
     read,
-    async readPrefix(prefix) {
-      const keys = await keysUnder(prefix);
-      const values = await read(keys);
-      // iOS lists a key whose file is gone: that is damage, not absence.
-      return keys.map((key, i) => [key, values[i] ?? '']);
+    async readPrefix<T>(prefix: string, parse: (value: string) => T) {
+      const entries: [string, T][] = [];
+      for (const keys of inParts(await keysUnder(prefix))) {
+        const values = await read(keys);
+        // iOS lists a key whose file is gone: that is damage, not absence.
+        keys.forEach((key, i) => entries.push([key, parse(values[i] ?? '')]));
+      }
+      return entries;
     },
     async change(keys, plan) {
       for (const stage of plan(await read(keys))) await write(stage);
@@ -61,6 +63,12 @@ export function createKeyValueStore(): KeyValueStore {
       // A phone runs one copy of the app.
     },
   };
+}
+
+function inParts(keys: string[]): string[][] {
+  return Array.from({ length: Math.ceil(keys.length / KEYS_PER_READ) }, (_, n) =>
+    keys.slice(n * KEYS_PER_READ, (n + 1) * KEYS_PER_READ),
+  );
 }
 
 function nameFullStore(failure: unknown): never {

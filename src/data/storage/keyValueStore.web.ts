@@ -3,9 +3,11 @@ import { openDB, type IDBPDatabase } from 'idb';
 import { StoreFullError, type KeyValueStore, type OutsideChange } from '@/domain/storage/ports';
 
 const TABLE = 'values';
+const PART = 1000;
 type Database = IDBPDatabase<{ [TABLE]: { key: string; value: string } }>;
 
-const keysStartingWith = (prefix: string) => IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+const keysStartingWith = (prefix: string, after?: string) =>
+  IDBKeyRange.bound(after ?? prefix, `${prefix}\uffff`, after !== undefined);
 
 /** IndexedDB, since localStorage is written late and loses saves when the browser is killed. */
 export function createKeyValueStore(): KeyValueStore {
@@ -33,12 +35,21 @@ export function createKeyValueStore(): KeyValueStore {
         const { store } = db.transaction(TABLE);
         return Promise.all(keys.map((key) => store.get(key)));
       }),
-    readPrefix: (prefix) =>
+    readPrefix: <T>(prefix: string, parse: (value: string) => T) =>
       transact(async (db) => {
         const { store } = db.transaction(TABLE);
-        const range = keysStartingWith(prefix);
-        const [keys, values] = await Promise.all([store.getAllKeys(range), store.getAll(range)]);
-        return keys.map((key, i) => [key, values[i] ?? '']);
+        const readPart = (range: IDBKeyRange) =>
+          Promise.all([store.getAllKeys(range, PART), store.getAll(range, PART)]);
+        const entries: [string, T][] = [];
+        let reading: ReturnType<typeof readPart> | undefined = readPart(keysStartingWith(prefix));
+        while (reading) {
+          const [keys, values]: [string[], string[]] = await reading;
+          // The browser reads the next part while this one is parsed.
+          reading =
+            keys.length < PART ? undefined : readPart(keysStartingWith(prefix, keys.at(-1)));
+          keys.forEach((key, i) => entries.push([key, parse(values[i] ?? '')]));
+        }
+        return entries;
       }),
     change: (keys, plan) =>
       transact(async (db) => {

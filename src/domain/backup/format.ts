@@ -65,9 +65,10 @@ export function parseBackup(text: string): BackupContent | BackupProblem {
   if (!versions) return 'damaged';
   if (Object.entries(versions).some(isLater)) return 'newer';
   try {
-    const lists = listsOf((name) =>
-      name in versions ? readKind(name, versions[name], file[name]) : [],
-    );
+    const lists = listsOf((name) => {
+      const version = versions[name];
+      return version ? readKind(name, version, file[name]) : [];
+    });
     return { ...lists, setAside: setAsideSchema.parse(file.setAside) };
   } catch {
     return 'damaged';
@@ -86,18 +87,12 @@ function isLater([name, version]: [string, number]): boolean {
 }
 
 /** Throws unless every record is sound. */
-function readKind(name: KindName, version: unknown, held: unknown): object[] {
+function readKind(name: KindName, version: number, held: unknown): object[] {
   const { backup, defaults, ...format } = kindNamed(name);
   return (defaults ? [held] : z.array(z.unknown()).parse(held)).map((data) => {
-    const { record } = upgradeRecord(format, version, data);
-    if (
-      !record ||
-      !backup ||
-      !ID.test(backup.idOf(record)) ||
-      backup.isBelievable?.(record) === false
-    ) {
-      throw new Error(`A record of ${name} is damaged.`);
-    }
+    const record = upgradeRecord(format, version, data);
+    const isSound = ID.test(backup?.idOf(record) ?? '') && backup?.isBelievable?.(record) !== false;
+    if (!isSound) throw new Error(`A record of ${name} is damaged.`);
     return record;
   });
 }

@@ -32,10 +32,11 @@ class Lists {
   change(mark: Mark, action: 'add' | 'delete'): void {
     const ownerId = mark[this.owner];
     if (ownerId === null) return;
-    const members = this.lists.get(ownerId)?.members ?? new Set();
-    members[action](mark);
-    if (members.size > 0) this.lists.set(ownerId, { members });
-    else this.lists.delete(ownerId);
+    let list = this.lists.get(ownerId);
+    if (!list) this.lists.set(ownerId, (list = { members: new Set() }));
+    list.members[action](mark);
+    list.sorted = undefined;
+    if (list.members.size === 0) this.lists.delete(ownerId);
   }
 }
 

@@ -5,7 +5,7 @@ import { isUnwritten, kindOf, type MarkKind } from '../bookmarks/record';
 import type { Unsubscribe } from '../observable';
 import type { Clock } from '../ports';
 import { createMatcher } from '../search/matching/matcher';
-import { marksIn, type NotebookGroup } from './arrange';
+import type { NotebookGroup } from './arrange';
 
 const SPELLED_AT_A_TIME = 300;
 
@@ -32,8 +32,9 @@ export function filterNotebook(
 ): NotebookGroup[] {
   const matcher = createMatcher(typed);
   // Punctuation alone is no word, and is looked for as it is.
+  const signs = typed.trim();
   const hasTyped = (mark: Mark) =>
-    matcher ? matcher.inWriting(spelledNote(mark)) : mark.note.includes(typed.trim());
+    matcher ? matcher.inWriting(spelledNote(mark)) : mark.note.includes(signs);
   const passes = (mark: Mark) =>
     (!bookId || mark.bookId === bookId) &&
     (!kind || kindOf(mark) === kind) &&
@@ -55,8 +56,12 @@ export function filterNotebook(
 }
 
 export function countMarks(groups: readonly NotebookGroup[], scope: Scope) {
-  const marks = marksIn(filterNotebook(groups, scope));
-  return { all: marks.length, unwritten: marks.filter(isUnwritten).length };
+  const counts = { all: 0, unwritten: 0 };
+  for (const { marks } of filterNotebook(groups, scope)) {
+    counts.all += marks.length;
+    counts.unwritten += marks.filter(isUnwritten).length;
+  }
+  return counts;
 }
 
 /** Spells the notes ahead of the first search, a few at a time, so that the screen stays lively. */

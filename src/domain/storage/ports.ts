@@ -5,7 +5,8 @@ export class StoreFullError extends Error {}
 
 export interface KeyValueStore {
   read(keys: string[]): Promise<(string | undefined)[]>;
-  readPrefix(prefix: string): Promise<[key: string, value: string][]>;
+  /** Values are parsed as they arrive, so that thousands of them never hold up the screen at once. */
+  readPrefix<T>(prefix: string, parse: (value: string) => T): Promise<[key: string, value: T][]>;
   /**
    * Reads `keys` and writes what `plan` makes of them, with no other tab's write in between.
    * The plan is a list of stages, and no stage is stored unless those before it were.

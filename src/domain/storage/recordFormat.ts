@@ -26,29 +26,22 @@ export interface RecordKind<T> extends RecordFormat<T> {
 }
 
 /** `later` is sound, but of a version that only a later release can read. */
-export type Problem = 'damaged' | 'later';
-export type Decoded<T> =
-  { record: T; problem?: undefined } | { record?: undefined; problem: Problem };
+export interface Unreadable {
+  record?: undefined;
+  problem: 'damaged' | 'later';
+  text: string;
+}
+
+export type Decoded<T> = { record: T; problem?: undefined } | Unreadable;
 
 export function versionOf({ migrations }: RecordFormat<unknown>): number {
   return migrations.length + 1;
 }
 
-export function upgradeRecord<T>(
-  format: RecordFormat<T>,
-  version: unknown,
-  data: unknown,
-): Decoded<T> {
-  const damaged: Decoded<T> = { problem: 'damaged' };
-  if (typeof version !== 'number' || !Number.isInteger(version) || version < 1) return damaged;
-  if (version > versionOf(format)) return { problem: 'later' };
-  try {
-    const steps = format.migrations.slice(version - 1);
-    const upgraded = steps.reduce((old, migrate) => migrate(old as never), data);
-    return { record: format.schema.parse(upgraded) };
-  } catch {
-    return damaged;
-  }
+/** Throws unless it is a sound record of that version. */
+export function upgradeRecord<T>(format: RecordFormat<T>, version: number, data: unknown): T {
+  const steps = format.migrations.slice(version - 1);
+  return format.schema.parse(steps.reduce((old, migrate) => migrate(old as never), data));
 }
 
 export function encodeRecord<T>(format: RecordFormat<T>, data: T): string {
@@ -57,10 +50,12 @@ export function encodeRecord<T>(format: RecordFormat<T>, data: T): string {
 
 export function decodeRecord<T>(format: RecordFormat<T>, text: string): Decoded<T> {
   try {
-    const { v, data } = JSON.parse(text) as { v: unknown; data: unknown };
-    return upgradeRecord(format, v, data);
+    const { v, data } = JSON.parse(text) as { v: number; data: unknown };
+    if (!Number.isInteger(v) || v < 1) return { problem: 'damaged', text };
+    if (v > versionOf(format)) return { problem: 'later', text };
+    return { record: upgradeRecord(format, v, data) };
   } catch {
-    return { problem: 'damaged' };
+    return { problem: 'damaged', text };
   }
 }
 

@@ -12,7 +12,8 @@ import {
   asideEntry,
   decodeRecord,
   LEARNER_PREFIX,
-  type Problem,
+  type Decoded,
+  type Unreadable,
   type RecordKind,
 } from './recordFormat';
 import { readStandIn, recoverFromMirror, salvageRecord } from './salvage';
@@ -35,6 +36,8 @@ interface Deps {
   /** Gives up cached data, so that a learner's record fits in a full store. */
   makeRoom(): Promise<void>;
 }
+
+type Found<T> = [key: string, decoded: Decoded<T> | undefined];
 
 const HEALTHY: StorageHealth = {
   unsaved: false,
@@ -83,8 +86,9 @@ export class RecordStore implements CollectionHost {
 
   load<T>(collection: Collection<T>): Promise<void> {
     return this.inTurn(async () => {
-      const entries = await this.deps.store.readPrefix(collection.prefix);
-      collection.receive(await this.decode(collection.kind, entries), true);
+      const { prefix, kind } = collection;
+      const found = await this.deps.store.readPrefix(prefix, (text) => decodeRecord(kind, text));
+      collection.receive(await this.usable(kind, found), true);
     });
   }
 
@@ -111,7 +115,7 @@ export class RecordStore implements CollectionHost {
   /** The text of every record that could not be read, by where it is kept. */
   async readSetAside(): Promise<[key: string, text: string][]> {
     const later = [...this.laterTexts].map(([key, text]) => asideEntry(key, text));
-    return [...new Map([...(await this.deps.store.readPrefix(ASIDE_PREFIX)), ...later])];
+    return [...new Map([...(await this.deps.store.readPrefix(ASIDE_PREFIX, String)), ...later])];
   }
 
   dismissNotices(): void {
@@ -159,28 +163,26 @@ export class RecordStore implements CollectionHost {
     );
   }
 
-  private async decode<T>(kind: RecordKind<T>, entries: Entry[]) {
+  private async usable<T>(kind: RecordKind<T>, found: Found<T>[]) {
     const records: [string, T | undefined][] = [];
-    for (const [key, text] of entries) {
+    for (const [key, decoded] of found) {
       this.laterTexts.delete(key);
-      if (text === undefined) {
-        records.push([key, undefined]);
-      } else {
-        const { record, problem } = decodeRecord(kind, text);
-        records.push([key, problem ? await this.replacement(kind, [key, text], problem) : record]);
-      }
+      records.push([
+        key,
+        decoded?.problem ? await this.replacement(kind, key, decoded) : decoded?.record,
+      ]);
     }
     return records;
   }
 
   /** What to show in place of a record that cannot be read. */
-  private async replacement<T>(kind: RecordKind<T>, entry: [string, string], problem: Problem) {
+  private async replacement<T>(kind: RecordKind<T>, key: string, { problem, text }: Unreadable) {
     if (problem === 'later') {
-      this.laterTexts.set(...entry);
+      this.laterTexts.set(key, text);
       this.health.patch({ later: true });
-      return readStandIn(this.deps.store, kind, entry[0]);
+      return readStandIn(this.deps.store, kind, key);
     }
-    const { record, isNew } = await salvageRecord(this.deps, kind, entry);
+    const { record, isNew } = await salvageRecord(this.deps, kind, [key, text]);
     if (isNew) this.health.patch({ setAside: this.health.get().setAside + 1 });
     return record;
   }
@@ -196,8 +198,11 @@ export class RecordStore implements CollectionHost {
         const keys = change.keys.filter((key) => key.startsWith(collection.prefix));
         if (keys.length === 0) continue;
         const values = await this.deps.store.read(keys);
-        const entries = keys.map((key, i): Entry => [key, values[i]]);
-        collection.receive(await this.decode(collection.kind, entries));
+        const found = keys.map((key, i): Found<unknown> => {
+          const text = values[i];
+          return [key, text === undefined ? undefined : decodeRecord(collection.kind, text)];
+        });
+        collection.receive(await this.usable(collection.kind, found));
       }
     });
   }
