@@ -1,11 +1,14 @@
 import { parseBackup } from '@/domain/backup/format';
 import { collectionOf, KIND_NAMES, kindNamed } from '@/domain/learnerRecords';
+import { versionOf } from '@/domain/storage/recordFormat';
 import { World } from '@test/rules/world';
 
-// What 1.0.0's own code wrote on a phone. It must open whole in every later release.
+// What each release's own code wrote. It must open whole in every later release.
 import BACKUP_V1 from './fixtures/backup-v1.json';
+import BACKUP_V2 from './fixtures/backup-v2.json';
 import MIRROR_V1 from './fixtures/mirror-v1.json';
 import RECORDS_V1 from './fixtures/records-v1.json';
+import RECORDS_V2 from './fixtures/records-v2.json';
 import STORE_V1 from './fixtures/store-v1.json';
 
 const MIRRORED_V1 = Object.fromEntries(
@@ -62,6 +65,25 @@ test("1.0.0's backup opens with all that it held", () => {
     );
   }
   expect(opened).toMatchObject({ setAside: BACKUP_V1.setAside });
+});
+
+test('the second formats open with all that they held, and none is newer than its fixture', async () => {
+  const { records } = await openFixture(RECORDS_V2);
+  const versions = {};
+  for (const [key, text] of Object.entries(RECORDS_V2)) {
+    const [, name, id] = key.split('/');
+    const { v, data } = JSON.parse(text);
+    versions[name] = v;
+    expect({ [key]: collectionOf(records, name).find(id) }).toMatchObject({ [key]: data });
+  }
+  expect(versions).toEqual(
+    Object.fromEntries(KIND_NAMES.map((name) => [name, versionOf(kindNamed(name))])),
+  );
+
+  const opened = parseBackup(JSON.stringify(BACKUP_V2));
+  for (const name of Object.keys(BACKUP_V2.versions)) {
+    expect(opened[name]).toMatchObject([BACKUP_V2[name]].flat());
+  }
 });
 
 test("the catalog's cache at version 1 opens with no server", async () => {
