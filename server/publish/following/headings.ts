@@ -1,4 +1,10 @@
-import { turnAt, type LessonChapter, type LessonMap } from '@/domain/following/lessonMap';
+import { foldArabic } from '@/core/text/fold';
+import {
+  pageRangesOf,
+  turnAt,
+  type LessonChapter,
+  type LessonMap,
+} from '@/domain/following/lessonMap';
 import type { BookOutline, Line } from '@/domain/reading/bookFiles';
 
 import { toLetters } from './align/letters';
@@ -59,30 +65,41 @@ export function pagesOfChapters(
   { turns, lines, chapters }: LessonMap,
   typed: readonly TypedLine[],
 ) {
+  const ranges = pageRangesOf(turns);
   const sightings = [...turns, ...lines].sort((a, b) => a.second - b.second);
   return chapters.flatMap(({ second, title }, at) => {
     const until = Math.min(second + ANNOUNCED_SEC, chapters[at + 1]?.second ?? Infinity);
     const seen = typed.some((line) => line.page && line.second === second)
       ? turnAt({ turns }, second)
       : sightings.find((it) => it.second >= second && it.second < until);
-    return seen ? { title, bookId: seen.bookId, page: seen.page } : [];
+    const range = ranges.find(({ bookId }) => bookId === seen?.bookId);
+    return seen && range
+      ? { title, bookId: seen.bookId, page: seen.page, lastPage: range.last }
+      : [];
   });
 }
 
 /** A poor outline with the chapters that lessons name. Undefined where it gains nothing. */
-export function enrichedOutline(outline: BookOutline, named: Heading[]): BookOutline | undefined {
+export function enrichedOutline(
+  outline: BookOutline,
+  named: Omit<Entry, 'depth'>[],
+): BookOutline | undefined {
   const own = outline.chapters;
   const enough = Math.max(POOR_OUTLINE.entries, outline.aspects.length / POOR_OUTLINE.pagesAnEntry);
   if (own.filter(namesAChapter).length >= enough) return undefined;
 
-  const known = new Set(own.map(({ title }) => toLetters(title)));
-  const added = named.flatMap(({ title, page }) => {
-    const key = toLetters(title) + title.replace(/\P{N}/gu, '');
-    if (known.has(key)) return [];
-    known.add(key);
-    // Beside the entry before it, so that none of the book's own becomes its child.
-    return { title, page, depth: own.filter((entry) => entry.page <= page).at(-1)?.depth ?? 0 };
-  });
+  const known = new Set(own.map(({ title }) => foldArabic(title)));
+  const added: Entry[] = [];
+  for (const { title, page, lastPage } of named) {
+    const before = added.at(-1);
+    // A chapter that takes two lessons is named in both.
+    if (before && foldArabic(before.title) === foldArabic(title)) before.lastPage = lastPage;
+    else if (!known.has(foldArabic(title))) {
+      // Beside the entry before it, so that none of the book's own becomes its child.
+      const depth = own.filter((entry) => entry.page <= page).at(-1)?.depth ?? 0;
+      added.push({ title, page, depth, lastPage });
+    }
+  }
   if (added.length === 0) return undefined;
   return { ...outline, chapters: [...own, ...added].sort((a, b) => a.page - b.page) };
 }

@@ -6,7 +6,15 @@ import type { Book } from '../catalog/schema';
 export const bookOutlineSchema = z.object({
   v: z.literal(1),
   /** In reading order; `depth` counts from 0 and `page` from 1. */
-  chapters: z.array(z.object({ title: z.string(), page: z.int().positive(), depth: z.int() })),
+  chapters: z.array(
+    z.object({
+      title: z.string(),
+      page: z.int().positive(),
+      depth: z.int(),
+      /** Of one that a lesson names: nothing is known of the pages after that lesson's. */
+      lastPage: z.int().optional(),
+    }),
+  ),
   /** The printed label of each page, or null where the PDF has none. */
   labels: z.array(z.string()).nullable(),
   /** Width ÷ height of each page as displayed, after its rotation. */

@@ -6,6 +6,7 @@ export type Chapter = BookOutline['chapters'][number];
 export function chapterAt(chapters: readonly Chapter[], page: number): Chapter | undefined {
   let current: Chapter | undefined;
   for (const chapter of chapters) {
+    if (page > (chapter.lastPage ?? page)) continue;
     if (chapter.page <= page && chapter.page >= (current?.page ?? 0)) current = chapter;
   }
   return current;

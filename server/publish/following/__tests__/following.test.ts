@@ -109,7 +109,7 @@ test('typed chapters win over embedded ones, and a poor outline gains those with
   ]);
   assert.deepEqual(lessons[1].pageRanges, [{ bookId: book.id, first: 2, last: 3 }]);
   assert.deepEqual(bookOutlineSchema.parse(json(site, book.outlineUrl)).chapters, [
-    { title: 'باب الطهارة', page: 2, depth: 0 },
+    { title: 'باب الطهارة', page: 2, depth: 0, lastPage: 3 },
   ]);
 });
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { aBook, aLesson } from '../../../../test/support/catalogFixture';
+import { chapterAt } from '../../reading/chapters';
 import { explanationOfLine, explanationsOf, lessonsNear, mainExplanation } from '../explanations';
 import { mapInCopies, wordsInCopy } from '../inCopies';
 import { lessonMapSchema, linesAt, pageRangesOf, turnAt } from '../lessonMap';
@@ -118,4 +119,15 @@ test('terms are found as whole words, with what is joined to them', () => {
     new TermFinder(terms).find(text).map(({ start, end }) => text.slice(start, end));
   expect(found('وبالتوكل، وللتوكّلِ حسن الظن')).toEqual(['وبالتوكل', 'وللتوكّلِ', 'حسن الظن']);
   expect(found('ما ورد عن المتوكل في مسند، والسند')).toEqual(['والسند']);
+});
+
+test("a chapter that a lesson names does not reach past that lesson's pages", () => {
+  const chapters = [
+    { title: 'بداية الكتاب', page: 9, depth: 0 },
+    { title: 'باب العلم', page: 34, depth: 0, lastPage: 37 },
+  ];
+  expect([37, 38].map((page) => chapterAt(chapters, page).title)).toEqual([
+    'باب العلم',
+    'بداية الكتاب',
+  ]);
 });

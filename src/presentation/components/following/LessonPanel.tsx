@@ -18,10 +18,11 @@ type Tab = keyof typeof words.tabs;
 interface Props {
   lesson: Lesson;
   first?: Tab;
+  onChoose?(): void;
 }
 
 /** The learner's bookmarks and, where the lesson has them, its chapters and its words. */
-export function LessonPanel({ lesson, first = 'marks' }: Props) {
+export function LessonPanel({ lesson, first = 'marks', onChoose }: Props) {
   const { map } = useLessonMap(lesson);
   const { wordsUrl } = useLessonFiles(lesson);
   const [chosen, setChosen] = useState(first);
@@ -41,7 +42,10 @@ export function LessonPanel({ lesson, first = 'marks' }: Props) {
             testID: `${value}-tab`,
           }))}
           value={tab}
-          onChange={setChosen}
+          onChange={(value) => {
+            setChosen(value);
+            onChoose?.();
+          }}
         />
       )}
       {tab === 'marks' && (

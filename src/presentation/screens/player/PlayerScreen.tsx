@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -57,10 +58,11 @@ function Player({ located, compact }: { located: LessonInTrack; compact: boolean
   const { lesson, track } = located;
   const { bottom } = useSafeAreaInsets();
   const passage = useAppSelector(({ revision }) => revision.passage);
+  const scroll = useRef<ScrollView>(null);
   // What comes and goes takes its room from the panel, so that no button moves under a finger.
   return (
     <View className="flex-1" style={{ paddingBottom: bottom }} {...PLAYER_CONTROLS}>
-      <ScrollView contentContainerClassName="grow gap-3 px-4 pt-1">
+      <ScrollView ref={scroll} contentContainerClassName="grow gap-3 px-4 pt-1">
         <PlayerCard lesson={lesson}>
           <WhereInLesson lesson={lesson} />
         </PlayerCard>
@@ -68,9 +70,10 @@ function Player({ located, compact }: { located: LessonInTrack; compact: boolean
         <FollowingHint lesson={lesson} />
         <InterruptionNotice />
         <CertificateOffer track={track} />
-        <View className="min-h-[200px] grow">
+        <View className="min-h-[250px] grow">
           <View style={StyleSheet.absoluteFill}>
-            <LessonPanel lesson={lesson} />
+            {/* On a small phone the panel lies partly below the fold. */}
+            <LessonPanel lesson={lesson} onChoose={() => scroll.current?.scrollToEnd()} />
           </View>
         </View>
       </ScrollView>
