@@ -11,10 +11,12 @@ Makes the catalog match FOLDER, which holds any of:
   tracks/<track>/<section>/<lesson>.mp3   books/<book>.pdf   videos/<clip>.mp4   glossary.csv
 
   --data DIR         Where the catalog is kept (default: DATA_DIR, or ./data)
-  --dry-run          Check the folder and print its order, without changing anything
-  --allow-removals   Remove from the catalog what is no longer in the folder, and accept a
-                     recording that has lost more than half of its length
-  --no-ocr           Do not read the pages of books by OCR, which is slow
+  --dry-run          Print the folder's order, its problems and what would change; write nothing
+  --allow-removals   Remove from the catalog what is no longer in the folder. Also accept a
+                     recording that has lost over half of its length, or that was renamed
+                     without its transcript, timed words, chapters or glossary links
+  --no-ocr           Do not read the pages of books by OCR. It is slow, but without it scans
+                     cannot be searched or followed, and no book's text can be copied
   --purge            Delete withdrawn media now, not in ${GRACE_DAYS} days, and print its URLs`;
 
 const DISK_FULL =
