@@ -4,6 +4,8 @@ import { version } from './package.json';
 
 const APP_ID = 'org.durus.app';
 const GREEN = '#2E7D32';
+/** Google Play takes an update only under a higher number: 1.1.0 is 10100. */
+const VERSION_CODE = version.split('.').reduce((code, part) => code * 100 + parseInt(part, 10), 0);
 
 /** Gradle merges these in from libraries under expo-notifications and expo-application. */
 const MERGED_PERMISSIONS = [
@@ -53,6 +55,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode: VERSION_CODE,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/glyph.png',
