@@ -143,7 +143,8 @@ test('the number, slider, outline and search each lead to a page', async ({ page
   await expect(page.getByTestId('page-text')).toContainText('الفتور');
   await page.getByTestId('contents-outline').click();
   await expectAccessible(page);
-  await page.getByTestId('chapter').filter({ hasText: 'الخاتمة' }).click();
+  await page.getByTestId('outline-filter').fill('خاتمه');
+  await page.getByTestId('chapter').click();
   await expect(drawn(page, 41)).toBeVisible();
   await expect(page.getByTestId('page-return')).toContainText('ص 35');
 
