@@ -3,6 +3,8 @@ import { Platform } from 'react-native';
 
 import { StoreFullError, type Entry, type KeyValueStore } from '@/domain/storage/ports';
 
+import { inParts } from './inParts';
+
 /** iOS keeps every value up to this length in one file, which it rewrites whole on each change. */
 const IOS_SHARED_FILE_LIMIT = 1024;
 /** `multiGet` compares every key with every other, on the thread that draws the app. */
@@ -21,7 +23,7 @@ export function createKeyValueStore(): KeyValueStore {
   async function read(keys: string[]): Promise<(string | undefined)[]> {
     // Android answers in its own order.
     const values = new Map<string, string | null>();
-    for (const part of inParts(keys)) {
+    for (const part of inParts(keys, KEYS_PER_READ)) {
       for (const [key, value] of await AsyncStorage.multiGet(part)) values.set(key, value);
     }
     return keys.map((key) => values.get(key)?.trimEnd());
@@ -48,7 +50,7 @@ export function createKeyValueStore(): KeyValueStore {
     read,
     async readPrefix<T>(prefix: string, parse: (value: string) => T) {
       const entries: [string, T][] = [];
-      for (const keys of inParts(await keysUnder(prefix))) {
+      for (const keys of inParts(await keysUnder(prefix), KEYS_PER_READ)) {
         const values = await read(keys);
         // iOS lists a key whose file is gone: that is damage, not absence.
         keys.forEach((key, i) => entries.push([key, parse(values[i] ?? '')]));
@@ -63,12 +65,6 @@ export function createKeyValueStore(): KeyValueStore {
       // A phone runs one copy of the app.
     },
   };
-}
-
-function inParts(keys: string[]): string[][] {
-  return Array.from({ length: Math.ceil(keys.length / KEYS_PER_READ) }, (_, n) =>
-    keys.slice(n * KEYS_PER_READ, (n + 1) * KEYS_PER_READ),
-  );
 }
 
 function nameFullStore(failure: unknown): never {

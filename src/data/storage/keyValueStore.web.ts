@@ -2,12 +2,13 @@ import { openDB, type IDBPDatabase } from 'idb';
 
 import { StoreFullError, type KeyValueStore, type OutsideChange } from '@/domain/storage/ports';
 
+import { inParts } from './inParts';
+
 const TABLE = 'values';
-const PART = 1000;
+const KEYS_PER_READ = 1000;
 type Database = IDBPDatabase<{ [TABLE]: { key: string; value: string } }>;
 
-const keysStartingWith = (prefix: string, after?: string) =>
-  IDBKeyRange.bound(after ?? prefix, `${prefix}\uffff`, after !== undefined);
+const keysStartingWith = (prefix: string) => IDBKeyRange.bound(prefix, `${prefix}\uffff`);
 
 /** IndexedDB, since localStorage is written late and loses saves when the browser is killed. */
 export function createKeyValueStore(): KeyValueStore {
@@ -38,18 +39,13 @@ export function createKeyValueStore(): KeyValueStore {
     readPrefix: <T>(prefix: string, parse: (value: string) => T) =>
       transact(async (db) => {
         const { store } = db.transaction(TABLE);
-        const readPart = (range: IDBKeyRange) =>
-          Promise.all([store.getAllKeys(range, PART), store.getAll(range, PART)]);
-        const entries: [string, T][] = [];
-        let reading: ReturnType<typeof readPart> | undefined = readPart(keysStartingWith(prefix));
-        while (reading) {
-          const [keys, values]: [string[], string[]] = await reading;
-          // The browser reads the next part while this one is parsed.
-          reading =
-            keys.length < PART ? undefined : readPart(keysStartingWith(prefix, keys.at(-1)));
-          keys.forEach((key, i) => entries.push([key, parse(values[i] ?? '')]));
-        }
-        return entries;
+        const keys = await store.getAllKeys(keysStartingWith(prefix));
+        // All are asked for at once, so the browser reads on while a part is parsed.
+        const parts = inParts(keys, KEYS_PER_READ).map(async (part) => {
+          const values = await store.getAll(IDBKeyRange.bound(part[0], part.at(-1)));
+          return part.map((key, i): [string, T] => [key, parse(values[i] ?? '')]);
+        });
+        return (await Promise.all(parts)).flat();
       }),
     change: (keys, plan) =>
       transact(async (db) => {

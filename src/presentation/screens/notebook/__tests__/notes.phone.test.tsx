@@ -101,9 +101,12 @@ test('a mark becomes a passage that settles on pauses, and is heard and shared w
   await tap('passage-listen');
   await listen(5);
   expect(playback.positionSec()).toBeGreaterThan(275);
+  expect(records.progress.find('l1').positionSec).toBe(272);
   await tap('passage-remove');
   expect(stored()).toMatchObject({ timeSec: 271, endSec: undefined });
-  expect(records.progress.find('l1')?.positionSec ?? 272).toBe(272);
+  // The lesson plays on, from 3 s before its place as any resume does.
+  expect(playback.state.get().playing).toBe(true);
+  expect(playback.positionSec()).toBeCloseTo(269, 0);
   await tap('toast-action');
   expect(stored()).toMatchObject({ timeSec: 271.2, endSec: 302 });
 });
