@@ -34,6 +34,15 @@ export const SELECT_NEXT_WINDOW =
 export const isCurrentFormat = (db: Database.Database) =>
   db.pragma('user_version', { simple: true }) === INDEX_FORMAT;
 
-/** A character for each letter. Only these reach FTS5, so a query is never syntax. */
-export const tokenOf = (gram: number) =>
-  gram.toString(2 ** LETTER_BITS).padStart(GRAM_LETTERS, '0');
+const SYMBOLS = Buffer.from('0123456789abcdefghijklmnopqrstuv');
+
+/** A word for each gram, with a character for each letter. Only these reach FTS5, so a query is never syntax. */
+export function tokensOf(grams: number[]): string {
+  const text = Buffer.alloc(grams.length * (GRAM_LETTERS + 1), ' ');
+  grams.forEach((gram, n) => {
+    for (let letter = GRAM_LETTERS - 1; letter >= 0; letter--, gram >>= LETTER_BITS) {
+      text[n * (GRAM_LETTERS + 1) + letter] = SYMBOLS[gram % SYMBOLS.length]!;
+    }
+  });
+  return text.toString('latin1', 0, text.length - 1);
+}

@@ -5,13 +5,15 @@ import { matchPassage, rankFindings, toHit, type SearchReply } from '@/domain/se
 import { createMatcher, type Matcher } from '@/domain/search/matching/matcher';
 import { windowsOf } from '@/domain/search/passages/passage';
 
-import { tokenOf } from './indexFile';
+import { tokensOf } from './indexFile';
 import type { IndexReader, StoredPassage } from './indexReader';
 
 const MOST_HITS = 100;
 /** Of the windows that have every gram. A page may have several, in each of its readings. */
 const MOST_WHOLE_WINDOWS = 300;
 export const TUNE = { tried: 48, postings: 40_000 };
+
+const tokenOf = (gram: number) => tokensOf([gram]);
 
 /** One from each group in turn, so that a common word is not answered from one long book alone. */
 function fairShare<T>(groups: T[][], most: number): Set<T> {

@@ -8,7 +8,7 @@ import {
   INDEX_TABLES,
   isCurrentFormat,
   SELECT_NEXT_WINDOW,
-  tokenOf,
+  tokensOf,
 } from './indexFile';
 
 export interface IndexSource {
@@ -80,7 +80,7 @@ function add(db: Database.Database, { id, urls }: IndexSource, batches: Iterable
       for (const window of windows) {
         // One more letter lets the last three begin a gram, by which a short word is found.
         const grams = gramsIn(`${spelled.slice(window.start, window.end)}a`);
-        addWindow.run(next++, grams.map(tokenOf).join(' '));
+        addWindow.run(next++, tokensOf(grams));
       }
     }
   }

@@ -55,22 +55,35 @@ export class TextIndex {
 
   /** Best first: all that has the phrase or its words, and of the likeliest windows what comes near. */
   *find(matcher: Matcher): Steps<Finding[]> {
-    const windowsByGram: number[][] = [];
-    for (const gram of gramsOf(matcher.query)) {
-      windowsByGram.push(this.windowsWith(gram));
+    const windowsByGram = new Map<number, number[]>();
+    const [phrase, words] = [gramsOf(matcher.query), matcher.cores.flatMap(gramsOf)];
+    for (const gram of new Set([...phrase, ...words])) {
+      windowsByGram.set(gram, this.windowsWith(gram));
       yield;
     }
-    const likeliest = likeliestWindows(windowsByGram, this.windows.length, WINDOWS_TRIED);
+    const listsOf = (grams: number[]) => grams.map((gram) => windowsByGram.get(gram) ?? []);
+    const likeliest = likeliestWindows(listsOf(phrase), this.windows.length, WINDOWS_TRIED);
     const tried = groupBy(
-      likeliest.flatMap((n) => this.windows[n] ?? []),
-      (w) => w.passage,
+      likeliest.map((n) => this.windows[n]!),
+      ({ passage }) => passage,
     );
+    yield;
+
+    // Whatever has the phrase, or all of its words, has the rarest of their grams.
+    const [rarest, rarestOfWords] = [phrase, words].map(
+      (grams) => listsOf(grams).sort((a, b) => a.length - b.length)[0],
+    );
+    const candidates =
+      rarest && rarestOfWords
+        ? new Set([...likeliest, ...rarest, ...rarestOfWords].map((n) => this.windows[n]!.passage))
+        : this.passages;
     const findings: Finding[] = [];
-    for (const [n, passage] of this.passages.entries()) {
+    let looked = 0;
+    for (const passage of candidates) {
       const windows = tried.get(passage);
       const match = matchPassage(matcher, passage, windows ?? []);
       if (match) findings.push({ id: this.id, passage, match });
-      if (windows || n % PASSAGES_A_STEP === 0) yield;
+      if (windows || ++looked % PASSAGES_A_STEP === 0) yield;
     }
     return rankFindings(findings);
   }

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { strings } from '@/core/strings';
@@ -33,26 +33,43 @@ interface Props {
 
 export function SearchSheet({ lastQuery, onClose }: Props) {
   const { search } = useServices();
-  const { book } = useReader();
   const [first] = useState(() => search.trail.get().current?.query ?? lastQuery);
-  const [typed, setTyped] = useState(first);
-  const query = useDeferredValue(typed);
+  // Not state, so that a keystroke does not draw the whole sheet again.
+  const typed = useRef(first);
   return (
-    <Sheet tall title={words.title} onClose={() => onClose(typed)}>
+    <Sheet tall title={words.title} onClose={() => onClose(typed.current)}>
+      <BookSearch {...{ first, onClose }} onType={(text) => (typed.current = text)} />
+    </Sheet>
+  );
+}
+
+interface BookSearchProps extends Pick<Props, 'onClose'> {
+  first: string;
+  onType(text: string): void;
+}
+
+function BookSearch({ first, onType, onClose }: BookSearchProps) {
+  const { book } = useReader();
+  const [query, setQuery] = useState(first);
+  return (
+    <>
       <View className="px-4 pb-2">
         <SearchField
           autoFocus={first === ''}
           placeholder={words.field}
           maxLength={MAX_QUERY_LENGTH}
-          value={typed}
-          onChangeText={setTyped}
+          value={query}
+          onChangeText={(text) => {
+            setQuery(text);
+            onType(text);
+          }}
           testID="reader-search-input"
         />
       </View>
       <FileGate file={useTextIndex(book)}>
         {(index) => <Hits {...{ index, query, onClose }} />}
       </FileGate>
-    </Sheet>
+    </>
   );
 }
 
