@@ -11,7 +11,9 @@ import type { IndexReader, StoredPassage } from './indexReader';
 const MOST_HITS = 100;
 /** Of the windows that have every gram. A page may have several, in each of its readings. */
 const MOST_WHOLE_WINDOWS = 300;
-export const TUNE = { tried: 48, postings: 40_000 };
+/** Enough for a library of 15,000 pages to lose under 3 in 100 of what a scan of it all would find. */
+const WINDOWS_TRIED = 112;
+const MOST_POSTINGS = 60_000;
 
 const tokenOf = (gram: number) => tokensOf([gram]);
 
@@ -55,9 +57,9 @@ function nearWindows(index: IndexReader, { query }: Matcher): number[] {
   const windowsByGram = gramsOf(query)
     .map((gram) => ({ token: tokenOf(gram), count: index.countOf(tokenOf(gram)) }))
     .sort((a, b) => a.count - b.count)
-    .filter(({ count }) => count > 0 && (read += count) <= TUNE.postings)
+    .filter(({ count }) => count > 0 && (read += count) <= MOST_POSTINGS)
     .map(({ token }) => index.windowsWithAll([token]));
-  return likeliestWindows(windowsByGram, index.windowCount, TUNE.tried);
+  return likeliestWindows(windowsByGram, index.windowCount, WINDOWS_TRIED);
 }
 
 /** The index only proposes passages: the app's own matcher decides what is a hit. */

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { readFileSync, statSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 import { test } from 'node:test';
 
 import { searchReplySchema, type Hit } from '@/domain/search/hits';
@@ -129,4 +130,9 @@ test('the index', async (t) => {
     writeFileSync(await publishTexts(dataDir, { books }), 'not a database');
     assert.deepEqual(placesIn(await publishTexts(dataDir, { books }), 'المراجعة'), ['first p2']);
   });
+});
+
+test('an index of format 1 still opens', () => {
+  const file = path.join(__dirname, 'fixtures/index.v1.db');
+  assert.deepEqual(placesIn(file, 'قيدها في الحاشية'), ['first p1', 'talk 59s']);
 });
