@@ -41,6 +41,7 @@ for (const { name, width, height, scheme, textPx } of SETUPS) {
       [`/tracks/${track}`]: page.getByTestId(`lesson-${sample.lesson.id}`),
       '/library': page.getByTestId('continue-reading'),
       '/glossary': page.getByTestId(/^term-/).first(),
+      '/search': page.getByTestId('search-input'),
       '/night': page.getByTestId('sleep-15'),
       '/settings': page.getByTestId('erase-all'),
       '/notebook': page.getByRole('heading').first(),

@@ -14,23 +14,38 @@ const published = aCatalog({
   lessons: [
     aLesson('l1', { title: 'حقيقة التوكل', wordsUrl: '/media/words.json' }),
     // Twenty seconds were put before it.
-    aLesson('l4', { sectionId: 's3', earlier: [{ ...EARLIER, kept: [{ first: 0, last: 580, by: 20 }] }] }),
+    aLesson('l4', {
+      sectionId: 's3',
+      earlier: [{ ...EARLIER, kept: [{ first: 0, last: 580, by: 20 }] }],
+    }),
   ],
 });
 published.sections[2].teacher = 'أبي سعيد';
 
-const spoken = (lessonId: string, second: number) => ({ lessonId, second, exact: true, distance: 0, snippet: [] });
+const spoken = (lessonId: string, second: number) => ({
+  lessonId,
+  second,
+  exact: true,
+  distance: 0,
+  snippet: [],
+});
 const noDownloads = new Map() as never;
-const openCatalog = async () => (await new World(new FakeServer(published)).launch()).catalog.current;
+const openCatalog = async () =>
+  (await new World(new FakeServer(published)).launch()).catalog.current;
 
 test('names and hits are grouped, the exact first, and narrowed by kind and by series', async () => {
   const catalog = await openCatalog();
   const note = { id: 'n', note: 'لا بد للتوكل من سبب', lessonId: 'l4' } as never;
   const entries = entriesOf(catalog, [note], published.terms);
   const named = (typed: string) => runAtOnce(findEntries(entries, createMatcher(typed)));
-  const results = [...named('التوكل'), ...resultsOfHits(catalog, [spoken('l4', 30), spoken('gone', 1)], '', noDownloads)];
+  const results = [
+    ...named('التوكل'),
+    ...resultsOfHits(catalog, [spoken('l4', 30), spoken('gone', 1)], '', noDownloads),
+  ];
   const shown = (narrowing: Narrowing) =>
-    groupResults(catalog, results, narrowing).map(({ name, results }) => `${name}: ${results.map(({ item }) => item.id)}`);
+    groupResults(catalog, results, narrowing).map(
+      ({ name, results }) => `${name}: ${results.map(({ item }) => item.id)}`,
+    );
 
   expect(shown({})).toEqual(['lessons: s1,l1', 'speech: l4', 'terms: w1', 'notes: n']);
   expect(shown({ kind: 'lessons' })).toEqual(['lessons: s1,l1', 'speech: l4']);
@@ -41,7 +56,14 @@ test('names and hits are grouped, the exact first, and narrowed by kind and by s
 });
 
 test("the server's hit is carried to the recording that was downloaded, if that has it", async () => {
-  const downloads = new Map([['l4', { state: 'done', wanted: { path: EARLIER.version } }]]) as never;
-  const results = resultsOfHits(await openCatalog(), [spoken('l4', 5), spoken('l4', 120)], '', downloads);
+  const downloads = new Map([
+    ['l4', { state: 'done', wanted: { path: EARLIER.version } }],
+  ]) as never;
+  const results = resultsOfHits(
+    await openCatalog(),
+    [spoken('l4', 5), spoken('l4', 120)],
+    '',
+    downloads,
+  );
   expect(results.map((result) => result.hit())).toMatchObject([{ second: 100 }]);
 });
