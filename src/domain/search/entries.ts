@@ -3,7 +3,7 @@ import { spell } from '@/core/text/spelling';
 import type { Mark } from '../bookmarks/mark';
 import type { Catalog } from '../catalog/catalog';
 import type { Term } from '../catalog/schema';
-import { copyOf } from '../downloads/rules';
+import { copyOf, inQueueOrder } from '../downloads/rules';
 import type { Download } from '../downloads/record';
 import type { Matcher } from './matching/matcher';
 import { urlsOf, type TextSource } from './passages/readPassages';
@@ -55,13 +55,27 @@ export function* findEntries(entries: readonly Entry[], matcher: Matcher): Steps
   return results;
 }
 
-/** The downloaded books and lessons that have words, as they were downloaded. */
-export function textsOnDevice(downloads: Iterable<Download>): TextSource[] {
-  return [...downloads].flatMap((download) => {
+/** A thousand scanned pages take about 40 MB while they are being searched. */
+const MOST_PAGES_AT_ONCE = 5000;
+const PAGES_IN_A_LESSON = 10;
+
+/**
+ * The downloaded books and lessons that have words, as they were downloaded. The latest are
+ * `searched`, and any that would take more memory than a phone can spare are `unsearched`.
+ */
+export function textsOnDevice(downloads: Iterable<Download>) {
+  const [searched, unsearched]: [TextSource[], TextSource[]] = [[], []];
+  let pages = 0;
+  for (const download of inQueueOrder([...downloads]).reverse()) {
     const copy = copyOf(download);
     const source = copy?.book ?? { id: download.itemId, ...copy?.lessonFiles };
-    return urlsOf(source) === '' ? [] : [source];
-  });
+    if (urlsOf(source) === '') continue;
+    const size = copy?.book?.pages ?? PAGES_IN_A_LESSON;
+    const fits = pages + size <= MOST_PAGES_AT_ONCE;
+    (fits ? searched : unsearched).push(source);
+    if (fits) pages += size;
+  }
+  return { searched, unsearched };
 }
 
 /** How many books and lessons have words that only the server can search. */

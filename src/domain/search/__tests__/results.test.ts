@@ -2,7 +2,7 @@ import { World } from '@test/rules/world';
 import { aBook, aCatalog, aLesson } from '@test/support/catalogFixture';
 import { FakeServer } from '@test/support/fakeServer';
 
-import { entriesOf, findEntries, textsLeftOut } from '../entries';
+import { entriesOf, findEntries, textsLeftOut, textsOnDevice } from '../entries';
 import { groupResults, seriesAmong, type Narrowing } from '../grouping';
 import { createMatcher } from '../matching/matcher';
 import { resultsOfHits } from '../results';
@@ -66,4 +66,23 @@ test("the server's hit is carried to the recording that was downloaded, if that 
     downloads,
   );
   expect(results.map((result) => result.hit())).toMatchObject([{ second: 100 }]);
+});
+
+test('the latest downloads are searched, as far as memory allows', () => {
+  const done = (itemId: string, order: number, wanted: object) => ({
+    itemId,
+    order,
+    state: 'done',
+    wanted,
+  });
+  const book = (id: string, order: number) => done(id, order, { book: aBook(id, { pages: 2000 }) });
+  const downloads = [
+    done('words', 0, { lessonFiles: { wordsUrl: '/media/words.json' } }),
+    done('silent', 1, { lessonFiles: {} }),
+    ...['old', 'later', 'last'].map((id, n) => book(id, n + 2)),
+  ];
+  const ids = Object.values(textsOnDevice(downloads as never)).map((texts) =>
+    texts.map(({ id }) => id),
+  );
+  expect(ids).toEqual([['last', 'later', 'words'], ['old']]);
 });

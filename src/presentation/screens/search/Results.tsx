@@ -103,6 +103,9 @@ export function Results({ catalog, matcher, answer, onAsk }: Props) {
           <View className="gap-2">
             <Coverage {...{ catalog, answer, onAsk }} downloaded={device.downloaded} />
             {device.isOpening && <Notice icon="hourglass-half" message={words.preparing} />}
+            {device.unsearched > 0 && typeof answer !== 'object' && (
+              <Notice message={words.tooMany(device.unsearched)} />
+            )}
             {device.failed > 0 && <Notice tint="error" message={words.unread(device.failed)} />}
           </View>
         }

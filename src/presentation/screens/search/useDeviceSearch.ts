@@ -27,8 +27,8 @@ export function useDeviceSearch(catalog: Catalog, matcher: Matcher | undefined) 
     useMemo(() => matcher && (() => findEntries(entries, matcher)), [entries, matcher]),
   );
 
-  const sources = useMemo(() => textsOnDevice(downloads.values()), [downloads]);
-  const { indexes, isOpening, failed } = useTextIndexes(sources);
+  const { searched, unsearched } = useMemo(() => textsOnDevice(downloads.values()), [downloads]);
+  const { indexes, isOpening, failed } = useTextIndexes(searched);
   const inTexts = useSliced(
     useMemo(
       () => matcher && (() => findInTexts(catalog, indexes, matcher)),
@@ -43,9 +43,13 @@ export function useDeviceSearch(catalog: Catalog, matcher: Matcher | undefined) 
     ),
     /** The books and lessons whose text has been searched here. */
     covered: useMemo(() => new Set(indexes.map(({ id }) => id)), [indexes]),
-    downloaded: useMemo(() => new Set(sources.map(({ id }) => id)), [sources]),
+    downloaded: useMemo(
+      () => new Set([...searched, ...unsearched].map(({ id }) => id)),
+      [searched, unsearched],
+    ),
     isWorking: named.isWorking || inTexts.isWorking,
     isOpening,
     failed,
+    unsearched: unsearched.length,
   };
 }
