@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { strings } from '@/core/strings';
 import type { Lesson } from '@/domain/catalog/schema';
 import type { LessonMap } from '@/domain/following/lessonMap';
-import { turnAt } from '@/domain/following/lessonMap';
+import { teachersPage } from '@/domain/following/opening';
 import { entryAt } from '@/domain/following/timeline';
 
 import { useLessonFiles } from '../../hooks/downloads/useLessonFiles';
@@ -31,7 +31,7 @@ export function WhereInLesson({ lesson }: { lesson: Lesson }) {
 
 function Where({ lesson, map }: { lesson: Lesson; map: LessonMap }) {
   const chapter = useAtPosition((second) => entryAt(map.chapters, second));
-  const turn = useAtPosition((second) => turnAt(map, second));
+  const turn = useAtPosition((second) => teachersPage(map.turns, second));
   const texts = useCatalog()?.textsOf(lesson) ?? [];
   const openText = useOpenText(lesson);
   const [chapterID, pageID] = [useFocusedTestID('chapter-now'), useFocusedTestID('page-now')];
