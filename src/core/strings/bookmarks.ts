@@ -8,8 +8,6 @@ export const bookmarks = {
   noneInLesson: 'لا علامات في هذا الدرس بعد',
   noneInLessonHint: 'ضع علامة عند كل فائدة تسمعها، لتعود إليها بلمسة.',
   noNote: 'بلا فائدة مكتوبة',
-  shortPage: (page: number) => `ص ${page}`,
-  page: (page: number) => `صفحة ${page}`,
   playFrom: (time: string) => `استمع من ${time}`,
   openPage: (page: number | string) => `افتح الصفحة ${page}`,
   edit: (place: string) => `عدّل العلامة: ${place}`,

@@ -21,16 +21,21 @@ export class PageMoment {
     });
   }
 
-  /** Tied only while a lesson about this book plays or has just been paused. Otherwise offered. */
+  /** Whether the lesson in the player plays or has just been paused. */
+  get isFresh(): boolean {
+    const { playback, clock } = this.deps;
+    const { played } = this;
+    const isHeld = played?.lessonId === playback.state.get().lessonId;
+    return isHeld && clock.now() - played.untilMs <= JUST_PAUSED_MS;
+  }
+
+  /** Tied only if it is fresh, and of a lesson about this book. Otherwise offered. */
   of(book: Book): { tied?: Moment; offered?: Moment } {
-    const { playback, catalog, clock } = this.deps;
+    const { playback, catalog } = this.deps;
     const moment = playback.moment();
     const lesson = moment && catalog.current?.lesson(moment.lessonId);
     if (!lesson) return {};
-    const isFresh =
-      this.played?.lessonId === lesson.id && clock.now() - this.played.untilMs <= JUST_PAUSED_MS;
-    return isFresh && catalog.current?.isTextOf(lesson, book)
-      ? { tied: moment }
-      : { offered: moment };
+    const isTied = this.isFresh && catalog.current?.isTextOf(lesson, book);
+    return isTied ? { tied: moment } : { offered: moment };
   }
 }

@@ -9,21 +9,22 @@ import { useToast } from '../useToast';
 
 /** Saves a mark a little way back, opens nothing, and gives the words that confirm it. */
 export function useQuickMark(page?: BookmarkAnchor['page']): () => string | undefined {
-  const { playback, bookmarks, haptics } = useServices();
+  const { playback, bookmarks, haptics, pageMoment } = useServices();
   return () => {
     const moment = playback.moment();
     if (!moment) return undefined;
     const timeSec = Math.max(0, moment.timeSec - QUICK_MARK_BACK_SEC);
-    const { isNew } = bookmarks.add({ moment: { ...moment, timeSec }, page });
+    const isStale = page && !pageMoment.isFresh;
+    const { isNew } = bookmarks.add({ moment: isStale ? undefined : { ...moment, timeSec }, page });
     // A new mark buzzes by itself, and someone who is not looking needs to feel this one too.
     if (!isNew) haptics.light();
-    return strings.player.marked(formatClock(timeSec));
+    return isStale ? strings.bookmarks.sheet.added : strings.player.marked(formatClock(timeSec));
   };
 }
 
 /** A bookmark button's handlers: a tap marks this second and opens its note, a hold marks quickly. */
 export function useMarkButton(page?: BookmarkAnchor['page']) {
-  const { playback } = useServices();
+  const { playback, pageMoment } = useServices();
   const addBookmark = useAddBookmark();
   const quickMark = useQuickMark(page);
   const toast = useToast();
@@ -31,7 +32,8 @@ export function useMarkButton(page?: BookmarkAnchor['page']) {
     accessibilityHint: strings.player.holdToMark(QUICK_MARK_BACK_SEC),
     onPress() {
       const moment = playback.moment();
-      if (moment) addBookmark({ moment, page });
+      if (page && !pageMoment.isFresh) addBookmark({ page }, { offeredMoment: moment });
+      else if (moment) addBookmark({ moment, page });
     },
     onLongPress() {
       const message = quickMark();

@@ -144,6 +144,23 @@ test("a series' notes are filtered, brought back from the deleted, and printed w
   expect(sharedFiles[0].name).toBe('فوائد من كتاب التوكل.pdf');
 });
 
+test("the next morning, the reader's mini player marks the page and only offers last night's moment", async () => {
+  await launchApp('/lesson/l1?t=272');
+  await listen(6);
+  const { records } = await launchApp('/read/b1?page=9');
+  await tap('mini-bookmark');
+  expect(records.bookmarks.get().values()).toMatchObject([{ page: 9, lessonId: null }]);
+  await tap('bookmark-link');
+  expect(records.bookmarks.get().values()).toMatchObject([{ page: 9, lessonId: 'l1' }]);
+
+  const notebook = await launchApp('/notebook');
+  await tap('notebook-listen');
+  const [{ id, timeSec }] = records.bookmarks.get().values();
+  expect(notebook.playback.revision.state.get().passages).toMatchObject([
+    { markId: id, timeSec, endSec: timeSec + 45 },
+  ]);
+});
+
 test('acceptance 11: a term typed without harakat is found, and its lesson opens the player', async () => {
   await launchApp('/glossary');
   await type('glossary-search', 'توكل');
