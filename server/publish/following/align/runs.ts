@@ -1,5 +1,3 @@
-import { addTo } from '@/core/groupBy';
-
 import { gramAt } from './letters';
 import type { TextIndex } from './textIndex';
 
@@ -37,17 +35,19 @@ function costOfJoining(run: Run, { spoken, printed }: Match): number {
 export function findRuns(index: TextIndex, letters: string, leastWeight: number): Run[] {
   const { gramLength } = index;
   const runs: Run[] = [];
-  const open = new Map<number, Run[]>();
+  const keepIfHeavy = (run: Run) => run.weight >= leastWeight && runs.push(run);
+  /** For each page, the runs that may yet grow. */
+  const open: Run[][] = [];
   for (let spoken = 0; spoken + gramLength <= letters.length; spoken++) {
     const places = index.placesOf(gramAt(letters, spoken, gramLength));
     const weight = 1 / Math.sqrt(places.length);
     for (const printed of places) {
       const match = { spoken, printed };
-      const { sheet } = index.lineAt(printed);
-      const recent = (open.get(sheet) ?? []).filter(
-        (run) => spoken - lastMatch(run).spoken <= LONGEST_GAP,
-      );
-      open.set(sheet, recent);
+      const sheet = index.sheetAt(printed);
+      const recent = (open[sheet] ??= []);
+      while (recent[0] && spoken - lastMatch(recent[0]).spoken > LONGEST_GAP) {
+        keepIfHeavy(recent.shift()!);
+      }
 
       let best: { run?: Run; weight: number } = { weight: 0 };
       for (const run of recent) {
@@ -58,11 +58,10 @@ export function findRuns(index: TextIndex, letters: string, leastWeight: number)
         best.run.matches.push(match);
         best.run.weight = best.weight + weight;
       } else {
-        const run = { sheet, matches: [match], weight };
-        addTo(open, sheet, run);
-        runs.push(run);
+        recent.push({ sheet, matches: [match], weight });
       }
     }
   }
-  return runs.filter(({ weight }) => weight >= leastWeight);
+  open.flat().forEach(keepIfHeavy);
+  return runs.sort((a, b) => a.matches[0]!.spoken - b.matches[0]!.spoken);
 }

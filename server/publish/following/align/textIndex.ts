@@ -11,8 +11,6 @@ export interface PrintedPage {
 }
 
 export interface IndexedLine {
-  /** Its page's place in `pages`. */
-  sheet: number;
   start: number;
   end: number;
   box: Box;
@@ -31,6 +29,7 @@ export class TextIndex {
   /** A hash table in flat arrays, as a long commentary has twenty million grams. */
   private readonly buckets: Int32Array;
   private readonly entries: { gram: Int32Array; place: Int32Array; next: Int32Array };
+  private readonly sheets: Int32Array;
   private count = 0;
 
   constructor(readonly pages: readonly PrintedPage[]) {
@@ -44,6 +43,7 @@ export class TextIndex {
     this.buckets = new Int32Array(2 ** Math.ceil(Math.log2(size)));
     const column = () => new Int32Array(size);
     this.entries = { gram: column(), place: column(), next: column() };
+    this.sheets = new Int32Array(lengthOf(0));
     readings.forEach((lines, sheet) => this.addPage(sheet, lines));
   }
 
@@ -55,6 +55,11 @@ export class TextIndex {
       if (entries.gram[at] === gram && places.push(entries.place[at]!) > MOST_PLACES) return [];
     }
     return places;
+  }
+
+  /** The page's place in `pages`. */
+  sheetAt(place: number): number {
+    return this.sheets[place]!;
   }
 
   lineAt(place: number): IndexedLine {
@@ -71,6 +76,7 @@ export class TextIndex {
     const { gramLength } = this;
     const pageStart = this.lines.at(-1)?.end ?? 0;
     const page = lines.map(([letters]) => letters).join('');
+    this.sheets.fill(sheet, pageStart, pageStart + page.length);
     for (let at = 0; at + gramLength <= page.length; at++) {
       this.add(gramAt(page, at, gramLength), pageStart + at);
     }
@@ -84,7 +90,7 @@ export class TextIndex {
         this.add(gramAt(second, at, gramLength), place);
       }
       const { box } = this.pages[sheet]!.lines[line]!;
-      this.lines.push({ sheet, start, end: start + letters.length, box });
+      this.lines.push({ start, end: start + letters.length, box });
       start += letters.length;
     });
   }
