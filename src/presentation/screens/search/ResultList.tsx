@@ -79,6 +79,8 @@ export function ResultList({ catalog, groups, searchKey, header, empty }: Props)
   return (
     <FlashList
       ref={list}
+      // Each keystroke draws every row anew, those out of view too.
+      drawDistance={60}
       data={lines}
       renderItem={renderLine}
       getItemType={({ kind }) => kind}

@@ -126,6 +126,8 @@ const HitList = memo(function HitList({ results, coverage, onClose }: ListProps)
   return (
     <FlashList
       ref={list}
+      // Each keystroke draws every row anew, those out of view too.
+      drawDistance={60}
       data={shown}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_ANCHOR}
