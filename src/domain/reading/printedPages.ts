@@ -71,6 +71,13 @@ export class PrintedPages {
     return this.printedOn(page) ?? strings.reader.ofFile(page);
   }
 
+  /** A place in the book, in words. Only the file's numbers have a known last one. */
+  placeOf(page: number): string {
+    return this.numbering === 'file'
+      ? strings.library.pageOf(page, this.pages)
+      : strings.reader.page(this.labelOf(page));
+  }
+
   /** The page that the learner means, if the book has it. Letters can only be a printed label. */
   find(typed: string, numbering = this.numbering): number | undefined {
     const number = parseWholeNumber(typed);

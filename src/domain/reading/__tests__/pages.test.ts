@@ -38,6 +38,12 @@ describe('printed pages', () => {
     expect(labelsOf(new PrintedPages(90, { ...scan, numbering: 'file' }))).toEqual(['1', '2', '3']);
   });
 
+  it('names a place in the numbering in use', () => {
+    expect(new PrintedPages(90, { published: 4 }).placeOf(74)).toBe('صفحة 70');
+    expect(new PrintedPages(90, { published: 4 }).placeOf(2)).toBe('صفحة 2 من الملف');
+    expect(new PrintedPages(90).placeOf(74)).toBe('صفحة 74 من 90');
+  });
+
   it("lets the learner's own setting win", () => {
     const printed = new PrintedPages(6, { labels, published: 1, learners: 10 });
     expect(labelsOf(printed)).toEqual(['11', '12', '13']);

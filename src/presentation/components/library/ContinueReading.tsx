@@ -20,6 +20,7 @@ import { Row } from '../common/layout/Row';
 import { createSelector } from '@reduxjs/toolkit';
 import { useCanOpen } from '../../hooks/downloads/useCanOpen';
 import { useChapterTitle } from '../../hooks/reader/useChapterTitle';
+import { usePrintedPages } from '../../hooks/reader/usePageLabel';
 import { BookCover } from './BookCover';
 
 const selectLastRead = createSelector(
@@ -27,24 +28,25 @@ const selectLastRead = createSelector(
   (catalog, reading) => catalog && lastRead(catalog, reading.values()),
 );
 
-function useResume(book: Book | undefined) {
+function useResume(book: Book) {
   const navigation = useNavigation();
   return {
     testID: useFocusedTestID('continue-reading'),
-    disabled: !useCanOpen(book?.id ?? ''),
-    onPress: () => book && navigation.navigate('Reader', { id: book.id }),
+    disabled: !useCanOpen(book.id),
+    onPress: () => navigation.navigate('Reader', { id: book.id }),
   };
 }
 
 /** On Home. */
 export function ContinueReadingRow() {
   const last = useAppSelector(selectLastRead, shallowEqual);
-  const resume = useResume(last?.book);
-  if (!last) return null;
-  const { book, page } = last;
-  const where = resume.disabled
-    ? strings.requiresConnection
-    : strings.library.pageOf(page, book.pages);
+  return last && <BookRow book={last.book} page={last.page} />;
+}
+
+function BookRow({ book, page }: { book: Book; page: number }) {
+  const resume = useResume(book);
+  const place = usePrintedPages(book).placeOf(page);
+  const where = resume.disabled ? strings.requiresConnection : place;
   return (
     <Row
       title={strings.library.continueReading}
@@ -63,6 +65,7 @@ export function ContinueReadingHero() {
 
 function BookHero({ book, page }: { book: Book; page: number }) {
   const resume = useResume(book);
+  const place = usePrintedPages(book).placeOf(page);
   const chapter = useChapterTitle(book, page);
   const detail = resume.disabled ? strings.requiresConnection : chapter;
   return (
@@ -75,7 +78,7 @@ function BookHero({ book, page }: { book: Book; page: number }) {
             {book.title}
           </AppText>
           <AppText variant="caption" tone="secondary" numberOfLines={2}>
-            {[strings.library.pageOf(page, book.pages), detail].filter(Boolean).join(' · ')}
+            {[place, detail].filter(Boolean).join(' · ')}
           </AppText>
           <ProgressBar percent={percentOf(page, book.pages)} className="mt-1.5" />
         </View>

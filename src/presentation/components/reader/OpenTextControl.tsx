@@ -8,6 +8,7 @@ import type { Book, Lesson } from '@/domain/catalog/schema';
 
 import { useCanOpen } from '../../hooks/downloads/useCanOpen';
 import { useOpenText } from '../../hooks/following/useOpenText';
+import { usePrintedPages } from '../../hooks/reader/usePageLabel';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useServices } from '../../hooks/useServices';
 import { Row } from '../common/layout/Row';
@@ -54,7 +55,8 @@ export function OpenTextControl({ lesson, children }: Props) {
 function TextChoice({ book, onPress }: { book: Book; onPress(): void }) {
   const canOpen = useCanOpen(book.id);
   const page = useServices().reading.resumePage(book);
-  const place = page ? strings.library.pageOf(page, book.pages) : counted(book.pages, nouns.page);
+  const printed = usePrintedPages(book);
+  const place = page ? printed.placeOf(page) : counted(book.pages, nouns.page);
   const detail = canOpen ? place : strings.requiresConnection;
   return (
     <Row

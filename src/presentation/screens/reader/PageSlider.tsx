@@ -66,7 +66,7 @@ export function PageSlider({ book, page, chapters, printed, onExpect, onChoose }
           aria-valuemin={1}
           aria-valuemax={book.pages}
           aria-valuenow={at}
-          aria-valuetext={strings.library.pageOf(at, book.pages)}
+          aria-valuetext={printed.placeOf(at)}
           accessibilityActions={STEPS}
           onAccessibilityAction={({ nativeEvent: { actionName } }) => {
             const step = Math.ceil(book.pages * STEP_SHARE);
