@@ -56,6 +56,7 @@ test(`${KILLS} kills of the browser lose no confirmed bookmark or page, and no p
 
   for (let kills = 0; ; kills++) {
     const { page, context, kill } = await launchKillable(profile);
+    page.setDefaultTimeout(30_000);
     await page.goto(`${sampleServer.url}/health`);
     const [progress] = await storedRecords(page, 'progress');
     const [reading] = await storedRecords(page, 'reading');
@@ -70,17 +71,17 @@ test(`${KILLS} kills of the browser lose no confirmed bookmark or page, and no p
     }
 
     // Each launch syncs, and leaves a download under way.
-    await page.goto(`${sampleServer.url}/tracks/${sample.tracks[kills % 3].id}`);
-    await page
-      .getByTestId(/^download-/)
-      .nth(Math.floor(kills / 3) + 1)
-      .click();
+    const other = sample.lessons.filter(({ id }) => id !== sample.lesson.id)[kills];
+    await page.goto(`${sampleServer.url}/sections/${other.sectionId}`);
+    await page.getByTestId(`download-${other.id}`).click();
     await page.getByTestId('tab-home').click();
     await page.getByTestId('continue-listening').click();
     await page.getByTestId('speed').click();
     await page.getByTestId('skip-forward').click();
-    await page.getByTestId('open-text').click();
-    await page.getByRole('dialog').getByText(sample.book.title).click();
+    // From the player the book would follow the lesson, and not open at the learner's own page.
+    await page.goBack();
+    await page.getByTestId('tab-library').click();
+    await page.getByTestId(`book-${sample.book.id}`).click();
     await expect(page.getByTestId(`page-drawn-${pages[0]}`)).toBeVisible();
     if (kills % 5 === 2) await fillStore(page);
     for (let steps = 1 + upTo(3); steps > 0; steps--) await [bookmark, turnPage][upTo(2)](page);

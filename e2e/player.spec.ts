@@ -50,9 +50,10 @@ test('acceptance 2: playing past 9:00 completes a lesson, and the next follows',
   sample,
 }) => {
   await startFirstLesson(page);
-  await page.mouse.move(...(await pointOnWaveform(page, 0.2)));
+  const [from, to] = [await pointOnWaveform(page, 0.2), await pointOnWaveform(page, 0.505)];
+  await page.mouse.move(...from);
   await page.mouse.down();
-  await page.mouse.move(...(await pointOnWaveform(page, 0.505)), { steps: 4 });
+  await page.mouse.move(...to, { steps: 4 });
   await expect(page.getByTestId('scrub-time')).toHaveText(/5:0\d/);
   expect((await audioState(page)).currentTime).toBeLessThan(100);
   await page.mouse.up();
