@@ -4,7 +4,7 @@ import path from 'node:path';
 import { groupBy } from '@/core/groupBy';
 import type { Book, Lesson } from '@/domain/catalog/schema';
 
-import type { Findings } from '../findings';
+import { Findings } from '../findings';
 import {
   lessonsOf,
   sectionsOf,
@@ -61,10 +61,13 @@ export class Following {
       section.lessons.map((lesson) =>
         this.context.limit(async () => {
           if (faulty.has(lesson.shown)) return;
-          await this.files.get(lesson)!.inspect(findings);
+          const [files, found] = [this.files.get(lesson)!, new Findings()];
+          await files.inspect(found);
           const books = this.booksOf.get(section) ?? this.booksOf.get(lesson) ?? [];
-          if (books.some(({ shown }) => faulty.has(shown))) return;
-          await this.checkTypedPages(lesson, books, findings);
+          if (!books.some(({ shown }) => faulty.has(shown))) {
+            await this.checkTypedPages(lesson, books, found);
+          }
+          files.skipFaultyFiles(found, findings);
         }),
       ),
     );

@@ -87,6 +87,22 @@ export class LessonFiles {
     return wordsUrl;
   }
 
+  /** A lesson published without such a file may have had it all along, unread, and loses nothing. */
+  skipFaultyFiles(found: Findings, findings: Findings): void {
+    const { lesson } = this;
+    const mayGo = (file: string, kind: 'words' | 'chapters', field: 'wordsUrl' | 'mapUrl') =>
+      file === lesson[kind]?.shown && this.context.published.isWithout(lesson.shown, field);
+    const words = found.problems.filter(({ file }) => mayGo(file, 'words', 'wordsUrl'));
+    const chapters = found.problems.filter(({ file }) => mayGo(file, 'chapters', 'mapUrl'));
+    if (words.length > 0) lesson.words = this.unpublished = undefined;
+    if (chapters.length > 0) [lesson.chapters, this.typed] = [undefined, []];
+
+    const skipped = [...words, ...chapters];
+    findings.skipped.push(...skipped);
+    findings.problems.push(...found.problems.filter((it) => !skipped.includes(it)));
+    findings.notes.push(...found.notes);
+  }
+
   async cuesAt(wordsUrl: string): Promise<Cue[]> {
     const { workspace } = this.context;
     return (await readMediaJson(workspace, wordsUrl, timedWordsSchema)).cues;

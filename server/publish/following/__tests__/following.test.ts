@@ -131,6 +131,25 @@ test('names each file beside a lesson that cannot be used, in a dry run too', as
   });
 });
 
+test('a broken file stops a publish only where its lesson would lose by it', async (t) => {
+  const site = new TestSite(t).write({
+    [`${IN}1 أول.wav`]: wav(1, 3),
+    [`${IN}2 ثان.wav`]: wav(2, 3),
+    [`${IN}2 ثان.srt`]: toSrt([{ second: 0, endSec: 2, text: 'كلام' }]),
+  });
+  await site.publish();
+  site.write({
+    [`${IN}1 أول.srt`]: toSrt([{ second: 600, endSec: 604, text: 'من درس آخر' }]),
+    [`${IN}1 أول.chapters.txt`]: '0:01 باب\n3:00 باب',
+  });
+  assert.match(
+    await site.publish(),
+    /Skipped:[^]*chapters\.txt: line 2 is at 3:00[^]*srt: is far longer[^]*Nothing had changed/,
+  );
+  site.write({ [`${IN}2 ثان.srt`]: '<html>Not found</html>' });
+  await assert.rejects(site.publish(), /1 problem to fix:\s+.*2 ثان\.srt/);
+});
+
 test('a heading in the middle of a page is passed only when the teacher reads on below it', () => {
   const turns = [10, 100].map((second, at) => ({ second, bookId: 'b', page: 4 + at }));
   const line = (second, page, y) => ({ second, bookId: 'b', page, box: { y, height: 0.04 } });
