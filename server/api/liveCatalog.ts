@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import type { CatalogStamp } from '../db/catalogFile';
 import { openCatalogReader, type CatalogReader } from '../db/catalogReader';
-import { hasLostCatalog } from '../publish/workspace/lostCatalog';
+import { hasLostCatalog } from '../db/dataFolder';
 
 /** One published state of one data folder. */
 export interface CatalogVersion {

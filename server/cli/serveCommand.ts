@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 
 import { catalogPath } from '../db/catalogFile';
-import { hasLostCatalog } from '../publish/workspace/lostCatalog';
+import { hasLostCatalog } from '../db/dataFolder';
 import { SERVE_USAGE, readServeOptions, type ServeOptions } from './serveOptions';
 import type { ListenFailure } from './serveWorker';
 import { waitForStopRequest } from './stopRequest';

@@ -1,26 +1,10 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 
 import { catalogPath } from '../../db/catalogFile';
+import { hasCatalog, hasLostCatalog, unusedPath } from '../../db/dataFolder';
 import { PublishRefusal } from '../findings';
-import { hashesPath } from './sourceHashes';
-import { OUR_NAME, unusedPath } from './withdrawal';
-import { Workspace } from './workspace';
-
-const hasCatalog = ({ dataDir }: Workspace) => existsSync(catalogPath(dataDir));
-
-/** A publish saves its hashes before it converts, and the unused files once it has a catalog. */
-function isInFirstPublish(workspace: Workspace): boolean {
-  return existsSync(hashesPath(workspace)) && !existsSync(unusedPath(workspace));
-}
-
-/** Whether a data folder holds what a finished publish made, but not its catalog. */
-export function hasLostCatalog(dataDir: string): boolean {
-  const workspace = new Workspace(dataDir);
-  const { mediaDir } = workspace;
-  if (hasCatalog(workspace) || !existsSync(mediaDir) || isInFirstPublish(workspace)) return false;
-  return readdirSync(mediaDir).some((name) => OUR_NAME.test(name));
-}
+import type { Workspace } from './workspace';
 
 /** Without the old catalog, every item that was ever replaced or reordered would get a new id. */
 export function refuseLostCatalog({ dataDir, mediaDir }: Workspace): void {
@@ -36,9 +20,9 @@ export function refuseLostCatalog({ dataDir, mediaDir }: Workspace): void {
   );
 }
 
-/** Keeps that sign true in a restored folder, and in one that starts afresh. */
+/** Sets the files by which a first publish is told from a lost catalog, whatever was restored. */
 export async function markStartOfPublish(workspace: Workspace): Promise<void> {
-  const record = unusedPath(workspace);
-  if (!hasCatalog(workspace)) await rm(record, { force: true });
+  const record = unusedPath(workspace.dataDir);
+  if (!hasCatalog(workspace.dataDir)) await rm(record, { force: true });
   else if (!existsSync(record)) await workspace.writeRecord(record, {});
 }

@@ -1,7 +1,7 @@
 import { stat } from 'node:fs/promises';
-import path from 'node:path';
 import { z } from 'zod';
 
+import { hashesPath } from '../../db/dataFolder';
 import type { SourceFile } from '../folder/source';
 import { hashFile } from './hashFile';
 import type { Workspace } from './workspace';
@@ -10,7 +10,6 @@ import type { Workspace } from './workspace';
 const SETTLED_AFTER_MS = 2000;
 
 const recordSchema = z.record(z.string(), z.object({ version: z.string(), hash: z.string() }));
-export const hashesPath = (workspace: Workspace) => path.join(workspace.privateDir, 'hashes.json');
 
 async function look(file: string) {
   const { ino, size, mtimeMs, ctimeMs } = await stat(file);
@@ -29,7 +28,7 @@ export class SourceHashes {
   ) {}
 
   static async load(workspace: Workspace): Promise<SourceHashes> {
-    const earlier = await workspace.readRecord(hashesPath(workspace), recordSchema);
+    const earlier = await workspace.readRecord(hashesPath(workspace.dataDir), recordSchema);
     return new SourceHashes(workspace, earlier ?? {});
   }
 
@@ -57,6 +56,9 @@ export class SourceHashes {
   async save(): Promise<void> {
     const settled = [...this.seen].filter(([, { isSettled }]) => isSettled);
     const record = settled.map(([file, { version, hash }]) => [file, { version, hash }]);
-    await this.workspace.writeRecord(hashesPath(this.workspace), Object.fromEntries(record));
+    await this.workspace.writeRecord(
+      hashesPath(this.workspace.dataDir),
+      Object.fromEntries(record),
+    );
   }
 }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import type { ItemRow } from '../../db/catalogFile';
 import type { StoredCatalog } from '../../db/catalogStore';
+import { OUR_NAME, unusedPath } from '../../db/dataFolder';
 import { originOf } from '../ids/identities';
 import { mediaNamesIn, type Workspace } from './workspace';
 
@@ -11,13 +12,8 @@ import { mediaNamesIn, type Workspace } from './workspace';
 export const GRACE_DAYS = 7;
 
 const GRACE_MS = GRACE_DAYS * 86_400_000;
-/** Anything else in these folders was put there by someone else. */
-export const OUR_NAME = /^[0-9a-f]{24}|^\.[0-9a-f-]{36}\.part$/;
 
 const unusedSchema = z.record(z.string(), z.number());
-
-/** Since when each `cache/<name>` has been unused. 1.0.0 listed `media/<name>` here too. */
-export const unusedPath = ({ privateDir }: Workspace) => path.join(privateDir, 'unused.json');
 
 const published = (rows: ItemRow[]) => rows.filter((row) => row.fields !== null);
 
@@ -92,10 +88,12 @@ export class Withdrawal {
       if (!purge && now - since < GRACE_MS) unusedSince[`cache/${name}`] = since;
       else await rm(path.join(cacheDir, name), { recursive: true, force: true });
     }
-    await this.workspace.writeRecord(unusedPath(this.workspace), unusedSince);
+    await this.workspace.writeRecord(unusedPath(this.workspace.dataDir), unusedSince);
   }
 
   private async readUnused() {
-    return (await this.workspace.readRecord(unusedPath(this.workspace), unusedSchema)) ?? {};
+    return (
+      (await this.workspace.readRecord(unusedPath(this.workspace.dataDir), unusedSchema)) ?? {}
+    );
   }
 }

@@ -6,6 +6,7 @@ import path from 'node:path';
 import type { z } from 'zod';
 
 import { mediaPath } from '../../db/catalogFile';
+import { privatePath } from '../../db/dataFolder';
 import { PublishRefusal } from '../findings';
 import { hashFile } from './hashFile';
 import { replace } from './replace';
@@ -35,7 +36,6 @@ async function flush(file: string, flags: string): Promise<void> {
  */
 export class Workspace {
   readonly mediaDir: string;
-  /** Never served. Losing it costs only the time to convert again. */
   readonly privateDir: string;
   /** A folder for each source file, named by its content hash. */
   readonly cacheDir: string;
@@ -43,7 +43,7 @@ export class Workspace {
 
   constructor(readonly dataDir: string) {
     this.mediaDir = mediaPath(dataDir);
-    this.privateDir = path.join(dataDir, '.publisher');
+    this.privateDir = privatePath(dataDir);
     this.cacheDir = path.join(this.privateDir, 'cache');
     this.draftsDir = path.join(this.privateDir, 'drafts');
   }
