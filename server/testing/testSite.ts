@@ -5,7 +5,8 @@ import path from 'node:path';
 import { catalogReplySchema, type CatalogReply } from '@/domain/catalog/schema';
 
 import { openCatalogReader } from '../db/catalogReader';
-import { publish, type PublishOptions } from '../publish/publish';
+import { publish } from '../publish/publish';
+import type { PublishOptions } from '../publish/publishOptions';
 
 /** A publisher's folder and a data folder, side by side in a temporary one. */
 export class TestSite {
