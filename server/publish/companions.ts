@@ -1,16 +1,17 @@
 import { addTo } from '@/core/groupBy';
 
+import type { ItemRow } from '../db/catalogFile';
 import type { Source, SourceFile } from './folder/source';
-import type { Identities, SourceItem } from './ids/identities';
+import { originOf, type Identities, type SourceItem } from './ids/identities';
+import type { Companions } from './ids/matching';
 import type { SourceHashes } from './workspace/sourceHashes';
 
-/**
- * For each catalog field that is made from something beside the item's own file, a mark of what
- * it is made from. By these a dry run names changes whose results it does not make.
- */
-export type Companions = Record<string, string>;
-
 const FIELD_OF_FILE = { words: 'wordsUrl', chapters: 'mapUrl', cover: 'coverUrl' };
+
+/** Those that a published row was made with. 1.0.0 kept none, and had none but the glossary. */
+export function companionsOf(row: ItemRow): Companions {
+  return originOf(row).companions ?? { termIds: String(JSON.parse(row.fields!).termIds ?? '') };
+}
 
 /** By the item's id. */
 export async function findCompanions(source: Source, ids: Identities, hashes: SourceHashes) {

@@ -1,11 +1,12 @@
-import type { Companions } from './companions';
+import { companionsOf } from './companions';
 import type { SourceBook } from './folder/source';
 import { originOf, type Identities, type Identity } from './ids/identities';
+import type { Companions } from './ids/matching';
+import { fileNameOf } from './names/fileName';
 import { nameKey } from './names/nameKey';
 
 const SIDE_FILES = { wordsUrl: 'its timed words', mapUrl: 'its .chapters.txt' };
 
-const fileName = (shown: string) => shown.split('/').at(-1);
 const termsIn = ({ termIds }: Companions = {}) => termIds?.split(',').filter(Boolean) ?? [];
 
 /** What a renamed recording would lose, because it is found by a name that the recording has left. */
@@ -17,9 +18,9 @@ export function findLeftBehind(ids: Identities, companions: Map<string, Companio
       if (kind !== 'book' || !row?.fields) return [];
       const { lessonId } = JSON.parse(row.fields) as { lessonId?: string };
       const { lesson } = item as SourceBook;
-      const keptItsName = fileName(originOf(row).shown) === fileName(origin.shown);
+      const keptItsName = fileNameOf(originOf(row).shown) === fileNameOf(origin.shown);
       const keptItsLesson = lesson && ids.of(lesson).id === lessonId;
-      return keptItsName && !keptItsLesson ? [[lessonId, fileName(origin.shown)] as const] : [];
+      return keptItsName && !keptItsLesson ? [[lessonId, fileNameOf(origin.shown)] as const] : [];
     }),
   );
 
@@ -27,7 +28,7 @@ export function findLeftBehind(ids: Identities, companions: Map<string, Companio
     if (!row?.fields) return [];
     const old = originOf(row);
     if (nameKey(old) === nameKey(origin)) return [];
-    const had = old.companions ?? { termIds: String(JSON.parse(row.fields).termIds) };
+    const had = companionsOf(row);
     const has = companions.get(id) ?? {};
     const heir = bearers.get(`${origin.parent}/${nameKey(old)}`);
     const heirs = (heir && companions.get(heir.id)) ?? {};
@@ -43,7 +44,7 @@ export function findLeftBehind(ids: Identities, companions: Map<string, Companio
       }),
       ...(losesTerms ? ['its links in glossary.csv'] : []),
     ];
-    const rename = `${old.shown} → ${fileName(origin.shown)}`;
+    const rename = `${old.shown} → ${fileNameOf(origin.shown)}`;
     return losses.length > 0 ? [`${rename} leaves behind ${losses.join(', ')}`] : [];
   }
   return lessons.flatMap(lossesOf);

@@ -1,9 +1,10 @@
 import type { ItemRow } from '../db/catalogFile';
 import type { StoredCatalog } from '../db/catalogStore';
 import { droppedRows, type WantedItem } from '../db/reviseCatalog';
-import { findCompanions, type Companions } from './companions';
+import { findCompanions } from './companions';
 import type { Source } from './folder/source';
 import { Identities, originOf } from './ids/identities';
+import type { Companions } from './ids/matching';
 import { findLeftBehind } from './leftBehind';
 import type { StageContext } from './pipeline/stage';
 import { withHistory } from './versions/history';

@@ -1,4 +1,5 @@
 import type { Findings } from '../findings';
+import { fileNameOf } from '../names/fileName';
 import { nameKey } from '../names/nameKey';
 import { describedBook, Descriptions } from './descriptions';
 import type { EarlierPublish } from './earlierPublish';
@@ -11,7 +12,7 @@ export async function describeBooks(
   infos: Entry[],
   { earlier, findings }: { earlier: EarlierPublish; findings: Findings },
 ): Promise<void> {
-  const named = new Map(books.map((it) => [nameKey({ name: it.name.split('/').at(-1)! }), it]));
+  const named = new Map(books.map((it) => [nameKey({ name: fileNameOf(it.name) }), it]));
   for (const info of infos) {
     const book = named.get(nameKey({ name: describedBook(info) ?? '' }));
     if (!book) findings.skipped.push({ file: info.shown, cause: 'no PDF beside it has its name' });

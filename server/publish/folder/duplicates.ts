@@ -3,6 +3,7 @@ import { statSync } from 'node:fs';
 import { groupBy } from '@/core/groupBy';
 
 import type { Finding } from '../findings';
+import { fileNameOf } from '../names/fileName';
 import { nameKey } from '../names/nameKey';
 import { withoutBitrate } from '../names/readable';
 import type { EarlierPublish } from './earlierPublish';
@@ -69,7 +70,7 @@ export async function withoutDuplicates(recordings: SourceFile[], earlier: Earli
       for (const other of isPublished ? [] : better) {
         const why = await whyTheSame(other, candidate);
         if (!why) continue;
-        const cause = `${why} ${other.recording.shown.split('/').at(-1)}, which is taken`;
+        const cause = `${why} ${fileNameOf(other.recording.shown)}, which is taken`;
         left.set(recording, {
           file: recording.shown,
           cause: left.get(other.recording)?.cause ?? cause,

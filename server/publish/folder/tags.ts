@@ -1,6 +1,7 @@
 import { groupBy } from '@/core/groupBy';
 import { foldArabic } from '@/core/text/fold';
 
+import { fileNameOf } from '../names/fileName';
 import { parseName, splitExtension, tidyName } from '../names/parseName';
 import { hasArabic, spaced } from '../names/readable';
 import type { SourceFile } from './source';
@@ -17,7 +18,7 @@ export async function secondsOf(recording: SourceFile): Promise<number | undefin
 
 /** Titles by their tags those whose names have no Arabic. A tag that siblings share is an album's. */
 export async function titleFromTags(siblings: SourceFile[]): Promise<void> {
-  const isUnnamed = ({ name }: SourceFile) => !hasArabic(name.split('/').at(-1)!);
+  const isUnnamed = ({ name }: SourceFile) => !hasArabic(fileNameOf(name));
   if (!siblings.some(isUnnamed)) return;
   const tagged: { recording: SourceFile; tag: string }[] = [];
   for (const recording of siblings) {

@@ -2,6 +2,7 @@ import { foldArabic, toWesternDigits } from '@/core/text/fold';
 
 import type { Findings } from '../findings';
 import { probeMedia } from '../media/probe';
+import { fileNameOf } from '../names/fileName';
 import { parseName } from '../names/parseName';
 import { withoutBitrate } from '../names/readable';
 import type { EarlierPublish } from './earlierPublish';
@@ -39,7 +40,7 @@ export async function checkTranscript(
   const doubt = await whyAVolume(pdf, lesson);
   if (!doubt) return;
   const cause =
-    `may be a volume, and not the transcript of ${lesson.shown.split('/').at(-1)}: ${doubt}. ` +
+    `may be a volume, and not the transcript of ${fileNameOf(lesson.shown)}: ${doubt}. ` +
     `Name a volume «الجزء ${number}.pdf», or move a transcript into a folder «تفريغ» here`;
   (isPublished ? findings.notes : findings.problems).push({ file: pdf.shown, cause });
 }

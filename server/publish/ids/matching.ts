@@ -1,7 +1,11 @@
 import { addTo, groupBy } from '@/core/groupBy';
 import type { EarlierVersion } from '@/domain/catalog/schema';
 
-import type { Companions } from '../companions';
+/**
+ * For each catalog field that is made from something beside the item's own file, a fingerprint of what
+ * it is made from. By these a dry run names changes whose results it does not make.
+ */
+export type Companions = Record<string, string>;
 
 /** With the content hash of the file that it was made from. */
 export type RecordedVersion = EarlierVersion & { source: string };

@@ -4,8 +4,10 @@ import { formatClock } from '@/core/format/time';
 
 import type { ItemRow } from '../../db/catalogFile';
 import type { WantedItem } from '../../db/reviseCatalog';
-import type { Companions } from '../companions';
+import { companionsOf } from '../companions';
 import { originOf, type Identity, type SourceItem } from '../ids/identities';
+import type { Companions } from '../ids/matching';
+import { fileNameOf } from '../names/fileName';
 import type { PublishedMedia } from '../pipeline/publishedMedia';
 import type { Plan } from '../plan';
 import { hasLostMost, type Replacement } from '../versions/replacements';
@@ -64,12 +66,8 @@ function changedFields(row: ItemRow, converted: WantedItem): string[] {
 
 function fieldsToChange(row: ItemRow, item: SourceItem, companions: Companions = {}): string[] {
   const old = JSON.parse(row.fields!) as Fields;
-  // 1.0.0 kept no companions, and had none but the glossary.
-  const before = originOf(row).companions ?? { termIds: String(old.termIds ?? '') };
-  return [...differing(old, { ...item }, TYPED), ...differing(before, companions)];
+  return [...differing(old, { ...item }, TYPED), ...differing(companionsOf(row), companions)];
 }
-
-const fileName = (shown: string) => shown.split('/').at(-1);
 
 /** Every change but the removals, by name. A dry run has no `items`. */
 export function changeLines(
@@ -91,7 +89,7 @@ export function changeLines(
     const before = originOf(row);
     // What lies in a renamed folder has not itself moved.
     const hasMoved =
-      before.parent !== origin.parent || fileName(before.shown) !== fileName(origin.shown);
+      before.parent !== origin.parent || fileNameOf(before.shown) !== fileNameOf(origin.shown);
     if (hasMoved) lines.push(line('moved', `${before.shown} → ${origin.shown}`));
 
     const replacement = replacements.get(id);

@@ -6,6 +6,7 @@ import { sortByFile, type Finding } from '../findings';
 import { lessonsOf, sectionsOf, type Placed, type Source } from '../folder/source';
 import { originOf } from '../ids/identities';
 import { formatCount } from '../limits';
+import { fileNameOf } from '../names/fileName';
 
 export function counted(count: number, noun: string): string {
   return `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
@@ -43,7 +44,7 @@ function numbered<T extends Placed>(items: T[], under: (item: T) => string[] = (
   const byTitle = groupBy(items, ({ title }) => title);
   return items.flatMap((item, index) => {
     // Where siblings share a title, only the file's name shows that the order is right.
-    const hint = byTitle.get(item.title)?.length === 1 ? '' : `  (${item.shown.split('/').at(-1)})`;
+    const hint = byTitle.get(item.title)?.length === 1 ? '' : `  (${fileNameOf(item.shown)})`;
     return [`${index + 1}. ${item.title}${hint}`, ...under(item).map((line) => `   ${line}`)];
   });
 }
