@@ -1,10 +1,8 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 
+import { mediaQuery } from './mediaQuery';
 import { useAppSelector } from './useAppSelector';
 import { useServices } from './useServices';
-
-/** A book's text runs to megabytes, so it is not kept for long after its sheet has closed. */
-const KEPT_MS = 60_000;
 
 /** Describes the reading of a JSON file of the catalog, from the device or else the server. */
 export function useMediaJsonQuery() {
@@ -14,13 +12,7 @@ export function useMediaJsonQuery() {
     queryOptions({
       queryKey: ['media-json', path],
       queryFn: async () => read(await media.readJson(path ?? '')),
-      // Switched off after a failure offline, and so tried again when the server is back.
-      enabled: (query) => wanted && Boolean(path) && (online || query.state.status !== 'error'),
-      networkMode: 'always',
-      retry: false,
-      staleTime: Infinity,
-      gcTime: KEPT_MS,
-      structuralSharing: false,
+      ...mediaQuery(online, wanted && Boolean(path)),
     });
 }
 

@@ -4,11 +4,9 @@ import { useMemo } from 'react';
 import { urlsOf, type TextSource } from '@/domain/search/passages/readPassages';
 import type { TextIndex } from '@/domain/search/textIndex';
 
+import { mediaQuery } from '../mediaQuery';
 import { useAppSelector } from '../useAppSelector';
 import { useServices } from '../useServices';
-
-/** A long book takes tens of megabytes, so it is not kept for long after its search has closed. */
-const KEPT_MS = 60_000;
 
 type Open = (source: TextSource, signal: AbortSignal) => Promise<TextIndex>;
 
@@ -16,13 +14,7 @@ const indexQuery = (source: TextSource, open: Open, online: boolean) =>
   queryOptions({
     queryKey: ['text-index', source.id, urlsOf(source)],
     queryFn: ({ signal }) => open(source, signal),
-    // Switched off after a failure offline, and so tried again when the server is back.
-    enabled: (query) => online || query.state.status !== 'error',
-    networkMode: 'always',
-    retry: false,
-    staleTime: Infinity,
-    gcTime: KEPT_MS,
-    structuralSharing: false,
+    ...mediaQuery(online),
   });
 
 export function useTextIndex(source: TextSource) {
