@@ -1,3 +1,5 @@
+import { useCallback, useSyncExternalStore } from 'react';
+
 import { formatClock } from '@/core/format/time';
 
 import { usePositionSec } from '../../hooks/player/usePlayback';
@@ -13,14 +15,22 @@ export function useSleepTimerIsOn(): boolean {
 
 /** The time until the sleep timer stops the lesson. */
 export function SleepRemaining(props: Pick<AppTextProps, 'variant' | 'tone'>) {
-  const { sleepTimer } = useServices().playback;
-  // It follows the clock or the lesson, whichever the timer does.
+  const { playback, records } = useServices();
+  const { sleepTimer } = playback;
+  // It follows the clock or the lesson at its speed, whichever the timer does.
   useNow(1000);
   usePositionSec();
-  const remaining = useAppSelector(() => formatClock(Math.ceil(sleepTimer.remainingSec() ?? 0)));
+  const subscribe = useCallback(
+    (redraw: () => void) => {
+      const stops = [sleepTimer.state.subscribe(redraw), records.settings.subscribe(redraw)];
+      return () => stops.forEach((stop) => stop());
+    },
+    [sleepTimer, records],
+  );
+  const seconds = useSyncExternalStore(subscribe, () => Math.ceil(sleepTimer.remainingSec() ?? 0));
   return (
     <AppText testID={useFocusedTestID('sleep-remaining')} align="center" {...props}>
-      {remaining}
+      {formatClock(seconds)}
     </AppText>
   );
 }
