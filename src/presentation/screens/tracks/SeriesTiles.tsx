@@ -7,6 +7,8 @@ import { strings } from '@/core/strings';
 import { nouns } from '@/core/strings/nouns';
 import type { Catalog } from '@/domain/catalog/catalog';
 import type { Book, Section } from '@/domain/catalog/schema';
+import { arrangeNotebook } from '@/domain/notebook/arrange';
+import { countMarks } from '@/domain/notebook/filter';
 
 import { Tile } from '../../components/common/layout/Tile';
 import { useCanOpen } from '../../hooks/downloads/useCanOpen';
@@ -55,17 +57,10 @@ function VolumeTile({ book, label }: { book: Book; label: string }) {
 function NotesTile({ catalog, section }: { catalog: Catalog; section: Section }) {
   const navigation = useNavigation();
   const marks = useAppSelector((state) => state.marks);
-  const count = useMemo(() => {
-    const lessons = catalog.lessonsOf(section.id);
-    const books = [
-      ...catalog.volumesOf(section.id),
-      ...lessons.flatMap(({ id }) => catalog.transcriptsOf(id)),
-    ];
-    return new Set([
-      ...lessons.flatMap(({ id }) => marks.lessons.of(id)),
-      ...books.flatMap(({ id }) => marks.books.of(id)),
-    ]).size;
-  }, [marks, catalog, section]);
+  const count = useMemo(
+    () => countMarks(arrangeNotebook(marks, catalog), { sectionId: section.id }).all,
+    [marks, catalog, section],
+  );
   return (
     <Tile
       testID="section-notes"
