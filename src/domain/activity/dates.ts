@@ -1,4 +1,4 @@
-import { addDays, instantAt, wallClock } from '../localTime';
+import { addDays, DAY_MS, instantAt, wallClock } from '../localTime';
 
 /** YYYY-MM-DD where the learner is. */
 export function localDate(instant: number | string): string {
@@ -7,7 +7,7 @@ export function localDate(instant: number | string): string {
 
 /** Counts calendar dates, so a day of 23 or 25 hours is still one. */
 export function dayNumber(date: string): number {
-  return Date.parse(date) / 86_400_000;
+  return Date.parse(date) / DAY_MS;
 }
 
 /** Cuts a stretch of time at each local midnight. */

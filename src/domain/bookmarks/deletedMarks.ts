@@ -1,9 +1,9 @@
 import type { Foundation } from '../foundation';
+import { DAY_MS } from '../localTime';
 import { absorb } from './merge';
 import type { Bookmark, DeletedMark } from './record';
 
 export const DELETED_KEPT_DAYS = 30;
-const DAY_MS = 86_400_000;
 
 export function daysLeft({ deletedAt }: DeletedMark, nowMs: number): number {
   const age = Math.max(0, nowMs - Date.parse(deletedAt));

@@ -1,8 +1,10 @@
+import { DAY_MS } from '../localTime';
+
 /** When this device first heard of each lesson that was published after its first sync. */
 export type Arrivals = Record<string, number>;
 
 /** A visit of a few seconds should not use the mark up. */
-const NEW_FOR_MS = 7 * 24 * 3600_000;
+const NEW_FOR_MS = 7 * DAY_MS;
 
 export function isRecent(arrivedAt: number | undefined, now: number): boolean {
   return arrivedAt !== undefined && now - arrivedAt < NEW_FOR_MS;

@@ -1,3 +1,5 @@
+import { clamp } from '@/core/numbers';
+
 import type { Book, EarlierVersion, Lesson, Stretch } from './schema';
 
 /** A lesson or a book: what a publisher may cut, add to or replace under the same id. */
@@ -75,7 +77,7 @@ function stepsBetween(history: Entry[], from: number, to: number): Stretch[][] {
 function step({ at, fits }: Carried, kept: Stretch[]): Carried {
   let best = { at, distance: Infinity };
   for (const { first, last, by } of kept) {
-    const nearest = Math.min(Math.max(at, first), last);
+    const nearest = clamp(at, first, last);
     const distance = Math.abs(at - nearest);
     if (distance < best.distance) best = { at: nearest + by, distance };
   }

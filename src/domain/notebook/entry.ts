@@ -4,7 +4,7 @@ import { strings } from '@/core/strings';
 import { anchorOf } from '../bookmarks/anchor';
 import type { Mark } from '../bookmarks/mark';
 import { kindOf, type MarkedMoment } from '../bookmarks/record';
-import { pageLink } from '../reading/citation';
+import { momentLink, pageLink } from '../links';
 
 const words = strings.bookmarks;
 
@@ -41,10 +41,8 @@ export function cautionOf({ momentIsEarlier, pageIsEarlier }: Mark): string | un
 /** `mark` must be in the versions that are published, since a link is never shifted. */
 export function entryOf(mark: Mark, printedPage: string | undefined, serverUrl: string): Entry {
   const { moment, page } = anchorOf(mark);
-  const end = moment?.endSec === undefined ? '' : `&end=${moment.endSec}`;
   const links = [
-    moment &&
-      `${serverUrl}/lesson/${encodeURIComponent(moment.lessonId)}?t=${moment.timeSec}${end}`,
+    moment && momentLink(serverUrl, moment),
     page && pageLink(serverUrl, page.bookId, page.page),
   ];
   return {

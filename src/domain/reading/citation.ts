@@ -8,11 +8,6 @@ export interface Citation extends Pick<Book, 'title' | 'author' | 'edition'> {
   link: string;
 }
 
-/** A link counts the file's pages. */
-export function pageLink(serverUrl: string, bookId: string, page: number): string {
-  return `${serverUrl}/read/${encodeURIComponent(bookId)}?page=${page}`;
-}
-
 export function citationText({ title, author, edition, page, link }: Citation): string {
   return `${[title, author, edition, page].filter(Boolean).join('، ')}\n${link}`;
 }

@@ -1,3 +1,4 @@
+import { addTo } from '@/core/groupBy';
 import { reminders as words } from '@/core/strings/reminders';
 
 import type { Foundation } from '../foundation';
@@ -110,7 +111,7 @@ export class NotificationSync {
       const text = JSON.stringify(message);
       if (this.handedOver.get(id) !== text) id = await scheduler.schedule(message, fireAt);
       this.handedOver.set(id, text);
-      ids.set(message.id, [...(ids.get(message.id) ?? []), id]);
+      addTo(ids, message.id, id);
     }
     if (!cancelled()) this.amend(({ id }) => ({ notificationIds: ids.get(id) ?? [] }));
   }

@@ -101,7 +101,7 @@ export function toHit({ id, passage, match }: Finding): Hit {
   return { bookId: id, page: passage.page, ...rank, letters: lettersOf(passage, match), ...quoted };
 }
 
-const placeOf = ({ passage, match }: Finding) =>
+const positionOf = ({ passage, match }: Finding) =>
   'page' in passage ? passage.page : passage.offset + (passage.title ? 0 : match.parts[0].start);
 const isQuotable = ({ passage }: Finding) => 'quotable' in passage && passage.quotable;
 
@@ -112,11 +112,11 @@ export function rankFindings(findings: readonly Finding[]): Finding[] {
     (a, b) =>
       a.match.distance - b.match.distance ||
       Number(b.passage.title ?? 0) - Number(a.passage.title ?? 0) ||
-      placeOf(a) - placeOf(b) ||
+      positionOf(a) - positionOf(b) ||
       Number(isQuotable(b)) - Number(isQuotable(a)),
   );
   for (const finding of sorted) {
-    const key = `${finding.id} ${placeOf(finding)}`;
+    const key = `${finding.id} ${positionOf(finding)}`;
     if (!best.has(key)) best.set(key, finding);
   }
   return [...best.values()];

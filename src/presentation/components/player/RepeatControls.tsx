@@ -28,19 +28,19 @@ export function RepeatControls() {
   const nextTimes = REPEAT_TIMES[REPEAT_TIMES.findIndex((other) => other === times) + 1] ?? null;
   return (
     <View className="flex-row flex-wrap gap-2">
-      <Chip
+      <RepeatButton
         testID="passage-repeat"
         icon="sync-alt"
         label={words.repeat}
         on={repeating}
         onPress={() => revision.setRepeating(!repeating)}
       />
-      <Chip
+      <RepeatButton
         testID="passage-times"
         label={words.times(times)}
         onPress={() => revision.setRepeat({ times: nextTimes })}
       />
-      <Chip
+      <RepeatButton
         testID="passage-silence"
         icon="comment-dots"
         label={words.silence}
@@ -51,7 +51,7 @@ export function RepeatControls() {
   );
 }
 
-interface ChipProps {
+interface RepeatButtonProps {
   testID: string;
   label: string;
   icon?: IconName;
@@ -60,7 +60,7 @@ interface ChipProps {
   onPress(): void;
 }
 
-function Chip({ testID, label, icon, on, onPress }: ChipProps) {
+function RepeatButton({ testID, label, icon, on, onPress }: RepeatButtonProps) {
   const tone = on ? 'on-primary' : 'primary';
   return (
     <Touchable

@@ -2,17 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 import { strings } from '@/core/strings';
+import type { Mark } from '@/domain/bookmarks/mark';
 import { passageOf } from '@/domain/playback/passage';
 
 import { useServices } from '../useServices';
 import { useToast } from '../useToast';
-
-interface Mark {
-  id: string;
-  lessonId: string | null;
-  timeSec: number | null;
-  endSec?: number | null;
-}
 
 /** Plays marks in turn, on their own screen. Their seconds are those of the recordings in use. */
 export function usePlayMarks(): (marks: readonly Mark[]) => void {

@@ -5,8 +5,9 @@ import { View } from 'react-native';
 import { strings } from '@/core/strings';
 import type { Book } from '@/domain/catalog/schema';
 import { carry } from '@/domain/catalog/versions';
+import { pageLink } from '@/domain/links';
 import type { Box } from '@/domain/reading/bookFiles';
-import { citationText, citedPage, pageLink } from '@/domain/reading/citation';
+import { citationText, citedPage } from '@/domain/reading/citation';
 import { textWithin } from '@/domain/reading/marking';
 
 import { useSendDocument } from '../../../hooks/backup/useSendDocument';
