@@ -5,6 +5,8 @@ export function clamp(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
+export const toTenth = (value: number) => Math.round(value * 10) / 10;
+
 /** Rounded down, so that 100 means all of it. Nothing out of nothing is 0. */
 export function percentOf(part: number, whole: number): number {
   return whole > 0 ? Math.floor((part * 100) / whole) : 0;

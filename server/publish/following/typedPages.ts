@@ -26,7 +26,7 @@ export function typedPageFaults(lines: readonly TypedLine[], pageCounts: number[
 
 const isSamePage = (a?: Turn, b?: Turn) => a?.bookId === b?.bookId && a?.page === b?.page;
 
-export function withoutRepeats(turns: readonly Turn[]): Turn[] {
+function withoutRepeats(turns: readonly Turn[]): Turn[] {
   return turns
     .filter((turn, at) => turn.second !== turns[at + 1]?.second)
     .filter((turn, at, kept) => !isSamePage(turn, kept[at - 1]));

@@ -47,7 +47,7 @@ class Matching {
   }
 
   byPlace(known: Known[]): void {
-    this.byKey(known, placeOf);
+    this.byKey(known, pathOf);
     // A new number alone is the same place, unless siblings share the title and only it tells.
     const repeated = new Set(
       [known, this.current].flatMap((origins) =>
@@ -64,13 +64,13 @@ class Matching {
   }
 }
 
-const placeOf = ({ parent, name }: Origin) => `${parent}/${name}`;
+const pathOf = ({ parent, name }: Origin) => `${parent}/${name}`;
 const titledPlaceOf = ({ parent, title }: Origin) => `${parent}/${title}`;
 const published = (known: Known[]) => known.filter((old) => !old.removed);
 
 /** Among identical files, the one that has moved least keeps the id. */
 const TIE_BREAKERS: ((origin: Origin) => string)[] = [
-  placeOf,
+  pathOf,
   titledPlaceOf,
   ({ parent }) => parent,
   ({ name }) => name,
@@ -108,7 +108,7 @@ function overlapsOf(current: Origin[], known: Known[]) {
       isMost: hits.length * 2 > new Set(old.contents).size,
       // An opening that every section shares says nothing of which section this is.
       isOwn: hits.some((hit) => hit.onlyThere),
-      likeness: Number(placeOf(item) === placeOf(old)) + Number(item.title === old.title),
+      likeness: Number(pathOf(item) === pathOf(old)) + Number(item.title === old.title),
     }));
   });
   return overlaps.sort(

@@ -17,7 +17,7 @@ function checkLimit(kind: Kind, seconds: number): void {
   throw new Error(`is longer than the limit of ${MAX_SECONDS[kind] / 3600} hours; split it`);
 }
 
-export function clock(seconds: number): string {
+function hhmmss(seconds: number): string {
   return new Date(seconds * 1000).toISOString().slice(11, 19);
 }
 
@@ -36,8 +36,8 @@ const isMuchShorter = (seconds: number, stated: number) =>
   stated - seconds > Math.max(2, stated * 0.02);
 
 const cutShort = (seconds: number, stated: number) =>
-  `is cut short or damaged: it should last ${clock(stated)}, but only ` +
-  `${clock(seconds)} can be played. Copy it again, or save it anew from an editor`;
+  `is cut short or damaged: it should last ${hhmmss(stated)}, but only ` +
+  `${hhmmss(seconds)} can be played. Copy it again, or save it anew from an editor`;
 
 /** Checks a file against the size that its header gives it. */
 export async function checkWhole(file: string, probe: Probe, complain: Complain): Promise<void> {

@@ -52,7 +52,7 @@ function describeName(name: string) {
 }
 
 /** The group that a name sorts in, and what orders it there before its words do. */
-function placeOf(described: ReturnType<typeof describeName>, isSeries: boolean) {
+function rankOf(described: ReturnType<typeof describeName>, isSeries: boolean) {
   const { folded, leading, number } = described;
   if (leading) return { rank: RANK.numbered, key: tokensOf(leading) };
   if (isSeries && number !== undefined) return { rank: RANK.series, key: [number] };
@@ -70,7 +70,7 @@ export function sortByName<T extends { name: string }>(items: readonly T[]): T[]
   const isSeries = numbers > 1 && numbers === new Set(counted.map(({ name }) => name)).size;
 
   return described
-    .map((it) => ({ ...it, ...placeOf(it, isSeries) }))
+    .map((it) => ({ ...it, ...rankOf(it, isSeries) }))
     .sort(
       (a, b) =>
         a.rank - b.rank ||

@@ -1,11 +1,9 @@
-import { clamp } from '@/core/numbers';
+import { clamp, toTenth } from '@/core/numbers';
 
 import type { Catalog } from '../catalog/catalog';
 import type { Bookmark, BookmarkAnchor, MarkedMoment, MarkedPage } from './record';
 
 export const SHORTEST_PASSAGE_SEC = 1;
-
-export const toTenth = (sec: number) => Math.round(sec * 10) / 10;
 
 export type AnchorFields = MomentFields & PageFields;
 type MomentFields = Pick<Bookmark, 'lessonId' | 'timeSec' | 'endSec' | 'lessonVersion'>;

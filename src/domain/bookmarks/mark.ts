@@ -1,7 +1,8 @@
+import { toTenth } from '@/core/numbers';
+
 import type { Catalog } from '../catalog/catalog';
 import type { Book, Lesson } from '../catalog/schema';
 import { carry, currentVersion, type Version } from '../catalog/versions';
-import { toTenth } from './anchor';
 import type { Bookmark } from './record';
 
 /**

@@ -1,8 +1,8 @@
-import { clamp } from '@/core/numbers';
+import { clamp, toTenth } from '@/core/numbers';
 
 import type { Cue } from '../following/timedWords';
 import type { Pause } from '../playback/soundFile';
-import { SHORTEST_PASSAGE_SEC, toTenth } from './anchor';
+import { SHORTEST_PASSAGE_SEC } from './anchor';
 
 /** A pause further off than this is not the one that the learner meant. */
 const REACH_SEC = 3;

@@ -2,7 +2,7 @@ import type { Moment } from '../moment';
 import { STATUS_EVERY_MS } from './audioEngine';
 
 /** In a list, a mark with no end plays for this long. */
-export const PLAIN_MARK_SEC = 45;
+const PLAIN_MARK_SEC = 45;
 const SHORTEST_SEC = 1;
 /** How far past its end a passage may sound. The rest of the half second is for the seek. */
 const OVERRUN_SEC = 0.25;

@@ -49,7 +49,7 @@ export function findFold(print: Blot[], { width, height }: Ink): number | undefi
 }
 
 /** The gutter between two columns, or between the halves of verses. */
-export function findGutter(print: Blot[], { letter }: Ink): Gutter | undefined {
+function findGutter(print: Blot[], { letter }: Ink): Gutter | undefined {
   const letters = print.filter((blot) => heightOf(blot) < 5 * letter);
   if (letters.length < 2 * FEWEST_LETTERS_A_SIDE) return undefined;
   const all = rectAround(letters);

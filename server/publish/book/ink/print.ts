@@ -33,7 +33,7 @@ function isPicture(blot: Blot, side: number): boolean {
 }
 
 /** Finds the blots within `distance` of a rect without looking at them all. */
-export function neighbourFinder(blots: Blot[], distance: number): (rect: Rect) => Blot[] {
+function neighbourFinder(blots: Blot[], distance: number): (rect: Rect) => Blot[] {
   const cells = new Map<number, Blot[]>();
   const cell = 2 * distance;
   function* cellsOf({ left, top, right, bottom }: Rect, margin: number) {

@@ -1,3 +1,4 @@
+import { clamp } from '@/core/numbers';
 import { BOX_PARTS, type Box } from '@/domain/reading/bookFiles';
 
 export interface Size {
@@ -56,7 +57,7 @@ export const undoing = (turn: Turn) => ((360 - turn) % 360) as Turn;
 /** `[x, y, width, height]` in parts of the sheet, as the boxes files store it. */
 export function toParts(rect: Rect, size: Size): [number, number, number, number] {
   const parts = (pixels: number, whole: number) =>
-    Math.round(Math.min(1, Math.max(0, pixels / whole)) * BOX_PARTS);
+    Math.round(clamp(pixels / whole, 0, 1) * BOX_PARTS);
   const [x, y] = [parts(rect.left, size.width), parts(rect.top, size.height)];
   return [x, y, parts(rect.right, size.width) - x, parts(rect.bottom, size.height) - y];
 }

@@ -1,4 +1,5 @@
 import { groupBy } from '@/core/groupBy';
+import { clamp } from '@/core/numbers';
 import { boxAround, WHOLE_SHEET, type Box, type PageLayout } from '@/domain/reading/bookFiles';
 
 import { median, quantile } from '../quantile';
@@ -31,8 +32,6 @@ const lengthOf = ({ from, to }: Span) => to - from;
 const middleOf = ({ from, to }: Span) => (from + to) / 2;
 const across = ({ x, width }: Box): Span => ({ from: x, to: x + width });
 const down = ({ y, height }: Box): Span => ({ from: y, to: y + height });
-const clamp = (value: number, least: number, most: number) =>
-  Math.min(most, Math.max(least, value));
 const rounded = (fraction: number) => Math.round(fraction * 1e4) / 1e4;
 
 /** The least length that holds the print of nearly every ordinary page. */

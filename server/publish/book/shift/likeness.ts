@@ -82,7 +82,8 @@ export async function likenessesOf(pdf: string, pages: number): Promise<Likeness
   return likenesses;
 }
 
-function correlation(a: Float32Array, b: Float32Array): number {
+/** Likenesses are centred and of length 1, so this is their correlation. */
+function dotProduct(a: Float32Array, b: Float32Array): number {
   let sum = 0;
   for (let at = 0; at < a.length; at++) sum += a[at]! * b[at]!;
   return sum;
@@ -91,6 +92,6 @@ function correlation(a: Float32Array, b: Float32Array): number {
 /** 0 for the same picture, and about 1 for pages that have nothing in common. */
 export function difference(a: Likeness, b: Likeness): number {
   if (!a || !b) return a === b ? 0 : 1;
-  const onSheet = SHEET_STRICTNESS * (1 - correlation(a.sheet, b.sheet));
-  return Math.max(0, Math.min(onSheet, 1 - correlation(a.print, b.print)));
+  const onSheet = SHEET_STRICTNESS * (1 - dotProduct(a.sheet, b.sheet));
+  return Math.max(0, Math.min(onSheet, 1 - dotProduct(a.print, b.print)));
 }

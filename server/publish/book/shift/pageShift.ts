@@ -27,7 +27,7 @@ function twinOf(page: Likeness, others: Likeness[]): number | undefined {
   return least < SAME_PAGE && next > CLEAR_LEAD * least + EXACT ? twin : undefined;
 }
 
-export function stretchesBetween(older: Likeness[], newer: Likeness[]): Stretch[] {
+function stretchesBetween(older: Likeness[], newer: Likeness[]): Stretch[] {
   const shifts = older.map((page, index) => {
     const twin = twinOf(page, newer);
     return twin !== undefined && twinOf(newer[twin], older) === index ? twin - index : undefined;

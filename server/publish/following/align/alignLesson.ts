@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { groupBy } from '@/core/groupBy';
+import { toTenth } from '@/core/numbers';
 import { boxSchema } from '@/domain/reading/bookFiles';
 
 import { bestPath, CHANCE_WEIGHT, NEAR_PAGES } from './path';
@@ -39,8 +40,6 @@ const READ_THROUGH_SEC = 90;
 const PAUSE_SEC = 10;
 /** In letters: about two lines. */
 const RESUMED_WITHIN = 60;
-
-const tenths = (second: number) => Math.round(second * 10) / 10;
 
 /** Cuts a list wherever `differ` holds of two neighbours. */
 function split<T>(items: readonly T[], differ: (before: T, after: T) => boolean): T[][] {
@@ -85,7 +84,7 @@ export function alignLesson(index: TextIndex, speech: Speech): Visit[] {
         leftBefore.last.sheet < left.last.sheet &&
         leftAt - endOf(leftBefore.last) < READ_THROUGH_SEC;
       const second = Math.min(startOf(first) - LEAD_SEC, returns ? leftAt + PAUSE_SEC : Infinity);
-      return { second: tenths(Math.max(leftAt, second)), ...pageOf(first) };
+      return { second: toTenth(Math.max(leftAt, second)), ...pageOf(first) };
     });
   }
 
@@ -93,8 +92,8 @@ export function alignLesson(index: TextIndex, speech: Speech): Visit[] {
     return [...groupBy(run.matches, ({ printed }) => index.lineAt(printed))]
       .filter(([, matches]) => matches.length >= LEAST_MATCHES_IN_A_LINE)
       .map(([{ box }, matches]) => ({
-        second: tenths(secondOf(matches[0]!.spoken)),
-        endSec: tenths(secondOf(matches.at(-1)!.spoken + index.gramLength)),
+        second: toTenth(secondOf(matches[0]!.spoken)),
+        endSec: toTenth(secondOf(matches.at(-1)!.spoken + index.gramLength)),
         ...pageOf(run),
         box,
       }));

@@ -117,6 +117,6 @@ export function smoothed(values: Float32Array): Float32Array {
   return values.map((it, at) => (it + (values[at - 1] ?? it) + (values[at + 1] ?? it)) / 3);
 }
 
-export function quantile(values: Float32Array, share: number): number {
+export function quantile(values: Float32Array | Float64Array, share: number): number {
   return values.slice().sort()[Math.floor(share * (values.length - 1))] ?? 0;
 }

@@ -1,6 +1,6 @@
 import { WAVEFORM_PEAKS } from '@/domain/catalog/schema';
 
-import { meanOf, type Energies } from './frames';
+import { meanOf, quantile, type Energies } from './frames';
 
 /** The height of the quietest bars of a recording that never falls silent. */
 const QUIET_HEIGHT = 0.15;
@@ -20,11 +20,10 @@ export function waveformOf(energies: Energies): number[] {
  * sentences, so the bars differ little; and one bang on the microphone must not flatten the rest.
  */
 function spread(levels: number[]): number[] {
-  const sorted = [...levels].sort((a, b) => a - b);
-  const quantile = (share: number) => sorted[Math.floor(share * (sorted.length - 1))] ?? 0;
-  const loud = Math.max(quantile(0.98), quantile(1) / 4);
+  const values = Float64Array.from(levels);
+  const loud = Math.max(quantile(values, 0.98), quantile(values, 1) / 4);
   if (loud === 0) return levels;
-  const quiet = Math.min(quantile(0.02), loud * 0.85);
+  const quiet = Math.min(quantile(values, 0.02), loud * 0.85);
   const base = Math.min(QUIET_HEIGHT, quiet / loud);
   return levels.map((level) => {
     const above = base + ((1 - base) * (level - quiet)) / (loud - quiet);
