@@ -8,7 +8,7 @@ import type { SearchJob } from './searchWorker';
 import { JobThread } from './jobThread';
 import type { LiveCatalog } from './liveCatalog';
 
-/** In each process. The last of them waits well under a second. */
+/** In each server process. So few that the last in the queue waits well under a second. */
 export const MOST_SEARCHES_AT_ONCE = 16;
 /** Room for the longest query, even with every character escaped. */
 const BODY_LIMIT = 4096;

@@ -67,7 +67,7 @@ async function readLabels(pdf: PDFDocumentProxy): Promise<string[] | null> {
   return labels && !addsNothing ? labels : null;
 }
 
-/** Read by pdf.js, as the browser will read it; poppler's programs do not give page labels. */
+/** Read by pdf.js, since poppler's programs do not give page labels. */
 export async function readOutline(file: string, pages: number): Promise<BookOutline> {
   const aspects = await readAspects(file, pages);
   const { getDocument, VerbosityLevel } = await import('pdfjs-dist/legacy/build/pdf.mjs');

@@ -34,7 +34,7 @@ export interface BookJob {
   advance?: (share: number) => void;
 }
 
-/** The recipe in a record's name stands for its shape. */
+/** Not checked field by field: a record's name holds the recipe, which changes with its shape. */
 const studySchema = z.custom<PageStudy>(Boolean);
 
 /** After a failure it starts nothing more, and waits for what is running so that its work is kept. */

@@ -35,7 +35,7 @@ export interface Converted {
 export interface Followed {
   lessons: Map<SourceLesson, Pick<Lesson, 'mapUrl' | 'wordsUrl' | 'pageRanges'>>;
   spokenTerms: Map<SourceLesson, SourceTerm[]>;
-  /** Those whose poor outline has gained chapters. Naming their own keeps it from being cleared. */
+  /** Books whose poor outline has gained chapters. `ownOutlineUrl` keeps the PDF's own in media/. */
   books: Map<SourceBook, Pick<Book, 'outlineUrl' | 'downloadBytes'> & { ownOutlineUrl: string }>;
   summary: string[];
 }

@@ -40,7 +40,7 @@ export function bestOffsets(part: Float32Array, whole: Float32Array, count: numb
     let best = 0;
     for (let at = 1; at < scores.length; at++) if (scores[at]! > scores[best]!) best = at;
     offsets.push(best);
-    // Its neighbours are the same place.
+    // The offsets next to it are the same match, and must not be picked again.
     scores.fill(-Infinity, Math.max(0, best - 1), best + 2);
   }
   return offsets;

@@ -14,7 +14,7 @@ interface Change {
   /** The item as it was published, or removed. */
   row: ItemRow;
   replacement?: Replacement;
-  /** That of this publish. */
+  /** When this publish takes effect. */
   stamp: string;
 }
 

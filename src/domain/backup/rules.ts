@@ -26,7 +26,7 @@ export const certificatesRule: BackupRule<Certificate> = {
 const reminderKey = ({ kind, time, weekdays, label }: Reminder) =>
   kind === 'fajr' ? kind : JSON.stringify([time, [...weekdays].sort(), label]);
 
-/** Not those that the learner has already set up again by hand. */
+/** Restores the reminders that the learner has not already set up again by hand. */
 export const remindersRule: BackupRule<Reminder> = {
   idOf: ({ id }) => id,
   portable: (reminder) => ({ ...reminder, notificationIds: [] }),

@@ -20,7 +20,7 @@ export function absorb(kept: Bookmark, other: Bookmark): Bookmark {
   };
 }
 
-/** Its own id first. */
+/** Its own id, then those of the marks that it has taken in. */
 export function idsOf({ id, mergedIds = [] }: Bookmark): string[] {
   return [id, ...mergedIds];
 }

@@ -26,7 +26,7 @@ export const bookmarkSchema = z
     /** What the note said before an edit that the learner has not confirmed. */
     previousNote: z.string().optional(),
     kind: z.enum(MARK_KINDS).optional(),
-    /** Said of a question. */
+    /** Only for a mark whose kind is a question. */
     answered: z.boolean().optional(),
     /** The ids of the marks that it has taken in, by which a backup may still know them. */
     mergedIds: z.array(z.string()).optional(),

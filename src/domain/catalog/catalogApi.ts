@@ -6,6 +6,6 @@ export interface CatalogApi {
   fetch(since?: string): Promise<CatalogReply>;
   /** Only what Home needs. A server of release 1.0.0 sends everything. */
   fetchBrief(): Promise<BriefReply | CatalogReply>;
-  /** Everything, after the brief reply. It may take longer, as a lesson may be sharing the link. */
+  /** Everything, after the brief reply. It may take longer, as a lesson may be streaming too. */
   fetchRest(): Promise<CatalogReply>;
 }

@@ -122,7 +122,7 @@ export class DownloadQueue {
     }
   }
 
-  /** Those that a bad link made fail get another chance with each new link, and each launch. */
+  /** Downloads that a bad connection failed get another chance with each new one, and each launch. */
   private requeueCutOff(): void {
     const { downloads } = this.deps.records;
     const requeue = (d?: Download) => (d?.error === 'connection' ? withState(d, 'queued') : d);

@@ -127,7 +127,7 @@ export class DownloadService {
       const wanted = copyOfItem(item, catalog.current);
       if (title === download.title && sameCopy(wanted, download.wanted)) continue;
       changes.set(id, (old) => {
-        // A browser may have no PDF viewer, so there such a book is unreadable offline until then.
+        // A browser may have no PDF viewer, so a book's missing pictures do not wait for Wi-Fi.
         const anyNetwork = old.anyNetwork || (streamsPdf && lacksPictures(old));
         return withWanted({ ...old, title, anyNetwork }, wanted);
       });

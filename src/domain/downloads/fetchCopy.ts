@@ -5,7 +5,7 @@ import type { Copy } from './record';
 import { leavesRoom } from './rules';
 import { stoppedError, type Watcher } from './transfers';
 
-/** Enough to hide the link's delay, and few enough to leave the reader a connection. */
+/** Enough to hide the network's delay, and few enough to leave the reader a connection. */
 const SMALL_FILES_AT_ONCE = 4;
 const FILES_BETWEEN_SPACE_CHECKS = 50;
 

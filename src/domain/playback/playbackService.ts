@@ -37,7 +37,7 @@ export class PlaybackService {
     const deck = (this.deck = new Deck(deps));
     this.state = deck.state;
     this.position = deck.playhead.position;
-    // The place is saved before any other unit hears of a move.
+    // Made first, so that the place is saved before any other listener hears of a move.
     new PlaceKeeper(deck, deps);
     this.way = new WayBack(deps);
     this.detours = new DetourKeeper(deck, this.way, deps);

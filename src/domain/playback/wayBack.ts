@@ -103,7 +103,7 @@ export class WayBack {
     if (!detour || !point) return;
     if (point === detour.from) {
       if (!this.isRealPlace(point)) return;
-      // Only the pill takes back what was heard in other lessons, which may have been meant.
+      // Listening in other lessons may have been deliberate, so only `goBack` undoes it.
       this.accept(detour, detour.touched);
       return this.unhear(point);
     }

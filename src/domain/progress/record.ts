@@ -26,7 +26,7 @@ export const returnPointSchema = z.object({
   lessonId: z.string(),
   timeSec: second,
   furthestSec: second.optional(),
-  /** Of both seconds. */
+  /** The recording that `timeSec` and `furthestSec` are seconds of. */
   version: z.string().optional(),
   stamp: z.iso.datetime().optional(),
   /** The lesson is being visited for a note, and gets this place back when it is left. */

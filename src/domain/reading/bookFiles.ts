@@ -11,7 +11,7 @@ export const bookOutlineSchema = z.object({
       title: z.string(),
       page: z.int().positive(),
       depth: z.int(),
-      /** Of one that a lesson names: nothing is known of the pages after that lesson's. */
+      /** Only for a chapter that a lesson names: the last page that the lesson reaches. */
       lastPage: z.int().optional(),
     }),
   ),

@@ -12,7 +12,7 @@ interface Sources {
   published?: number | null;
   /** The printed number minus the file's page, as the learner gave it. */
   learners?: number;
-  /** The page that they gave it on. */
+  /** The page on which the learner set that offset. */
   learnersPage?: number;
   /** Where a sheet has halves, it holds two printed pages. */
   sheets?: readonly PageLayout[];

@@ -13,7 +13,7 @@ const keptPlaceSchema = z.object({ page, spot: spotSchema.optional(), version })
 
 export const readingStateSchema = z.object({
   bookId: z.string(),
-  /** Of `lastPage` and `pagesRead`. */
+  /** The PDF that `lastPage` and `pagesRead` count in. */
   version,
   lastPage: page,
   spot: spotSchema.optional(),
@@ -31,7 +31,7 @@ export const readingStateSchema = z.object({
   lastStudied: page.optional(),
   /** The printed number minus the page's number in the file, as the learner gave it for a scan. */
   printedOffset: z.int().optional(),
-  /** The page that they gave it on. */
+  /** The page on which the learner set `printedOffset`. */
   printedOn: z.object({ page, version }).optional(),
   numbering: z.enum(['file', 'printed']).optional(),
   /** A phone on its side has large print already, so it keeps a zoom of its own. */

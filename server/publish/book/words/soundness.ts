@@ -72,7 +72,7 @@ export function isQuotable(page: LayerCheck): boolean {
 
 /**
  * Whether a book's flawless pages may be quoted. Wrong letters can spell likely words, so a layer
- * that OCR has not confirmed is not sound; nor is one with flaws on many pages, which has more.
+ * that OCR has not confirmed is not sound; nor is one whose many flaws suggest unseen ones.
  */
 export function isSoundLayer(pages: LayerCheck[], wasReadByOcr: boolean): boolean {
   const written = pages.filter(({ text }) => text !== '');

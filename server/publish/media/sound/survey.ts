@@ -48,7 +48,7 @@ function louderOf({ left, right }: Frames) {
 }
 
 interface SurveyOptions {
-  /** That of `mix`. */
+  /** The sample rate of the filter in `mix`. */
   sampleRate?: number;
   onProgress?(seconds: number): void;
 }

@@ -16,7 +16,7 @@ import type { RootState } from '../../store/createStore';
 
 const words = strings.series;
 
-/** That of the lesson last heard comes last, since the card above already offers it. */
+/** The series of the lesson last heard comes last, since the card above already offers it. */
 const selectSeries = createSelector(
   [
     (state: RootState) => state.catalog.catalog,
@@ -30,7 +30,7 @@ const selectSeries = createSelector(
   },
 );
 
-/** So that a taste of one series never hides the main course. */
+/** The series under way, so that trying a new one never hides the one being studied. */
 export function SeriesInProgress() {
   const sections = useAppSelector(selectSeries, shallowEqual);
   if (sections.length === 0) return null;

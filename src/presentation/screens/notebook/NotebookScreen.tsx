@@ -30,7 +30,7 @@ const words = strings.bookmarks.notebook;
 
 /** Needs no catalog and no connection: a bookmark carries its own titles. */
 export function NotebookScreen({ route }: ScreenProps<'Notebook'>) {
-  // Another way in starts from its own filter.
+  // Keyed by its params, so that opening it on another series or book resets the filters.
   return <Notebook key={JSON.stringify(route.params)} opening={route.params ?? {}} />;
 }
 

@@ -17,7 +17,7 @@ import { useServices } from '../../hooks/useServices';
 import { ResultRow } from './ResultRow';
 
 const words = strings.search;
-/** Of each group, so that the others are within reach; and of one that is shown alone. */
+/** The rows that a group shows at first: few among others, so that those stay within reach. */
 const FIRST_SHOWN = { amongOthers: 4, alone: 30 };
 const MORE_SHOWN = 50;
 
