@@ -7,7 +7,9 @@ import { Identities, originOf } from './ids/identities';
 import type { Companions } from './ids/matching';
 import { findLeftBehind } from './leftBehind';
 import type { StageContext } from './pipeline/stage';
+import { BookComparisons } from './versions/bookComparisons';
 import { withHistory } from './versions/history';
+import { findMovedEdits } from './versions/movedEdits';
 import { findReplacements, type Replacements } from './versions/replacements';
 import { SoundComparisons } from './versions/soundComparisons';
 
@@ -32,8 +34,13 @@ export async function planChanges(
   published.twins = await sounds.findTwins(source, rows);
   findings.refuseIfProblems();
 
-  const ids = new Identities(source, (file) => hashes.of(file), rows, published.twins);
-  const replacements = await findReplacements(source, ids, sounds, context);
+  const comparisons = { sounds, books: new BookComparisons(context) };
+  const movedEdits = await findMovedEdits(source, rows, comparisons, context);
+  findings.refuseIfProblems();
+
+  const formerHashes = new Map([...published.twins, ...movedEdits]);
+  const ids = new Identities(source, (file) => hashes.of(file), rows, formerHashes);
+  const replacements = await findReplacements(source, ids, comparisons, context);
   findings.refuseIfProblems();
   const companions = await findCompanions(source, ids, hashes);
   const removals = droppedRows(previous, ids.all());

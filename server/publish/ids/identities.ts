@@ -33,8 +33,8 @@ export class Identities {
     source: Source,
     hashOf: (file: SourceFile) => string,
     private readonly earlier: ItemRow[],
-    /** For a recording whose bytes changed but not its sound, the hash that it had. */
-    private readonly twins = new Map<string, string>(),
+    /** For a file that is known by its sound or its pages, the hash that it had. */
+    private readonly formerHashes = new Map<string, string>(),
   ) {
     const origin = ({ shown, name, title }: Placed, files: SourceFile[], parent?: Placed) => ({
       shown,
@@ -98,7 +98,7 @@ export class Identities {
     }));
     const recognisable = items.map(([, origin]) => ({
       ...origin,
-      contents: origin.contents.map((hash) => this.twins.get(hash) ?? hash),
+      contents: origin.contents.map((hash) => this.formerHashes.get(hash) ?? hash),
     }));
     const match = kind === 'track' || kind === 'section' ? matchFolders : matchFiles;
     const pairs = match(recognisable, known);

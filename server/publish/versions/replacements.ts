@@ -5,7 +5,8 @@ import { lessonsOf, type Source, type SourceFile } from '../folder/source';
 import { originOf, type Identities } from '../ids/identities';
 import { inspectMedia } from '../media/checks';
 import type { StageContext } from '../pipeline/stage';
-import type { Compared, SoundComparisons } from './soundComparisons';
+import type { Comparisons } from './movedEdits';
+import type { Compared } from './soundComparisons';
 
 /** Another file under an id that is published. */
 export interface Replacement extends Compared {
@@ -17,17 +18,12 @@ export interface Replacement extends Compared {
 /** By the item's id. */
 export type Replacements = Map<string, Replacement>;
 
-async function pageShift(older: string, newer: string): Promise<Compared> {
-  const { findPageShift, inspectPdf } = await import('../book');
-  return { length: (await inspectPdf(newer)).pages, kept: await findPageShift(older, newer) };
-}
-
 /** Compares each file with the one that it replaces. Writes nothing. */
 export async function findReplacements(
   source: Source,
   ids: Identities,
-  sounds: SoundComparisons,
-  { hashes, workspace, findings, limit }: StageContext,
+  { sounds, books }: Comparisons,
+  { hashes, findings, limit }: StageContext,
 ): Promise<Replacements> {
   const replacements: Replacements = new Map();
 
@@ -47,7 +43,7 @@ export async function findReplacements(
 
   await Promise.all([
     ...each<Lesson>(lessonsOf(source), (file, old) => sounds.compare(file, old.audioUrl)),
-    ...each<Book>(source.books, ({ file }, old) => pageShift(workspace.pathOf(old.pdfUrl), file)),
+    ...each<Book>(source.books, (file, old) => books.compare(file, old.pdfUrl)),
     ...each<Video>(source.videos, async ({ file }) => {
       const { seconds } = await inspectMedia(file, 'video');
       return { length: Math.max(1, Math.round(seconds)), kept: [] };

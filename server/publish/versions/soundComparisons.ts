@@ -10,7 +10,7 @@ import { waveformOf } from '../media/sound/waveform';
 import type { StageContext } from '../pipeline/stage';
 import { ToolFailedError } from '../runTool';
 import { correlation } from './correlation';
-import { findSoundShift, secondsIn } from './soundShift';
+import { findSoundShift, likenessOf, secondsIn, sketchOf } from './soundShift';
 
 export interface Compared {
   /** The new file's seconds or pages. */
@@ -33,20 +33,17 @@ const BLANK_BELOW = 1e-11;
 /** Compares changed recordings with the published audio in media/. Writes nothing. */
 export class SoundComparisons {
   private readonly results = new Map<string, Compared>();
+  private readonly sketches = new Map<string, Promise<Float32Array | undefined>>();
 
   constructor(private readonly context: StageContext) {}
 
   async compare(file: SourceFile, audioUrl: string, surveyed?: Survey): Promise<Compared> {
-    const { hashes, workspace } = this.context;
-    const key = `${hashes.of(file)} ${audioUrl}`;
+    const key = `${this.context.hashes.of(file)} ${audioUrl}`;
     const known = this.results.get(key);
     if (known) return known;
 
     const source = surveyed ?? (await survey(file));
-    const published = await surveySound(workspace.pathOf(audioUrl), 1).catch((error) => {
-      // With its published audio lost, a lesson can still be replaced.
-      if (!(error instanceof ToolFailedError) || error.exitCode === null) throw error;
-    });
+    const published = await this.surveyPublished(audioUrl);
     const kept = published ? findSoundShift(published.energies, source.energies) : [];
     const result: Compared = { length: Math.max(1, Math.round(source.seconds)), kept };
     // A download that stopped midway may have its whole size, filled with zeros.
@@ -56,6 +53,21 @@ export class SoundComparisons {
     }
     this.results.set(key, result);
     return result;
+  }
+
+  /** A file's length, and a quick measure of how like a published recording it is. */
+  async sketch(file: SourceFile) {
+    const { seconds, energies } = await survey(file);
+    const own = sketchOf(energies);
+    const likenessTo = async (audioUrl: string) => {
+      const sketch =
+        this.sketches.get(audioUrl) ??
+        this.surveyPublished(audioUrl).then((it) => it && sketchOf(it.energies));
+      this.sketches.set(audioUrl, sketch);
+      const published = await sketch;
+      return published ? likenessOf(own, published) : 0;
+    };
+    return { seconds, likenessTo };
   }
 
   /**
@@ -102,6 +114,14 @@ export class SoundComparisons {
       taken.add(old);
     }
     return twins;
+  }
+
+  /** With its published audio lost, a lesson can still be replaced. */
+  private surveyPublished(audioUrl: string): Promise<Survey | undefined> {
+    return surveySound(this.context.workspace.pathOf(audioUrl), 1).catch((error) => {
+      if (!(error instanceof ToolFailedError) || error.exitCode === null) throw error;
+      return undefined;
+    });
   }
 }
 

@@ -147,6 +147,22 @@ function withoutEchoes(matches: Match[]): Match[] {
   );
 }
 
+/** Little enough of a recording to hold those of a whole series. */
+export const sketchOf = (energies: Energies) => new Contour(energies).coarse;
+
+/** How well the longer has a part of the shorter: a quick guide to which pairs to compare. */
+export function likenessOf(a: Float32Array, b: Float32Array): number {
+  const [shorter, longer] = a.length < b.length ? [a, b] : [b, a];
+  const length = Math.min((2 * SEED) / COARSE, shorter.length);
+  const likenesses = [1 / 3, 2 / 3].map((share) => {
+    const start = Math.floor((shorter.length - length) * share);
+    const part = shorter.subarray(start, start + length);
+    const [at = 0] = bestOffsets(part, longer, 1);
+    return correlation(part, longer.subarray(at, at + length));
+  });
+  return Math.max(...likenesses);
+}
+
 /** An MP3 without a Xing frame starts this late, and the newer recording will be made one too. */
 const ENCODER_DELAY_SEC = 0.046;
 

@@ -5,6 +5,7 @@ import { test } from 'node:test';
 
 import { carry } from '@/domain/catalog/versions';
 
+import { pagesSaying, pdfOf } from '../../../testing/pdfOf';
 import { during, makeWithFfmpeg, speechSamples, wav, wavOf } from '../../../testing/recordings';
 import { snapshotOf, TestSite } from '../../../testing/testSite';
 
@@ -31,6 +32,41 @@ test('retagged and renumbered lessons of one length keep their ids and their aud
   assert.equal(tracks[0].id, before.tracks[0].id);
   assert.match(printed, /added +lesson: tracks\/u\/02\.mp3/);
   assert.match(printed, /moved +lesson: tracks\/t\/02\.mp3 → tracks\/u\/03\.mp3/);
+});
+
+test('lessons and volumes that are renumbered and edited at once keep their ids', async (t) => {
+  const [first, second] = [speechSamples(30, 1), speechSamples(30, 2)];
+  const volume = (words: string) => pdfOf(pagesSaying(...words.split(' ')));
+  const site = new TestSite(t).write({
+    'tracks/t/01.wav': wavOf(first),
+    'tracks/t/02.wav': wavOf(second),
+    'books/1.pdf': volume('alpha beta gamma omega'),
+  });
+  await site.publish();
+  const before = site.catalog();
+  site.write({
+    'tracks/t/01.wav': wav(3, 30),
+    'tracks/t/02.wav': wavOf(during(first, 7)),
+    'tracks/t/03.wav': wavOf(during(second, 4)),
+    'books/1.pdf': volume('other'),
+    'books/2.pdf': volume('cover alpha beta gamma omega'),
+  });
+  await site.publish();
+
+  const { lessons, books } = site.catalog();
+  const moved = [lessons[1], lessons[2], books[1]];
+  const olds: any[] = [...before.lessons, ...before.books];
+  assert.deepEqual(
+    moved.map(({ id }) => id),
+    olds.map(({ id }) => id),
+  );
+  const marks = [20, 20, 2].map((at, n) =>
+    carry(moved[n], at, { version: olds[n].audioUrl ?? olds[n].pdfUrl }),
+  );
+  assert.deepEqual(
+    marks,
+    [13, 16, 3].map((at) => ({ at, fits: true })),
+  );
 });
 
 test('a lesson that is edited again and again', async (t) => {
