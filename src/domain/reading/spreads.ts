@@ -1,6 +1,6 @@
 import { clamp } from '@/core/numbers';
 
-import type { Box } from './bookFiles';
+import { boxAround, type Box } from './bookFiles';
 import { shapeOf, type Leaf } from './leaves';
 import type { Spot } from './record';
 import {
@@ -49,6 +49,17 @@ export function rectOf({ window, frame }: LaidLeaf, box: Box): Rect {
     width: box.width * across,
     height: box.height * down,
   };
+}
+
+/**
+ * What to bring into a view that is `room` wide. Words that run over a line's end lie at both sides
+ * of the page, and where they cannot all fit, it is their beginning that is wanted.
+ */
+export function rectToShow(leaf: LaidLeaf, boxes: readonly Box[], room: number): Rect | undefined {
+  if (!boxes[0]) return undefined;
+  const all = rectOf(leaf, boxAround(boxes));
+  const { x, width } = rectOf(leaf, boxes[0]);
+  return all.width > room ? { ...all, x, width } : all;
 }
 
 /** The leaf nearest to a point of the stage, and that point in fractions of its sheet. */

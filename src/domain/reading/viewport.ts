@@ -87,7 +87,7 @@ export function reveal(pose: Pose, rect: Rect, extent: Extent, stage: Size): Pos
   const [width, height] = [rect.width * zoom, rect.height * zoom];
   const fitsAcross = pose.x + left >= 0 && pose.x + left + width <= stage.width;
   const fitsDown = pose.y + top >= 0 && pose.y + top + height <= stage.height;
-  const x = stage.width - Math.max(0, stage.width - width) / 2 - (left + width);
+  const x = stage.width - (width > stage.width ? AIR : (stage.width - width) / 2) - (left + width);
   const y = Math.max(0, stage.height - height) / 3 - top;
   return keepOnStage({ zoom, x: fitsAcross ? pose.x : x, y: fitsDown ? pose.y : y }, extent, stage);
 }

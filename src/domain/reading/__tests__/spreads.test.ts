@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { WHOLE_SHEET } from '../bookFiles';
 import { excerptWindows } from '../excerpt';
 import { leavesOf } from '../leaves';
-import { isPhoneOnItsSide, rectOf, Spreads } from '../spreads';
+import { isPhoneOnItsSide, rectOf, rectToShow, Spreads } from '../spreads';
 import {
   keepOnStage,
   openingPose,
@@ -133,6 +133,26 @@ describe('the page on the stage', () => {
         expect([zoom, holds({ x: 0, y: 0, ...stage }, shown)]).toEqual([3, true]);
       }),
     );
+  });
+
+  it("shows the beginning of words that run over a line's end", () => {
+    const spreads = spreadsOf(plain(3));
+    const { leaves, extent } = spreads.at(1);
+    const boxes = [0.15, 0.75].map((x, line) => ({
+      x,
+      y: 0.3 + line / 25,
+      width: 0.1,
+      height: 0.03,
+    }));
+    const rect = rectToShow(leaves[0], boxes, PHONE.width / 2);
+    const { x } = reveal(openingPose(2, extent, spreads.stage), rect, extent, spreads.stage);
+    expect(x + 2 * rectOf(leaves[0], boxes[0]).x).toBeGreaterThanOrEqual(0);
+  });
+
+  it('leaves air before the first letter of a line that cannot fit', () => {
+    const line = { x: 20, y: 50, width: 350, height: 20 };
+    const { x } = reveal(openingPose(2, page, stage), line, page, stage);
+    expect(stage.width - (x + 2 * 370)).toBe(12);
   });
 
   it('goes on to the left', () => {

@@ -1,4 +1,5 @@
 import { Image, type ImageProps } from 'expo-image';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { usePictureUri } from '../../hooks/downloads/usePictureUri';
@@ -11,7 +12,7 @@ interface Props extends Pick<ImageProps, 'onLoad' | 'onError' | 'priority' | 'te
 }
 
 /** The picture of a whole sheet, from the device if it is there. */
-export function PagePicture({ path, zoomable, ...rest }: Props) {
+export const PagePicture = memo(function PagePicture({ path, zoomable, ...rest }: Props) {
   const uri = usePictureUri(path);
   if (!uri) return null;
   return (
@@ -31,4 +32,4 @@ export function PagePicture({ path, zoomable, ...rest }: Props) {
       {...rest}
     />
   );
-}
+});

@@ -16,6 +16,7 @@ import { useLessonOfBook } from '../../hooks/following/useLessonsOfBook';
 import { useOutline } from '../../hooks/reader/useBookFiles';
 import { usePrintedPages } from '../../hooks/reader/usePageLabel';
 import { useReader } from '../../hooks/reader/useReader';
+import { useStable } from '../../hooks/useStable';
 import { HitBar } from './HitBar';
 import { MarkingMenu } from './marking/MarkingMenu';
 import type { MarkingControls } from './marking/useMarking';
@@ -57,6 +58,8 @@ export function ReaderBars({ place, marking, hidden, onShow, children, ...footer
   const [lastQuery, setLastQuery] = useState('');
   if (sheet && !inFront) setSheet(undefined);
   const close = () => setSheet(undefined);
+  const openSearch = useCallback(() => setSheet('search'), []);
+  const openContents = useCallback(() => setSheet('contents'), []);
   const closeSearch = useCallback((query: string) => {
     setLastQuery(query);
     setSheet(undefined);
@@ -67,10 +70,10 @@ export function ReaderBars({ place, marking, hidden, onShow, children, ...footer
   };
 
   const { marked, choosing } = marking;
-  const mark = () => {
+  const mark = useStable(() => {
     marking.clear();
     addMark(book, marked?.page ?? page, marked?.boxes);
-  };
+  });
 
   return (
     <View className="flex-1">
@@ -80,13 +83,13 @@ export function ReaderBars({ place, marking, hidden, onShow, children, ...footer
           title={book.title}
           chapter={chapterAt(chapters, page)?.title}
           marked={marks.length > 0}
-          onSearch={() => setSheet('search')}
-          onContents={() => setSheet('contents')}
+          onSearch={openSearch}
+          onContents={openContents}
           onMark={mark}
         />
       )}
       {children}
-      <HitBar hidden={hidden} onSearch={() => setSheet('search')} />
+      <HitBar hidden={hidden} onSearch={openSearch} />
       {hidden ? (
         <ShowBars label={label} onPress={onShow} />
       ) : (

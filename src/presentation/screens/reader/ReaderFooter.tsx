@@ -14,6 +14,7 @@ import { FollowToggle } from '../../components/following/FollowToggle';
 import { PageExplained } from '../../components/following/PageExplained';
 import { useNightPage } from '../../hooks/reader/useNightPage';
 import { useReader } from '../../hooks/reader/useReader';
+import { useStable } from '../../hooks/useStable';
 import { MarginMarks } from './MarginMarks';
 import { PageSlider } from './PageSlider';
 import type { PlaceControls } from './usePlace';
@@ -42,7 +43,12 @@ interface Props extends Turns {
 
 export function ReaderFooter({ place, whole, chapters, printed, marks, low, ...on }: Props) {
   const { book, page, pagesShown } = useReader();
-  const { night, toggle: toggleNight } = useNightPage();
+  const { night, toggle } = useNightPage();
+  // So that a turn renders none of these buttons.
+  const toggleNight = useStable(toggle);
+  const previous = useStable(() => on.onPrevious?.());
+  const next = useStable(() => on.onNext?.());
+  const refit = useStable(() => place.showWhole(!whole || place.zoom > 1));
   const [width, setWidth] = useState(0);
   const oneLine = low || width >= ONE_LINE_WIDTH;
   const narrow = width > 0 && width < NARROW_WIDTH;
@@ -76,7 +82,7 @@ export function ReaderFooter({ place, whole, chapters, printed, marks, low, ...o
             size={15}
             label={words.previous}
             disabled={!on.onPrevious}
-            onPress={on.onPrevious}
+            onPress={previous}
             testID="page-previous"
           />
           <PageSlider
@@ -89,7 +95,7 @@ export function ReaderFooter({ place, whole, chapters, printed, marks, low, ...o
             size={15}
             label={words.next}
             disabled={!on.onNext}
-            onPress={on.onNext}
+            onPress={next}
             testID="page-next"
           />
           {narrow && number}
@@ -112,7 +118,7 @@ export function ReaderFooter({ place, whole, chapters, printed, marks, low, ...o
           <IconButton
             icon={whole && place.zoom === 1 ? 'crop-alt' : 'expand'}
             label={whole && place.zoom === 1 ? words.croppedPage : words.wholePage}
-            onPress={() => place.showWhole(!whole || place.zoom > 1)}
+            onPress={refit}
             testID="page-fit"
           />
         </View>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -27,7 +28,8 @@ interface Props {
   onMark(): void;
 }
 
-export function ReaderHeader({ title, chapter, marked, low, ...on }: Props) {
+export const ReaderHeader = memo(function ReaderHeader(props: Props) {
+  const { title, chapter, marked, low, ...on } = props;
   const goBack = useGoBack();
   const { mark } = usePalette();
   const lesson = useHeldLesson();
@@ -75,4 +77,4 @@ export function ReaderHeader({ title, chapter, marked, low, ...on }: Props) {
       </Touchable>
     </View>
   );
-}
+});

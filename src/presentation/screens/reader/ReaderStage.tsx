@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { AppState, View } from 'react-native';
 
 import { Highlight } from '../../components/reader/Highlight';
@@ -35,23 +35,27 @@ export function ReaderStage(props: Props) {
   usePageCount(shown && inFront);
 
   const marks = useBookBookmarks(book.id);
-  const overlayOf = (sheet: number) => {
-    const tinted = ({ page, boxes }: Partial<PageArea> = {}) => (page === sheet && boxes) || [];
-    const layers = [
-      ['mark', marks.flatMap(({ page, area }) => (page === sheet && area) || [])],
-      ['spoken', tinted(highlights.spoken)],
-      ['hit', tinted(highlights.hit)],
-      ['selected', tinted(marking.marked)],
-    ] as const;
-    return layers.map(
-      ([kind, boxes]) => boxes.length > 0 && <Highlight key={kind} {...{ kind, boxes, night }} />,
-    );
-  };
+  const { marked } = marking;
+  const overlayOf = useCallback(
+    (sheet: number) => {
+      const tinted = ({ page, boxes }: Partial<PageArea> = {}) => (page === sheet && boxes) || [];
+      const layers = [
+        ['mark', marks.flatMap(({ page, area }) => (page === sheet && area) || [])],
+        ['spoken', tinted(highlights.spoken)],
+        ['hit', tinted(highlights.hit)],
+        ['selected', tinted(marked)],
+      ] as const;
+      return layers.map(
+        ([kind, boxes]) => boxes.length > 0 && <Highlight key={kind} {...{ kind, boxes, night }} />,
+      );
+    },
+    [marks, highlights, marked, night],
+  );
 
   const takesTap: TakesTap = (step) => {
-    if (marking.marked) marking.clear();
+    if (marked) marking.clear();
     else if (step === 0) onMiddleTap();
-    return marking.marked !== undefined;
+    return marked !== undefined;
   };
 
   return (

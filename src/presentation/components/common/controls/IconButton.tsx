@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { PressableProps } from 'react-native';
 
 import type { ColorToken } from '@/core/theme/tokens';
@@ -13,7 +14,8 @@ interface Props extends Omit<PressableProps, 'children'> {
   size?: number;
 }
 
-export function IconButton({ icon, label, tone, size, className = '', ...rest }: Props) {
+export const IconButton = memo(function IconButton(props: Props) {
+  const { icon, label, tone, size, className = '', ...rest } = props;
   return (
     <Touchable
       aria-label={label}
@@ -23,4 +25,4 @@ export function IconButton({ icon, label, tone, size, className = '', ...rest }:
       <Icon name={icon} size={size} tone={rest.disabled ? 'border' : tone} />
     </Touchable>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 
 import type { Book } from '@/domain/catalog/schema';
 import { lightPicturePath, pagePicturePath } from '@/domain/reading/bookFiles';
@@ -25,10 +25,19 @@ interface Props {
   children: ReactNode;
 }
 
+function usePicture() {
+  const [status, setStatus] = useState<PictureStatus>('loading');
+  const events = useMemo(
+    () => ({ onLoad: () => setStatus('shown'), onError: () => setStatus('failed') }),
+    [],
+  );
+  return [status, events, setStatus] as const;
+}
+
 export function LeafView({ book, leaf, lightFirst, label, ahead, onStatus, ...props }: Props) {
   const onStage = label !== undefined;
-  const [full, setFull] = useState<PictureStatus>('loading');
-  const [light, setLight] = useState<PictureStatus>('loading');
+  const [full, fullEvents, setFull] = usePicture();
+  const [light, lightEvents] = usePicture();
   const [wasOnStage, setWasOnStage] = useState(onStage);
   if (wasOnStage !== onStage) {
     setWasOnStage(onStage);
@@ -52,19 +61,14 @@ export function LeafView({ book, leaf, lightFirst, label, ahead, onStatus, ...pr
       style={{ position: 'absolute', top: y, start: x, width, height }}
     >
       {showsLight && (wanted || light === 'shown') && (
-        <PagePicture
-          path={lightPicturePath(book, leaf.page)}
-          onLoad={() => setLight('shown')}
-          onError={() => setLight('failed')}
-        />
+        <PagePicture path={lightPicturePath(book, leaf.page)} {...lightEvents} />
       )}
       {(full === 'shown' || (full === 'loading' && fetchesFull)) && (
         <PagePicture
           zoomable
           path={pagePicturePath(book, leaf.page)}
-          priority={onStage ? 'high' : 'low'}
-          onLoad={() => setFull('shown')}
-          onError={() => setFull('failed')}
+          priority={onStage || full === 'shown' ? 'high' : 'low'}
+          {...fullEvents}
         />
       )}
       {status === 'shown' && props.children}

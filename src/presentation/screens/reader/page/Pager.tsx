@@ -3,24 +3,22 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { strings } from '@/core/strings';
 import type { Book } from '@/domain/catalog/schema';
-import type { Spread, Spreads } from '@/domain/reading/spreads';
+import type { Spreads } from '@/domain/reading/spreads';
 
 import { LeftToRight } from '../../../components/common/layout/LeftToRight';
 import { NightShade } from '../../../components/reader/NightShade';
-import { useLayout } from '../../../hooks/reader/useBookFiles';
 import { useNightPage } from '../../../hooks/reader/useNightPage';
-import { useAppSelector } from '../../../hooks/useAppSelector';
 import { useServices } from '../../../hooks/useServices';
+import { useStable } from '../../../hooks/useStable';
 import { markGesture } from '../marking/markGesture';
 import type { Press } from '../marking/useMarking';
 import type { PlaceControls } from '../usePlace';
-import { LeafView, type PictureStatus } from './LeafView';
+import type { PictureStatus } from './LeafView';
 import { pageGestures, type Grip, type TakesTap } from './pageGestures';
-import { SpreadView } from './SpreadView';
+import { SpreadPages } from './SpreadPages';
 import { useDesktopInput } from './useDesktopInput';
-import { useMotion, useStable } from './useMotion';
+import { useMotion } from './useMotion';
 
 const FILL = { flex: 1 };
 const UNSEEN = { flex: 1, opacity: 0 };
@@ -45,9 +43,7 @@ interface Props {
 export function Pager({ book, spreads, laidOut, place, inFront, ...props }: Props) {
   const { haptics } = useServices();
   const { night } = useNightPage();
-  const layout = useLayout(book).data;
-  const downloaded = useAppSelector((state) => state.downloads.get(book.id)?.state === 'done');
-  const { spread: current, leaf: currentLeaf } = spreads.find(place.shown);
+  const { spread: current, leaf } = spreads.find(place.shown);
 
   const motion = useMotion(spreads, place.shown, place.zoom, (pose) => {
     const spread = spreads.at(pose.index);
@@ -73,42 +69,23 @@ export function Pager({ book, spreads, laidOut, place, inFront, ...props }: Prop
   const indexes = new Set([around - 1, around, around + 1, current.index, expected ?? -1]);
   const near = [...indexes].sort((a, b) => a - b).flatMap((index) => spreads.at(index) ?? []);
 
-  const leavesOf = ({ index, leaves }: Spread) =>
-    leaves.map((leaf) => {
-      const { page, half } = leaf;
-      const onStage = index === current.index;
-      const isCurrent = page === currentLeaf.page && half === currentLeaf.half;
-      const standsForPage = onStage && (isCurrent || page !== currentLeaf.page);
-      return (
-        <LeafView
-          key={`${page} ${half}`}
-          {...{ book, leaf }}
-          lightFirst={!downloaded && Boolean(layout?.pages[page - 1]?.light)}
-          label={onStage ? strings.library.pageOf(page, book.pages) : undefined}
-          ahead={props.fetchesAhead}
-          drawnTestID={standsForPage && laidOut && inFront ? `page-drawn-${page}` : undefined}
-          onStatus={isCurrent ? props.onStatus : undefined}
-        >
-          {props.overlayOf(page)}
-        </LeafView>
-      );
-    });
-
   return (
     <GestureDetector gesture={gestures}>
       <View collapsable={false} style={laidOut ? FILL : UNSEEN}>
         <View ref={element} style={FILL}>
           <NightShade night={night}>
             <LeftToRight style={FILL}>
-              {near.map((spread) => (
-                <SpreadView
-                  key={`${spread.leaves[0].page} ${spread.leaves[0].half}`}
-                  {...{ spread, motion }}
-                  stage={spreads.stage}
+              {near.map(({ index, leaves: [first] }) => (
+                <SpreadPages
+                  key={`${first.page} ${first.half}`}
+                  {...{ book, spreads, index, motion }}
                   opensAt={place.zoom}
-                >
-                  {leavesOf(spread)}
-                </SpreadView>
+                  current={index === current.index ? current.leaves.indexOf(leaf) : undefined}
+                  inView={laidOut && inFront}
+                  fetchesAhead={props.fetchesAhead}
+                  overlayOf={props.overlayOf}
+                  onStatus={props.onStatus}
+                />
               ))}
             </LeftToRight>
           </NightShade>

@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import type { ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
 import type { Spread } from '@/domain/reading/spreads';
 import { keepOnStage, openingPose, type Size } from '@/domain/reading/viewport';
 
+import { HINTS_LAYERS } from './layerHints';
 import type { Motion } from './motion';
 
 const CORNER = { position: 'absolute', top: 0, start: 0 } as const;
 const CLIP = { ...CORNER, width: '100%', height: '100%', overflow: 'hidden' } as const;
+
+const OWN_LAYER = HINTS_LAYERS && ({ willChange: 'transform' } as ViewStyle);
 
 interface Props {
   spread: Spread;
@@ -24,19 +28,26 @@ export function SpreadView({ spread: { index, extent }, stage, motion, opensAt, 
   const slid = useAnimatedStyle(() => ({
     transform: [{ translateX: (position.get() - index) * stage.width }],
   }));
-  const posed = useAnimatedStyle(() => {
+  // A neighbour has none, and so is left alone while the fingers move the current one.
+  const own = useDerivedValue(() => {
     const [current, left] = [pose.get(), leaving.get()];
-    const own = current.index === index ? current : left?.index === index ? left : undefined;
-    const { zoom, x, y } = own
-      ? keepOnStage(own, extent, stage)
+    return current.index === index ? current : left?.index === index ? left : undefined;
+  });
+  const posed = useAnimatedStyle(() => {
+    const held = own.get();
+    const { zoom, x, y } = held
+      ? keepOnStage(held, extent, stage)
       : openingPose(opensAt, extent, stage);
     // A view is scaled about its centre.
     const translateX = x + (extent.width * (zoom - 1)) / 2;
     const translateY = y + (extent.height * (zoom - 1)) / 2;
-    return { transform: [{ translateX }, { translateY }, { scale: zoom }] };
+    const transform = [{ translateX }, { translateY }, { scale: zoom }];
+    // A layer is only stretched, so it is given up at rest for the print to be drawn sharp.
+    const willChange = zoom === opensAt ? 'auto' : 'transform';
+    return HINTS_LAYERS ? { transform, willChange } : { transform };
   });
   return (
-    <Animated.View style={[CLIP, slid]}>
+    <Animated.View style={[CLIP, OWN_LAYER, slid]}>
       <Animated.View style={[CORNER, { width: extent.width, height: extent.height }, posed]}>
         {children}
       </Animated.View>

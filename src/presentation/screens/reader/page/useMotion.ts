@@ -1,19 +1,12 @@
-import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useLayoutEffect, useMemo, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
-import { boxAround } from '@/domain/reading/bookFiles';
-import { rectOf, type Spreads } from '@/domain/reading/spreads';
+import { rectToShow, type Spreads } from '@/domain/reading/spreads';
 
+import { useStable } from '../../../hooks/useStable';
 import type { ShownPlace } from '../usePlace';
 import { arrive, type Motion, type Scene, type SpreadPose } from './motion';
-
-/** Gestures are made once, so what they call must keep its identity. */
-export function useStable<Args extends unknown[], Result>(latest: (...args: Args) => Result) {
-  const held = useRef(latest);
-  useLayoutEffect(() => void (held.current = latest));
-  return useCallback((...args: Args) => held.current(...args), []);
-}
 
 function sceneAround(spreads: Spreads, index: number): Scene {
   const near = [-2, -1, 0, 1, 2].flatMap((step) => spreads.at(index + step) ?? []);
@@ -45,7 +38,7 @@ export function useMotion(
   });
 
   const takeUp = useStable(() => {
-    const rect = place.boxes?.length ? rectOf(leaf, boxAround(place.boxes)) : undefined;
+    const rect = rectToShow(leaf, place.boxes ?? [], spreads.stage.width / zoom);
     scheduleOnUI(arrive, motion, pose, rect);
   });
   useLayoutEffect(() => motion.scene.set(scene), [motion, scene]);
