@@ -7,7 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Book } from '@/domain/catalog/schema';
 import type { Step } from '@/domain/reading/viewport';
 
+import { TapShield } from '../../components/common/controls/TapShield';
 import { FollowingProvider } from '../../components/following/FollowingProvider';
+import { useHeldLesson } from '../../hooks/player/usePlayback';
 import { useNightPage } from '../../hooks/reader/useNightPage';
 import { ReaderContext, type Reader } from '../../hooks/reader/useReader';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -22,6 +24,7 @@ import { useSpreads } from './useSpreads';
 export function BookReader({ book, link }: { book: Book; link: Link }) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const inFront = useIsFocused();
+  const lesson = useHeldLesson();
   const scheme = useScheme();
   const { night } = useNightPage();
   const place = usePlace(book, link);
@@ -73,6 +76,8 @@ export function BookReader({ book, link }: { book: Book; link: Link }) {
               />
             </ReaderBars>
             <LessonPane />
+            {/* A lesson's controls come and go where the tap that played or closed it was. */}
+            <TapShield key={lesson?.id} />
           </View>
         </ThemeScope>
       </FollowingProvider>

@@ -101,14 +101,14 @@ function Trail({
 
 /** Marks the hit once its boxes are known. One that runs on is marked on the next page too. */
 function useMarkedHit(result: PageResult): void {
-  const { book, pagesShown, jumpTo, highlight } = useReader();
+  const { book, pagesShown, guided, jumpTo, highlight } = useReader();
   const hit = result.hit();
   const isPastTurn = hit.letters.length > 1 && pagesShown[0] === hit.page + 1;
   const page = hit.page + Number(isPastTurn);
   const boxes = useHitBoxes(book, page, result)?.boxes;
   const bringIntoView = useEffectEvent((marked: Box[]) => {
-    // The learner may have turned on while the boxes were on their way.
-    if (!isPastTurn && pagesShown.includes(page)) jumpTo({ page, boxes: marked });
+    // The learner may have turned on, or rejoined a lesson, while the boxes were on their way.
+    if (!isPastTurn && !guided && pagesShown.includes(page)) jumpTo({ page, boxes: marked });
   });
   useEffect(() => {
     if (!boxes?.length) return;

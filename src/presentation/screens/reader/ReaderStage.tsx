@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { AppState, View } from 'react-native';
 
+import { TapShield } from '../../components/common/controls/TapShield';
 import { Highlight } from '../../components/reader/Highlight';
 import { useBookBookmarks } from '../../hooks/bookmarks/useBookmarks';
 import { useNightPage } from '../../hooks/reader/useNightPage';
@@ -71,6 +72,10 @@ export function ReaderStage(props: Props) {
         {...pager}
         fetchesAhead={shown}
       />
+      {/* A row that a tap has dismissed leaves the page under the finger. */}
+      <View pointerEvents="box-none" className="absolute bottom-0 h-[48px] w-full">
+        <TapShield key={pager.spreads.stage.height} />
+      </View>
       {fault && <PageUnavailable fault={fault} onRetry={retry} />}
       {!fault && !shown && <PageLoading key={page} />}
     </View>
