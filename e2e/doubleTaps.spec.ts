@@ -46,5 +46,35 @@ for (const gapMs of [120, 250]) {
       .toBeGreaterThan(before + 59);
     expect(await doubleTap(page, byId('speed'), gapMs)).toBe('speed');
     await expect(byId('speed')).toHaveText(/1\.5/);
+
+    await byId('waveform').click();
+    expect(await doubleTap(page, byId('undo-seek'), gapMs)).toBe('tap-shield');
   });
 }
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a finger that came down on the shield clicks nothing when it lifts', async ({ page }) => {
+    await page.clock.install();
+    await page.goto('/');
+    await page.getByTestId('continue-listening').click();
+    const add = page.getByTestId('bookmark-add');
+    await add.click({ trial: true });
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+    await add.dispatchEvent('click');
+    await expect(page.getByTestId('bookmark-delete')).toBeVisible();
+    const { x, y } = await page.getByTestId('bookmark-delete').boundingBox();
+    await page.evaluate(`addEventListener('click', () => (window.clicked = true), true)`);
+
+    const finger = await page.context().newCDPSession(page);
+    const touchPoints = [{ x: x + 20, y: y + 20 }];
+    await finger.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+    await page.clock.runFor(350);
+    await finger.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await page.clock.resume();
+
+    await page.getByTestId('bookmark-save').click({ trial: true });
+    expect(await page.evaluate('window.clicked')).toBeUndefined();
+  });
+});
