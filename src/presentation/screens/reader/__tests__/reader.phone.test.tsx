@@ -151,6 +151,16 @@ it('says soon that the server hangs, and shows the page when it comes', async ()
   expect(drawn()).toEqual(['page-drawn-38']);
 });
 
+it('plays a passage from the margin as a passage, which moves no place', async () => {
+  const { bookmarks, playback, records } = await open('/read/b1?page=37');
+  const moment = { lessonId: 'l1', timeSec: 100, endSec: 103 };
+  await act(() => bookmarks.add({ moment, page: { bookId: 'b1', page: 37 } }).saved);
+  await tap('margin-mark');
+  await pass(5000);
+  expect(playback.revision.state.get().passage).toEqual(moment);
+  expect(records.progress.find('l1')).toBeUndefined();
+});
+
 describe('a long press', () => {
   /** The middle of a word, counted from the right, on the stage. */
   const on = (line: number, word: number) => ({
