@@ -14,6 +14,7 @@ import { LeftToRight } from '../../components/common/layout/LeftToRight';
 import { Screen, ScreenScroll } from '../../components/common/layout/Screen';
 import { ScreenHeader } from '../../components/common/layout/ScreenHeader';
 import { DarkForSleep } from '../../components/night/DarkForSleep';
+import { SleepRemaining, useSleepTimerIsOn } from '../../components/night/SleepRemaining';
 import { PlayButton } from '../../components/player/PlayButton';
 import { PLAYER_CONTROLS } from '../../components/player/playerControls';
 import { InterruptionNotice } from '../../components/player/PlayerNotices';
@@ -29,6 +30,7 @@ export function RevisionScreen() {
   const navigation = useNavigation();
   const { playback } = useServices();
   const passage = useAppSelector(({ revision }) => revision.passage);
+  const timerIsOn = useSleepTimerIsOn();
   useEffect(
     () => navigation.addListener('beforeRemove', () => playback.leavePassages()),
     [navigation, playback],
@@ -37,6 +39,7 @@ export function RevisionScreen() {
     <DarkForSleep>
       <Screen>
         <ScreenHeader title={words.title} back>
+          {passage && timerIsOn && <SleepRemaining variant="label" tone="secondary" />}
           {passage && (
             <IconButton
               icon="moon"
