@@ -25,7 +25,7 @@ export interface PlaybackState {
 const UNBROKEN = { interrupted: false, unplayable: false };
 const EMPTY = { ...UNBROKEN, lessonId: null, playing: false, buffering: false, revising: false };
 
-/** Holds one lesson on the engine, and tells the units that listen to it what happens. */
+/** Holds one lesson on the engine, and tells its listeners what happens. */
 export class Deck {
   readonly state = new State<PlaybackState>(EMPTY);
   readonly playhead: Playhead;

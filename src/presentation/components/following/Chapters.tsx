@@ -9,7 +9,7 @@ import { useServices } from '../../hooks/useServices';
 import { Touchable } from '../common/controls/Touchable';
 import { AppText } from '../common/display/AppText';
 import { FollowingList } from './FollowingList';
-import { PlaceLabel } from './PlaceLabel';
+import { PagesLabel } from './PagesLabel';
 
 export function Chapters({ lesson, map }: { lesson: Lesson; map: LessonMap }) {
   const { playback } = useServices();
@@ -37,7 +37,7 @@ export function Chapters({ lesson, map }: { lesson: Lesson; map: LessonMap }) {
           </AppText>
           {turn && (
             <AppText variant="caption" tone="secondary" className="ps-2">
-              <PlaceLabel bookId={turn.bookId} page={turn.page} />
+              <PagesLabel bookId={turn.bookId} page={turn.page} />
             </AppText>
           )}
         </Touchable>

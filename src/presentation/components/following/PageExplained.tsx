@@ -18,7 +18,7 @@ import { IconChip } from '../common/display/IconChip';
 import { Row } from '../common/layout/Row';
 import { Sheet } from '../common/sheets/Sheet';
 import { useFollowing } from './FollowingProvider';
-import { PlaceLabel } from './PlaceLabel';
+import { PagesLabel } from './PagesLabel';
 
 const words = strings.following;
 
@@ -94,7 +94,7 @@ function Choice(props: { explanation: OnPage; number: number; onPlay(it: OnPage)
   const canOpen = useCanOpen(lesson.id);
   const detail = canOpen ? formatLength(endSec - second) : strings.requiresConnection;
   return (
-    <PlaceLabel bookId={useReader().book.id} page={page}>
+    <PagesLabel bookId={useReader().book.id} page={page}>
       {(label) => (
         <Row
           testID="explanation-row"
@@ -105,6 +105,6 @@ function Choice(props: { explanation: OnPage; number: number; onPlay(it: OnPage)
           onPress={() => props.onPlay(props.explanation)}
         />
       )}
-    </PlaceLabel>
+    </PagesLabel>
   );
 }

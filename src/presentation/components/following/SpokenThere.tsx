@@ -8,7 +8,7 @@ import type { Moment } from '@/domain/moment';
 import { useLessonMap, useTimedWords } from '../../hooks/following/useLessonMap';
 import { useCatalog } from '../../hooks/useCatalog';
 import { AppText } from '../common/display/AppText';
-import { PlaceLabel } from './PlaceLabel';
+import { PagesLabel } from './PagesLabel';
 
 const words = strings.following;
 
@@ -33,7 +33,7 @@ export function SpokenThere({ moment: { lessonId, timeSec }, withoutPage, classN
       <AppText variant="caption" tone="secondary" numberOfLines={2}>
         {turn && (
           <AppText variant="label" tone="primary">
-            <PlaceLabel bookId={turn.bookId} page={turn.page} />
+            <PagesLabel bookId={turn.bookId} page={turn.page} />
           </AppText>
         )}
         {turn && said ? ' · ' : ''}

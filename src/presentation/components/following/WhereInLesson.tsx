@@ -15,7 +15,7 @@ import { useFocusedTestID } from '../../hooks/useFocusedTestID';
 import { Touchable } from '../common/controls/Touchable';
 import { AppText } from '../common/display/AppText';
 import { Pill } from '../common/display/Pill';
-import { PlaceLabel } from './PlaceLabel';
+import { PagesLabel } from './PagesLabel';
 
 /** The chapter and the page. Its height is kept from the start, so that no button moves later. */
 export function WhereInLesson({ lesson }: { lesson: Lesson }) {
@@ -41,7 +41,7 @@ function Where({ lesson, map }: { lesson: Lesson; map: LessonMap }) {
         {chapter?.title}
       </AppText>
       {turn && (
-        <PlaceLabel bookId={turn.bookId} page={turn.page}>
+        <PagesLabel bookId={turn.bookId} page={turn.page}>
           {(label) => (
             <Touchable
               testID={pageID}
@@ -52,7 +52,7 @@ function Where({ lesson, map }: { lesson: Lesson; map: LessonMap }) {
               <Pill icon="book-open" label={label} />
             </Touchable>
           )}
-        </PlaceLabel>
+        </PagesLabel>
       )}
     </>
   );

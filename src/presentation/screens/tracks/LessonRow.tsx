@@ -17,7 +17,7 @@ import { ProgressBar } from '../../components/common/display/ProgressBar';
 import { TINTS, type Tint } from '../../components/common/display/tints';
 import { Row } from '../../components/common/layout/Row';
 import { DownloadButton } from '../../components/downloads/DownloadButton';
-import { PlaceLabel } from '../../components/following/PlaceLabel';
+import { PagesLabel } from '../../components/following/PagesLabel';
 import { useCanOpen } from '../../hooks/downloads/useCanOpen';
 import { useIsPlaying } from '../../hooks/player/useIsPlaying';
 import { useOpenLesson } from '../../hooks/player/useOpenLesson';
@@ -77,9 +77,9 @@ export const LessonRow = memo(function LessonRow(props: { lesson: Lesson; number
       <AppText variant="caption" tone="secondary" numberOfLines={3}>
         {facts.filter(Boolean).join(' · ')}
         {lesson.pageRanges?.map(({ bookId, first, last }) => (
-          <PlaceLabel key={bookId} bookId={bookId} page={first} lastPage={last}>
+          <PagesLabel key={bookId} bookId={bookId} page={first} lastPage={last}>
             {(label) => ` · ${label}`}
-          </PlaceLabel>
+          </PagesLabel>
         ))}
       </AppText>
       {isNew && <Pill tint="mark" label={strings.series.new} className="mt-1 self-start" />}

@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** «ص 37» or «ج 2 ص 7–12», by the numbers printed in the book once they are known. */
-export function PlaceLabel(props: Props) {
+export function PagesLabel(props: Props) {
   const book = useCatalog()?.book(props.bookId);
   return book && <Label book={book} {...props} />;
 }
