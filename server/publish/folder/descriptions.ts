@@ -49,6 +49,8 @@ export class Descriptions {
           return { ...entry, title: entry.name };
         });
       } else {
+        // Its own file may name another teacher, so it inherits none even if that cannot be read.
+        about.teacher = about.ongoing = undefined;
         await this.attempt(entry, published, ['teacher', 'ongoing'], async () => {
           const { teacher, status } = await this.readInfo(entry, SECTION_KEYS);
           Object.assign(about, { teacher, ongoing: (status && isOngoing(status)) || undefined });

@@ -10,6 +10,7 @@ import type { Placed, SourceFile } from './source';
 export class EarlierPublish {
   private readonly byPath;
   private readonly byContent;
+  private readonly sections;
 
   constructor(
     rows: ItemRow[],
@@ -19,6 +20,7 @@ export class EarlierPublish {
       fields === null ? [] : [{ kind, fields, ...originOf({ origin }) }],
     );
     this.byPath = new Map(published.map((it) => [`${it.kind}/${it.shown}`, it]));
+    this.sections = published.filter(({ kind }) => kind === 'section');
     this.byContent = groupBy(published, ({ kind, contents }) => `${kind}/${contents[0]}`);
   }
 
@@ -30,6 +32,11 @@ export class EarlierPublish {
   /** The catalog's fields for what was published from this path. */
   at(kind: CatalogKind, { shown }: Pick<Placed, 'shown'>): Record<string, unknown> | undefined {
     const found = this.byPath.get(`${kind}/${shown}`);
+    return found && JSON.parse(found.fields);
+  }
+
+  sectionBelow({ shown }: Pick<Placed, 'shown'>): Record<string, unknown> | undefined {
+    const found = this.sections.find((it) => it.shown.startsWith(`${shown}/`));
     return found && JSON.parse(found.fields);
   }
 

@@ -13,7 +13,7 @@ import { asSideFile, attachSideFiles } from './sideFiles';
 import type { AboutSection, SourceBook, SourceFile, SourceSection, SourceTrack } from './source';
 import { titleFromTags } from './tags';
 import { joinTitles, NOUNS, toSourceFile } from './titles';
-import { checkTranscript } from './transcripts';
+import { checkTranscript, staysAVolume } from './transcripts';
 
 /** What the folders between the track and this one hand down. */
 interface Above {
@@ -69,11 +69,11 @@ export class TracksReader {
     const describing = isTrack
       ? await this.describeTrack(track, filesOf('about'), lessons)
       : filesOf('about');
-    // A folder of parts is published as the sections below it.
-    const published = earlier.at(
-      'section',
-      folders.length && !lessons.length ? folders[0]! : folder,
-    );
+    // A folder of parts is published as the sections below it. One with none has nothing to lose.
+    const published =
+      lessons.length > 0
+        ? earlier.at('section', folder)
+        : (earlier.sectionBelow(folder) ?? (earlier.at('track', track) && {}));
     const own = await new Descriptions(findings).ofSection(describing, published);
     const about = { ...above.about, ...own };
 
@@ -119,7 +119,8 @@ export class TracksReader {
     const books: SourceBook[] = [];
     for (const pdf of pdfs) {
       const book = toSourceFile(pdf, joinTitles([workTitle, NOUNS.volume]));
-      const lesson = lessons.get(nameKey(pdf))?.[0];
+      const namesake = lessons.get(nameKey(pdf))?.[0];
+      const lesson = namesake && !staysAVolume(book, namesake, earlier) ? namesake : undefined;
       if (lesson) await checkTranscript(book, lesson, { earlier, findings });
       books.push(lesson ? { ...book, title: lesson.title, lesson } : { ...book, section });
     }

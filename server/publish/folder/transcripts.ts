@@ -27,6 +27,17 @@ async function whyAVolume(pdf: SourceFile, lesson: SourceFile): Promise<string |
     : undefined;
 }
 
+/** A numbered PDF that was published as a volume beside this very recording: `1.pdf`, `01_64kb.mp3`. */
+export function staysAVolume(
+  pdf: SourceFile,
+  lesson: SourceFile,
+  earlier: EarlierPublish,
+): boolean {
+  const published = earlier.at('book', pdf);
+  if (!published || published.kind === 'transcript' || parseName(pdf.name).title) return false;
+  return earlier.at('lesson', lesson) !== undefined;
+}
+
 /** A bare number names a lesson's transcript, but also a volume of the section's book. */
 export async function checkTranscript(
   pdf: SourceFile,

@@ -9,7 +9,9 @@ import { seededRandom } from '../../../testing/seededRandom';
 import { TestSite } from '../../../testing/testSite';
 import { titleOf } from '../../names/parseName';
 import { unescapeName } from '../../names/readable';
+import { EarlierPublish } from '../earlierPublish';
 import { parseInfo, SECTION_KEYS } from '../parseInfo';
+import { staysAVolume } from '../transcripts';
 
 const AT = 'tracks/1 العقيدة/1 كتاب التوكل';
 const inSection = (files: Record<string, string | Buffer>) =>
@@ -182,4 +184,33 @@ test('an info.txt that is ambiguous names its line', () => {
   assert.deepEqual(read('- الشَّارِح： "اسم"\nالحالة:\nteacher = اسم'), { teacher: 'اسم' });
   assert.throws(() => read('الشارح: أ\n\nteacher: ب'), /line 3: «teacher» is given twice/);
   assert.throws(() => read('الشارح\nاسم'), /line 1: «الشارح» needs a colon/);
+});
+
+test('unreadable files in the folders around a published series do not stop it', async (t) => {
+  const site = new TestSite(t).write(inSection({ 'أ/ب/1.wav': wav(1, 1) }));
+  await site.publish();
+  site.write(
+    inSection({
+      'info.txt': 'الشارح: فلان',
+      'cover.jpg': 'not a picture',
+      'أ/ب/info.txt': 'الشارح: الأول\nالشارح: الثاني',
+      'صور/cover.png': 'not a picture',
+    }),
+  );
+  assert.match(await site.publish(), /Skipped:(\s+.*(cover|info)\..*){3}[^]*Nothing had changed/);
+});
+
+test('a volume stays one when a recording published beside it has its number', () => {
+  const file = (name: string) => ({ file: name, shown: name, name, title: name });
+  const row = (kind: string, shown: string, fields = {}) => ({
+    kind,
+    fields: JSON.stringify(fields),
+    origin: JSON.stringify({ shown, contents: [shown] }),
+  });
+  const stays = (...rows: any[]) =>
+    staysAVolume(file('1'), file('01_64kb'), new EarlierPublish(rows, undefined as any));
+  const lesson = row('lesson', '01_64kb');
+  assert.equal(stays(lesson, row('book', '1', { kind: 'book' })), true);
+  assert.equal(stays(lesson, row('book', '1', { kind: 'transcript' })), false);
+  assert.equal(stays(row('book', '1', { kind: 'book' })), false);
 });
