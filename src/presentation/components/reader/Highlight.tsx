@@ -4,7 +4,7 @@ import type { Box } from '@/domain/reading/bookFiles';
 
 import type { HighlightKind } from '../../hooks/reader/useReader';
 import { beforeShade } from './NightShade';
-import { boxStyle } from './SheetWindow';
+import { boxStyle } from './PageWindow';
 
 type Kind = HighlightKind | 'mark' | 'selected';
 

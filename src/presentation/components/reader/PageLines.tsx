@@ -14,7 +14,7 @@ import { Notice } from '../common/feedback/Notice';
 import { Highlight } from './Highlight';
 import { NightShade } from './NightShade';
 import { PagePicture } from './PagePicture';
-import { SheetWindow } from './SheetWindow';
+import { PageWindow } from './PageWindow';
 
 interface Props {
   /** The copy that is read. */
@@ -50,7 +50,7 @@ export function PageLines({ book, page, boxes, marked = boxes, plain, onDrawn }:
     >
       <NightShade night={night}>
         {excerptWindows(boxes, layout).map((window, half) => (
-          <SheetWindow
+          <PageWindow
             key={half}
             window={window}
             style={{ width: '100%', aspectRatio: (window.width * aspect) / window.height }}
@@ -62,7 +62,7 @@ export function PageLines({ book, page, boxes, marked = boxes, plain, onDrawn }:
               onError={() => setFailed(attempt)}
             />
             <Highlight kind="mark" boxes={marked} night={night} />
-          </SheetWindow>
+          </PageWindow>
         ))}
       </NightShade>
     </View>

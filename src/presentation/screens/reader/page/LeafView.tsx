@@ -5,7 +5,7 @@ import { lightPicturePath, pagePicturePath } from '@/domain/reading/bookFiles';
 import type { LaidLeaf } from '@/domain/reading/spreads';
 
 import { PagePicture } from '../../../components/reader/PagePicture';
-import { SheetWindow } from '../../../components/reader/SheetWindow';
+import { PageWindow } from '../../../components/reader/PageWindow';
 
 export type PictureStatus = 'loading' | 'shown' | 'failed';
 
@@ -51,7 +51,7 @@ export function LeafView({ book, leaf, lightFirst, label, ahead, onStatus, ...pr
   const fetchesFull = showsLight ? onStage && light === 'shown' : wanted;
   const { x, y, width, height } = leaf.frame;
   return (
-    <SheetWindow
+    <PageWindow
       role="img"
       accessible={onStage}
       aria-label={label}
@@ -72,6 +72,6 @@ export function LeafView({ book, leaf, lightFirst, label, ahead, onStatus, ...pr
         />
       )}
       {status === 'shown' && props.children}
-    </SheetWindow>
+    </PageWindow>
   );
 }

@@ -31,7 +31,7 @@ interface Props {
   place: PlaceControls;
   /** False under another screen. */
   inFront: boolean;
-  /** The current page has the link to itself until it is shown. */
+  /** False until the current page is shown, so that it has the connection to itself. */
   fetchesAhead: boolean;
   overlayOf(page: number): ReactNode;
   onStatus(status: PictureStatus): void;

@@ -8,7 +8,7 @@ import { LeftToRight } from '../common/layout/LeftToRight';
 const CLIP = { overflow: 'hidden', backgroundColor: 'white' } as const;
 const percent = (fraction: number) => `${fraction * 100}%` as const;
 
-/** Lays a view over a box of its parent. Within a `SheetWindow`, that is a box of the sheet. */
+/** Lays a view over a box of its parent. Within a `PageWindow`, that is a box of the sheet. */
 export function boxStyle({ x, y, width, height }: Box): ViewStyle {
   const size = { width: percent(width), height: percent(height) };
   return { position: 'absolute', start: percent(x), top: percent(y), ...size };
@@ -21,7 +21,7 @@ interface Props extends ViewProps {
 }
 
 /** Shows one part of a sheet. Its children fill the whole sheet. */
-export function SheetWindow({ window: { x, y, width, height }, style, children, ...rest }: Props) {
+export function PageWindow({ window: { x, y, width, height }, style, children, ...rest }: Props) {
   const sheet = { x: -x / width, y: -y / height, width: 1 / width, height: 1 / height };
   return (
     <LeftToRight style={[CLIP, style]} {...rest}>
