@@ -1,3 +1,4 @@
+import { toTenth } from '@/core/numbers';
 import type { Stretch } from '@/domain/catalog/schema';
 
 import { blockMeans, FRAMES_PER_SEC, meanOf, smoothed, type Energies } from '../media/sound/frames';
@@ -166,7 +167,8 @@ export function likenessOf(a: Float32Array, b: Float32Array): number {
 /** An MP3 without a Xing frame starts this late, and the newer recording will be made one too. */
 const ENCODER_DELAY_SEC = 0.046;
 
-const tenths = (seconds: number) => Math.round(seconds * 10) / 10 + 0;
+/** Adding 0 turns -0 into 0, which is what JSON gives back. */
+const tenths = (seconds: number) => toTenth(seconds) + 0;
 
 export const secondsIn = (kept: Stretch[]) =>
   kept.reduce((sum, { first, last }) => sum + last - first, 0);
