@@ -2,8 +2,9 @@ import { toHit, type PageHit } from '@/domain/search/hits';
 import { createMatcher } from '@/domain/search/matching/matcher';
 import { bookPassages, type BookWords } from '@/domain/search/passages/bookPassages';
 import type { Passage } from '@/domain/search/passages/passage';
-import { runAtOnce } from '@/domain/search/steps';
 import { TextIndex } from '@/domain/search/textIndex';
+
+import { runAtOnce } from './runAtOnce';
 
 /** Searches as the app does, but without its pauses. */
 export function searchOf<Found>(passages: Iterable<Passage[]>) {

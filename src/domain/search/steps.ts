@@ -10,13 +10,6 @@ export interface Pace {
 /** A third of a frame. */
 const SLICE_MS = 5;
 
-export function runAtOnce<T>(steps: Steps<T>): T {
-  for (;;) {
-    const step = steps.next();
-    if (step.done) return step.value;
-  }
-}
-
 /** Lets the screen draw between slices of the work. Rejects once `signal` is aborted. */
 export async function runInSlices<T>(
   steps: Steps<T>,

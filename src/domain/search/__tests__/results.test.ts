@@ -1,12 +1,12 @@
 import { World } from '@test/rules/world';
 import { aBook, aCatalog, aLesson } from '@test/support/catalogFixture';
 import { FakeServer } from '@test/support/fakeServer';
+import { runAtOnce } from '@test/support/runAtOnce';
 
 import { entriesOf, findEntries, textsLeftOut, textsOnDevice } from '../entries';
 import { groupResults, seriesAmong, type Narrowing } from '../grouping';
 import { createMatcher } from '../matching/matcher';
 import { resultsOfHits } from '../results';
-import { runAtOnce } from '../steps';
 
 const EARLIER = { version: '/media/old.mp3', length: 580, until: '2027-01-01T00:00:00.000Z' };
 const published = aCatalog({

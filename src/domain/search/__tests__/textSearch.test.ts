@@ -1,3 +1,4 @@
+import { runAtOnce } from '@test/support/runAtOnce';
 import fc from 'fast-check';
 
 import { spell } from '@/core/text/spelling';
@@ -7,7 +8,7 @@ import { bookBoxesSchema, bookOutlineSchema, bookTextSchema } from '../../readin
 import { hitBoxes } from '../hitBoxes';
 import type { SpokenHit } from '../hits';
 import { spokenPassages } from '../passages/spokenPassages';
-import { runAtOnce, runInSlices } from '../steps';
+import { runInSlices } from '../steps';
 
 type Page = string | { layer?: string; ocr?: string };
 
