@@ -34,6 +34,16 @@ const CANDIDATES_TRIED = 3;
 const MOST_TIMES_LONGER = 4;
 /** Any two title pages look alike. */
 const LEAST_PAGES = 4;
+/** Of the shorter file. Short lessons may share half of their length in a common opening. */
+const LEAST_SHARED = 0.8;
+
+/** How much of the longer file is in both, or 0 if they are not one work. */
+function shareOf(old: Vanished, { kept, length }: Compared): number {
+  // A stretch includes its last second or page.
+  const shared = secondsIn(kept) + kept.length;
+  const isSame = shared >= LEAST_SHARED * Math.min(old.length, length);
+  return isSame ? shared / Math.max(old.length, length) : 0;
+}
 
 function nearestInLength(vanished: Vanished[], length: number, count: number): Vanished[] {
   const distance = (old: Vanished) => Math.abs(Math.log(old.length / length));
@@ -103,7 +113,7 @@ export async function findMovedEdits(
     const byPath = new Map([...vanished].map((it) => [it.shown, it]));
     await eachChanged(async (file) => {
       const there = byPath.get(file.shown);
-      if (!there || (await judge.compare(file, there.url)).kept.length === 0) return;
+      if (!there || shareOf(there, await judge.compare(file, there.url)) === 0) return;
       vanished.delete(there);
       changed.delete(file);
     });
@@ -111,11 +121,9 @@ export async function findMovedEdits(
 
     const pairs: { hash: string; old: string; share: number }[] = [];
     await eachChanged(async (file) => {
-      for (const { url, hash, length } of await judge.likeliest(file, [...vanished])) {
-        const compared = await judge.compare(file, url);
-        if (compared.kept.length === 0) continue;
-        const share = secondsIn(compared.kept) / Math.max(length, compared.length);
-        return void pairs.push({ hash: hashes.of(file), old: hash, share });
+      for (const old of await judge.likeliest(file, [...vanished])) {
+        const share = shareOf(old, await judge.compare(file, old.url));
+        if (share > 0) return void pairs.push({ hash: hashes.of(file), old: old.hash, share });
       }
     });
     const taken = new Set<string>();

@@ -69,6 +69,14 @@ test('lessons and volumes that are renumbered and edited at once keep their ids'
   );
 });
 
+test('a new lesson does not inherit the id of a removed one by their common opening', async (t) => {
+  const lesson = (seed: number) => wavOf(speechSamples(18, 1), speechSamples(12, seed));
+  const site = new TestSite(t).write({ 'tracks/t/1.wav': lesson(2) });
+  await site.publish();
+  site.remove('tracks/t/1.wav');
+  await assert.rejects(site.write({ 'tracks/t/2.wav': lesson(3) }).publish(), /would remove 1/);
+});
+
 test('a lesson that is edited again and again', async (t) => {
   const name = 'tracks/t/1.wav';
   const lesson = speechSamples(50, 1);
