@@ -109,7 +109,7 @@ export function NoteSheet({ id, mark, isNew, offeredMoment, onClose }: Props) {
       )}
       {moment && <PassageRow mark={mark} moment={moment} />}
       {moment && !mark.momentIsEarlier && (
-        <SpokenThere moment={moment} withoutPage={Boolean(page)} className="px-1" />
+        <SpokenThere steady moment={moment} withoutPage={Boolean(page)} className="px-1" />
       )}
       <MarkedLines mark={mark} quotable />
     </Sheet>

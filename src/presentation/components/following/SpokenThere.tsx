@@ -16,20 +16,24 @@ interface Props {
   moment: Moment;
   /** The bookmark has a page of its own. */
   withoutPage?: boolean;
+  /** Keeps the room of two lines at any moment, so that buttons near it stay under the finger. */
+  steady?: boolean;
   className?: string;
 }
 
 /** The teacher's page and words at a bookmark: looked up each time, and never stored with it. */
-export function SpokenThere({ moment: { lessonId, timeSec }, withoutPage, className }: Props) {
+export function SpokenThere({ moment, withoutPage, steady, className = '' }: Props) {
+  const { lessonId, timeSec } = moment;
   const lesson = useCatalog()?.lesson(lessonId);
   const { map } = useLessonMap(withoutPage ? undefined : lesson);
   const { cues } = useTimedWords(lesson);
   // A bookmark's second is rounded down.
   const turn = map && turnAt(map, timeSec + 1);
   const said = cues && wordsAround(cues, timeSec + 1);
-  if (!turn && !said) return null;
+  const keepsRoom = steady && (map ?? cues);
+  if (!turn && !said && !keepsRoom) return null;
   return (
-    <View testID="spoken-there" className={className}>
+    <View testID="spoken-there" className={`${keepsRoom ? 'min-h-[44px]' : ''} ${className}`}>
       <AppText variant="caption" tone="secondary" numberOfLines={2}>
         {turn && (
           <AppText variant="label" tone="primary">

@@ -6,6 +6,7 @@ import { strings } from '@/core/strings';
 import type { LessonInTrack } from '@/domain/catalog/catalog';
 
 import { ButtonFace } from '../../components/common/controls/Button';
+import { TapShield } from '../../components/common/controls/TapShield';
 import { Touchable } from '../../components/common/controls/Touchable';
 import { IconChip } from '../../components/common/display/IconChip';
 import { CatalogGate } from '../../components/common/feedback/CatalogGate';
@@ -19,6 +20,7 @@ import { PlayerCard } from '../../components/player/PlayerCard';
 import { PLAYER_CONTROLS } from '../../components/player/playerControls';
 import { CertificateOffer, InterruptionNotice } from '../../components/player/PlayerNotices';
 import { WayBackPill } from '../../components/player/WayBackPill';
+import { useLessonFiles } from '../../hooks/downloads/useLessonFiles';
 import { useMarkButton } from '../../hooks/player/useMarkMoment';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useCatalog } from '../../hooks/useCatalog';
@@ -58,6 +60,7 @@ function Player({ located, compact }: { located: LessonInTrack; compact: boolean
   const { lesson, track } = located;
   const { bottom } = useSafeAreaInsets();
   const passage = useAppSelector(({ revision }) => revision.passage);
+  const { mapUrl } = useLessonFiles(lesson);
   const scroll = useRef<ScrollView>(null);
   // What comes and goes takes its room from the panel, so that no button moves under a finger.
   return (
@@ -81,6 +84,8 @@ function Player({ located, compact }: { located: LessonInTrack; compact: boolean
         {passage ? <PassageBar passage={passage} /> : <WayBackPill heldId={lesson.id} />}
         {!compact && <MarkButton />}
       </View>
+      {/* A lesson with pages has a row more, so Next and Previous may move from under a finger. */}
+      <TapShield key={mapUrl ? 'paged' : 'plain'} />
     </View>
   );
 }

@@ -56,7 +56,7 @@ export function NearbyWords({ cues, ends, onChoose }: Props) {
               key={row}
               testID="passage-cue"
               onPress={() => onChoose(end, cue)}
-              className={`min-h-[44px] flex-row items-center gap-3 px-3 py-1 ${isInside ? 'bg-mark-tint' : 'bg-transparent'}`}
+              className={`min-h-[44px] flex-row items-center gap-3 px-3 ${isInside ? 'bg-mark-tint' : 'bg-transparent'}`}
             >
               <AppText variant="caption" tone="secondary">
                 {formatClock(cue.second)}

@@ -71,6 +71,23 @@ it('offline, turns with the teacher until a turn by hand, and keeps the own page
   expect(screen.getAllByTestId('cue-row').length).toBeGreaterThan(0);
 });
 
+it('keeps buttons from moving under a second tap, as pages and words come and go', async () => {
+  publish({ ...savedMap, turns: [{ second: 300, bookId: 'b1', page: 7 }] });
+  phoneMedia.serve('/media/l1-words.json', { ...savedWords, cues: [] });
+  await launchApp('/lesson/l1?t=20');
+  await pass(500);
+  const shields = () => screen.queryAllByTestId('tap-shield').length;
+  const resting = shields();
+  fireEvent.press(screen.getByTestId('next-lesson'));
+  // The way back has a shield of its own.
+  expect(shields()).toBe(resting + 2);
+
+  await tap('previous-lesson');
+  await tap('bookmark-add');
+  await pass(500);
+  expect(screen.getAllByTestId('spoken-there').at(-1)).toHaveTextContent('');
+});
+
 it('plays a page from where it is explained, with a way back, and follows into the next volume', async () => {
   const turns = [...savedMap.turns, { second: 305, bookId: 'b4', page: 2 }];
   publish({ ...savedMap, turns });
