@@ -212,3 +212,25 @@ test('acceptance 12: erasing empties everything, in both tabs, and a backup brin
   await restoreFrom(page, backup);
   await expect(page.getByTestId('restore-outcome')).toContainText('3 علامات');
 });
+
+test('a tab that has not yet heard of an erasure writes nothing back', async ({
+  page,
+  context,
+  sample,
+}) => {
+  await page.addInitScript('BroadcastChannel.prototype.addEventListener = () => {}');
+  await page.goto('/');
+  await page.getByTestId('continue-listening').click();
+  await page.getByTestId('skip-forward').click();
+  await expect.poll(() => storedRecords(page, 'progress')).toHaveLength(1);
+
+  const other = await context.newPage();
+  await other.goto('/settings');
+  await other.getByTestId('erase-all').click();
+  await other.getByTestId('confirm').click();
+  await expect.poll(async () => (await audioState(page)).paused).toBe(true);
+  expect(await storedRecords(page, 'progress')).toEqual([]);
+
+  await page.goto(`/lesson/${sample.lesson.id}?t=90`);
+  await expect.poll(() => storedRecords(page, 'progress')).toHaveLength(1);
+});

@@ -1,23 +1,55 @@
 import { openDB, type IDBPDatabase } from 'idb';
 
+import { Signal } from '@/domain/observable';
 import { StoreFullError, type KeyValueStore, type OutsideChange } from '@/domain/storage/ports';
 
 import { inParts } from './inParts';
 
 const TABLE = 'values';
+/** Holds `<count> <prefix>`. By it a tab learns of a clearing before the message about it comes. */
+const LAST_CLEARING = 'clearing';
 const KEYS_PER_READ = 1000;
 type Database = IDBPDatabase<{ [TABLE]: { key: string; value: string } }>;
 
 const keysStartingWith = (prefix: string) => IDBKeyRange.bound(prefix, `${prefix}\uffff`);
 
+interface Clearing {
+  count: number;
+  clearedPrefix: string;
+}
+type Message = { keys: string[] } | Clearing;
+
+function clearingIn(stored = '0 '): Clearing {
+  const [count, clearedPrefix = ''] = stored.split(' ');
+  return { count: Number(count), clearedPrefix };
+}
+
 /** IndexedDB, since localStorage is written late and loses saves when the browser is killed. */
 export function createKeyValueStore(): KeyValueStore {
   const otherTabs = new BroadcastChannel('durus-store');
-  const announce = (change: OutsideChange) => otherTabs.postMessage(change);
+  const changedOutside = new Signal<OutsideChange>();
   let connection: Promise<Database> | undefined;
+  let known: Clearing | undefined;
+
+  function hearOf(clearing: Clearing): void {
+    if (known && clearing.count <= known.count) return;
+    known = { ...known, ...clearing };
+    changedOutside.emit(clearing);
+  }
+  otherTabs.addEventListener('message', ({ data }: MessageEvent<Message>) =>
+    'keys' in data ? changedOutside.emit(data) : hearOf(data),
+  );
+
+  async function connect(): Promise<Database> {
+    const db: Database = await openDB('durus', 1, {
+      upgrade: (created) => void created.createObjectStore(TABLE),
+    });
+    known ??= clearingIn(await db.get(TABLE, LAST_CLEARING));
+    return db;
+  }
 
   async function transact<T>(job: (database: Database) => Promise<T>): Promise<T> {
-    connection ??= openDB('durus', 1, { upgrade: (db) => void db.createObjectStore(TABLE) });
+    connection ??= connect();
     const used = connection;
     try {
       return await job(await used);
@@ -47,11 +79,22 @@ export function createKeyValueStore(): KeyValueStore {
         });
         return (await Promise.all(parts)).flat();
       }),
-    change: (keys, plan) =>
-      transact(async (db) => {
+    change: (keys, plan) => {
+      const plannedAfter = known?.count ?? Infinity;
+      return transact(async (db) => {
         const { store, done } = db.transaction(TABLE, 'readwrite', { durability: 'strict' });
         const write = async () => {
-          const entries = plan(await Promise.all(keys.map((key) => store.get(key)))).flat();
+          const [last, ...stored] = await Promise.all(
+            [LAST_CLEARING, ...keys].map((key) => store.get(key)),
+          );
+          const clearing = clearingIn(last);
+          // What another tab has cleared since this change was made stays cleared.
+          const entries = plan(stored)
+            .flat()
+            .filter(
+              ([key]) => clearing.count <= plannedAfter || !key.startsWith(clearing.clearedPrefix),
+            );
+          hearOf(clearing);
           await Promise.all(
             entries.map(([key, value]) =>
               value === undefined ? store.delete(key) : store.put(value, key),
@@ -60,17 +103,21 @@ export function createKeyValueStore(): KeyValueStore {
           return entries.map(([key]) => key);
         };
         const [written] = await Promise.all([write(), done]);
-        announce({ keys: written });
-      }),
+        otherTabs.postMessage({ keys: written } satisfies Message);
+      });
+    },
     clear: (prefix) =>
       transact(async (db) => {
-        await db.delete(TABLE, keysStartingWith(prefix));
-        announce({ clearedPrefix: prefix });
+        const { store, done } = db.transaction(TABLE, 'readwrite');
+        const write = async () => {
+          const count = clearingIn(await store.get(LAST_CLEARING)).count + 1;
+          await store.delete(keysStartingWith(prefix));
+          await store.put(`${count} ${prefix}`, LAST_CLEARING);
+          return { count, clearedPrefix: prefix };
+        };
+        [known] = await Promise.all([write(), done]);
+        otherTabs.postMessage(known satisfies Message);
       }),
-    onOutsideChange(listener) {
-      otherTabs.addEventListener('message', ({ data }: MessageEvent<OutsideChange>) =>
-        listener(data),
-      );
-    },
+    onOutsideChange: (listener) => void changedOutside.subscribe(listener),
   };
 }

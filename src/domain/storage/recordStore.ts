@@ -140,6 +140,7 @@ export class RecordStore implements CollectionHost {
   private async writePending(): Promise<void> {
     const writes = this.collections.flatMap((collection) => collection.pendingWrites());
     if (writes.length === 0) return;
+    const erased = this.watchForErasure();
     let entries: Entry[] = [];
     await this.deps.store.change(
       writes.map(({ key }) => key),
@@ -149,6 +150,7 @@ export class RecordStore implements CollectionHost {
         return [plans.flatMap(({ aside }) => (aside ? [aside] : [])), entries];
       },
     );
+    if (erased()) return;
     for (const write of writes) write.confirm();
     await this.mirror(entries.filter((_, i) => writes[i]?.mirrored));
   }
