@@ -18,7 +18,8 @@ export function lastRead(catalog: Catalog, readings: ReadingState[]) {
     const { bookId, updatedAt } = reading;
     const book = catalog.book(bookId);
     if (!book || (last && last.updatedAt >= updatedAt)) continue;
-    last = { book, page: new ReadingIn(reading, book).resume.page, updatedAt };
+    const inBook = new ReadingIn(reading, book);
+    if (!inBook.isOnlyFollowed) last = { book, page: inBook.resume.page, updatedAt };
   }
   return last;
 }

@@ -44,6 +44,12 @@ export class ReadingIn {
     return this.placeOf({ page, spot, version });
   }
 
+  /** Lessons have led through its pages, and the learner's own place is still the unread cover. */
+  get isOnlyFollowed(): boolean {
+    const { lastPage, spot, lastStudied, readSinceJump, returnTo } = this.state;
+    return lastPage === 1 && lastStudied !== undefined && !spot && !readSinceJump && !returnTo;
+  }
+
   get returnTo(): PagePlace | undefined {
     return this.state.returnTo && this.placeOf(this.state.returnTo);
   }

@@ -25,3 +25,13 @@ test('the book to continue is the latest one that still exists, at a page that d
   ]);
   expect([last.book.id, last.page]).toEqual(['b2', 84]);
 });
+
+test('a book that only a lesson has led through is not offered at its cover', async () => {
+  const { catalog } = await new World().launch();
+  const own = { bookId: 'b1', lastPage: 3, updatedAt: '2027-01-01' };
+  const followed = { bookId: 'b2', lastPage: 1, lastStudied: 34, updatedAt: '2027-01-02' };
+  const offered = (reading) => lastRead(catalog.current, [own, reading]).book.id;
+  expect(offered(followed)).toBe('b1');
+  expect(offered({ ...followed, readSinceJump: [1] })).toBe('b2');
+  expect(offered({ ...followed, lastPage: 35 })).toBe('b2');
+});

@@ -72,7 +72,9 @@ export function usePlace(book: Book, link: Link) {
   }
   const open = useEffectEvent(() => {
     if (linked && !link.guided) return reading.jump(book, placeOf(book, linked));
-    const isUnsure = !shown.guided && reading.of(book)?.resume.fits === false;
+    // A book that a lesson opens does not become the one to continue until it is read.
+    if (shown.guided) return Promise.resolve(true);
+    const isUnsure = reading.of(book)?.resume.fits === false;
     if (isUnsure) toast({ message: strings.reader.earlierVersion });
     return reading.open(book);
   });

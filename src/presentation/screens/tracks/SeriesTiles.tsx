@@ -41,7 +41,9 @@ export function SeriesTiles({ catalog, section }: { catalog: Catalog; section: S
 function VolumeTile({ book, label }: { book: Book; label: string }) {
   const navigation = useNavigation();
   const canOpen = useCanOpen(book.id);
-  const page = useReading(book, (reading) => reading.resume.page);
+  const page = useReading(book, (reading) =>
+    reading.isOnlyFollowed ? undefined : reading.resume.page,
+  );
   const labelOf = usePageLabel(book);
   const where = page ? strings.reader.shortPage(labelOf(page)) : counted(book.pages, nouns.page);
   return (
