@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { audioState } from './support/browser';
+import { drawn, jumpTo } from './support/reader';
 import { storedRecords } from './support/records';
 import { expect, test } from './support/test';
 
@@ -77,4 +78,16 @@ test.describe('on a touch screen', () => {
     await page.getByTestId('bookmark-save').click({ trial: true });
     expect(await page.evaluate('window.clicked')).toBeUndefined();
   });
+});
+
+test('in the reader, a second tap neither pauses an explanation nor turns the page', async ({
+  page,
+  sample: { book },
+}) => {
+  await page.goto(`/read/${book.id}?page=3`);
+  await drawn(page, 3).waitFor();
+  await jumpTo(page, 9);
+  expect(await doubleTap(page, page.getByTestId('page-explained'), 200)).toBe('tap-shield');
+  expect(await doubleTap(page, page.getByTestId('page-return'), 200)).toBe('tap-shield');
+  await expect(drawn(page, 3)).toBeVisible();
 });
