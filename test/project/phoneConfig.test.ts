@@ -39,8 +39,10 @@ test('the native libraries are linked, although they are development dependencie
   }
 });
 
-test('each patched library is built from its source, not taken prebuilt', () => {
-  const patched = readdirSync(path.join(ROOT, 'patches')).map((file) => file.split('+')[0]);
+test('each patched native library is built from its source, not taken prebuilt', () => {
+  const patched = readdirSync(path.join(ROOT, 'patches'))
+    .map((file) => file.split('+')[0])
+    .filter((name) => name !== 'react-native-web');
   for (const { configuration } of Object.values(resolved)) {
     assert.deepEqual(configuration.buildFromSource, patched);
   }
