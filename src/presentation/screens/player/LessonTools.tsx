@@ -22,7 +22,7 @@ const words = strings.player;
 export function LessonTools({ lesson }: { lesson: Lesson }) {
   const [showingTerms, setShowingTerms] = useState(false);
   return (
-    <View className="flex-row">
+    <View className="flex-row flex-wrap gap-1">
       <SpeedTool />
       <OpenTextControl lesson={lesson}>
         {(open, openTranscript) => (
@@ -129,7 +129,7 @@ function Tool({ label, onPress, on, testID, children }: ToolProps) {
       {...(on !== undefined && pressedState(on))}
       disabled={!onPress}
       onPress={onPress}
-      className="flex-1 items-center gap-1 rounded-xl"
+      className="grow items-center gap-1 rounded-xl"
     >
       {children}
     </Touchable>

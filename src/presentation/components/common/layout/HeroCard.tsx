@@ -13,7 +13,8 @@ export function HeroCard({
 }) {
   return (
     <View className="rounded-3xl bg-card" style={SHADOW}>
-      <View className="overflow-hidden rounded-3xl">
+      {/* Firefox scrolls what is only hidden, to bring a focused control to the middle. */}
+      <View className="overflow-hidden rounded-3xl web:overflow-clip">
         <View className="absolute -end-10 -top-12 h-36 w-36 rounded-full bg-brand opacity-[0.08]" />
         <View className="h-1 bg-brand" />
         <View className={className}>{children}</View>
