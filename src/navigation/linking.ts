@@ -20,7 +20,9 @@ function withKnownQuery(link: string): string {
     t: given.has('end') ? tenths('t') : wholeNumber('t'),
     end: tenths('end'),
     page: wholeNumber('page'),
-    ...Object.fromEntries(ID_PARAMETERS.map((name) => [name, given.get(name)?.match(/^[\w-]+$/)?.[0]])),
+    ...Object.fromEntries(
+      ID_PARAMETERS.map((name) => [name, given.get(name)?.match(/^[\w-]+$/)?.[0]]),
+    ),
   }).flatMap(([name, value]) => (value === undefined ? [] : [`${name}=${value}`]));
   return known.length > 0 ? `${path}?${known.join('&')}` : path;
 }

@@ -13,7 +13,9 @@ const SPACE = 32;
  * that are merely alike. Five letters are like too many other words to be allowed anything.
  */
 function allowance(letters: number): number {
-  return letters <= 5 ? 0 : Math.floor(WRONG_LETTER * Math.min(0.3 * (letters - 4.5), 0.26 * letters));
+  return letters <= 5
+    ? 0
+    : Math.floor(WRONG_LETTER * Math.min(0.3 * (letters - 4.5), 0.26 * letters));
 }
 
 export type NearFinder = (spelled: string, within: Range) => Match | undefined;
