@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+
 import { compareWithCatalog, reportFindings, type Inspection } from './inspection';
 import { changeLines, lossLines } from './output/changes';
 import * as report from './output/report';
@@ -8,7 +10,9 @@ import { purgeableUrls } from './workspace/withdrawal';
 export async function dryRun(inspection: Inspection, options: PublishOptions): Promise<void> {
   const { source, pipeline, print } = inspection;
   const { stored, plan } = await compareWithCatalog(inspection, options);
-  const purged = options.purge ? purgeableUrls(stored, plan.removals) : [];
+  const purged = (options.purge ? purgeableUrls(stored, plan.removals) : []).filter((url) =>
+    existsSync(pipeline.context.workspace.pathOf(url)),
+  );
   await pipeline.rehearse();
   reportFindings(inspection);
   print([

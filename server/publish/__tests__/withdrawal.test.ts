@@ -50,6 +50,11 @@ test('withdrawn media is served until it expires, and the next publish deletes i
   await site.publish(onDay(100 + 2 * GRACE_DAYS));
   assert.deepEqual([kept, '/media/logo.png', ...gone].filter(exists), [kept, '/media/logo.png']);
   assert.equal(inData('.publisher/cache').length, 1);
+
+  // A server that the folder is copied to may still have the file.
+  assert.doesNotMatch(await site.publish(onDay(200)), /Deleted/);
+  fs.writeFileSync(site.media(gone[0]), 'still there');
+  assert.deepEqual(await statusesOn(200), [200, 404, 404, 404]);
 });
 
 test('--purge deletes withdrawn media at once, and prints its URLs', async (t) => {

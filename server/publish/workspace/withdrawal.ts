@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { z } from 'zod';
@@ -57,8 +58,16 @@ export class Withdrawal {
       if (usedUntilNow.has(name)) return now + GRACE_MS;
       return this.stored?.withdrawn[name] ?? (unusedSince[`media/${name}`] ?? now) + GRACE_MS;
     };
-    const names = await unusedIn(this.workspace.mediaDir, mediaUsedBy(catalog));
-    const withdrawn = Object.fromEntries(names.map((name) => [name, expiryOf(name)]));
+    const used = mediaUsedBy(catalog);
+    // What was deleted here stays listed, since a server that this folder is copied to may have it.
+    const earlier = Object.entries(this.stored?.withdrawn ?? {}).filter(
+      ([name]) => !used.has(name),
+    );
+    const names = await unusedIn(this.workspace.mediaDir, used);
+    const withdrawn = Object.fromEntries([
+      ...earlier,
+      ...names.map((name) => [name, expiryOf(name)]),
+    ]);
     return { ...catalog, withdrawn };
   }
 
@@ -67,8 +76,8 @@ export class Withdrawal {
     await this.clearCache(rows);
     const urls: string[] = [];
     for (const [name, expiresAt] of Object.entries(withdrawn)) {
-      if (expiresAt > this.options.now) continue;
       const target = path.join(this.workspace.mediaDir, name);
+      if (expiresAt > this.options.now || !existsSync(target)) continue;
       const within = await readdir(target).catch(() => undefined);
       await rm(target, { recursive: true, force: true });
       if (name.startsWith('.')) continue;
