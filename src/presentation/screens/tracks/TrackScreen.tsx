@@ -1,4 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { createSelector } from '@reduxjs/toolkit';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
@@ -17,6 +18,7 @@ import { useCatalog } from '../../hooks/useCatalog';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useTrackProgress } from '../../hooks/useTrackProgress';
 import type { TracksRoutes } from '../../routes';
+import type { RootState } from '../../store/createStore';
 import { LessonRow } from './LessonRow';
 import { SectionFold } from './SectionFold';
 import { TrackSummary } from './TrackSummary';
@@ -42,6 +44,18 @@ export function TrackScreen({ route }: NativeStackScreenProps<TracksRoutes, 'Tra
   );
 }
 
+/** Each save of the position is a change of progress, and must not draw the list again. */
+function useCurrentLesson(lessons: readonly Lesson[]) {
+  const select = useMemo(
+    () =>
+      createSelector([(state: RootState) => state.progress], (progress) =>
+        currentLesson(lessons, progress),
+      ),
+    [lessons],
+  );
+  return useAppSelector(select);
+}
+
 /** A section opens when it becomes the current one. Only the learner folds it again. */
 function useFolds(currentId: string | undefined) {
   const [open, setOpen] = useState<Record<string, boolean>>({});
@@ -55,8 +69,7 @@ function useFolds(currentId: string | undefined) {
 function Lessons({ catalog, trackId }: { catalog: Catalog; trackId: string }) {
   const refresh = useRefresh();
   const lessons = catalog.lessonsOfTrack(trackId);
-  const progress = useAppSelector((state) => state.progress);
-  const current = useMemo(() => currentLesson(lessons, progress), [lessons, progress]);
+  const current = useCurrentLesson(lessons);
   const { open, toggle } = useFolds((current ?? lessons.at(-1))?.sectionId);
   const items = useMemo(
     () =>
