@@ -1,6 +1,6 @@
 import { build } from 'esbuild';
 
-import { ROOT } from '../lib/project.mjs';
+import { ROOT, inProject, readJson } from '../lib/project.mjs';
 
 export default async function buildServer(outdir) {
   await build({
@@ -14,7 +14,8 @@ export default async function buildServer(outdir) {
     outdir,
     tsconfig: 'server/tsconfig.json',
     bundle: true,
-    packages: 'external',
+    // Only these are installed with the server. What it uses of the app's packages is bundled.
+    external: Object.keys(readJson(inProject('package.json')).dependencies),
     platform: 'node',
     format: 'cjs',
     target: 'node20',
