@@ -229,3 +229,26 @@ test('a downloaded book is read and searched with no server', async ({
   await page.getByTestId('search-hit').filter({ hasText: 'صفحة 39' }).click();
   await expect(drawn(page, 39)).toBeVisible();
 });
+
+test('a turn made while the page is being laid out again counts', async ({ page, sample }) => {
+  // The pager takes up a new layout at the next frame, which waits here until after the turn.
+  await page.addInitScript(`{
+    const frame = requestAnimationFrame;
+    window.requestAnimationFrame = (run) => (window.held ? held.push(run) : frame(run));
+    window.release = () => {
+      held.forEach((run) => frame(run));
+      window.held = undefined;
+    };
+  }`);
+  await page.goto(`/read/${sample.book.id}?page=20`);
+  await readyForInput(page, 20);
+  await page.evaluate('window.held = []');
+  const { height } = await drawn(page, 20).boundingBox();
+  await page.setViewportSize({ width: 340, height: 844 });
+  await expect.poll(async () => (await drawn(page, 20).boundingBox()).height).toBeLessThan(height);
+  await page.keyboard.press('ArrowLeft');
+  await page.evaluate('release()');
+  await page.evaluate('new Promise(requestAnimationFrame)');
+  await page.keyboard.press('ArrowLeft');
+  await expect(drawn(page, 22)).toBeInViewport();
+});

@@ -40,8 +40,10 @@ export interface Motion {
   leaving: SharedValue<SpreadPose | undefined>;
   /** The current index, and the fraction of a turn that a swipe has made. */
   position: SharedValue<number>;
-  /** Tells React where a move will end, as soon as that is known. */
-  onRest: (pose: SpreadPose) => void;
+  /** How many turns the pager has made itself. */
+  turns: SharedValue<number>;
+  /** Tells React where a move will end, as soon as that is known, and after a turn, their count. */
+  onRest: (pose: SpreadPose, turns?: number) => void;
 }
 
 export function boundsOf(motion: Motion, index: number) {
@@ -82,7 +84,8 @@ export function turn(motion: Motion, step: Step, duration: number): void {
   motion.leaving.set(duration > 0 ? from : undefined);
   motion.pose.set(pose);
   slideTo(motion, index, duration);
-  scheduleOnRN(motion.onRest, pose);
+  motion.turns.set(motion.turns.get() + 1);
+  scheduleOnRN(motion.onRest, pose, motion.turns.get());
 }
 
 /** Goes down or up the page, and turns at its end. */
@@ -99,8 +102,15 @@ export function toggleZoom(motion: Motion, at: Point): void {
   restAt(motion, zoomAbout(pose, pose.zoom > 1 ? 1 : DOUBLE_TAP_ZOOM, at, at), GLIDE_MS);
 }
 
-/** Takes up a place that React chose, with `rect` in view. */
-export function arrive(motion: Motion, at: SpreadPose, rect: Rect | undefined): void {
+/** Takes up a place that React chose, with `rect` in view, having heard of `turns` turns. */
+export function arrive(
+  motion: Motion,
+  at: SpreadPose,
+  rect: Rect | undefined,
+  turns: number,
+): void {
+  // React is about to hear of a later turn, and would then name one page while another shows.
+  if (turns !== motion.turns.get()) return;
   const { extent, stage } = boundsOf(motion, at.index);
   const from = motion.pose.get();
   const staysOnPage = rect !== undefined && from.index === at.index && from.zoom === at.zoom;

@@ -29,17 +29,22 @@ export function useMotion(
   const { index } = spread;
   const scene = useMemo(() => sceneAround(spreads, index), [spreads, index]);
   const pose = { ...spreads.poseAt(place, zoom), index };
+  const [turnsHeard, setTurnsHeard] = useState(0);
   const [motion] = useState<Motion>({
     scene: useSharedValue(scene),
     pose: useSharedValue(pose),
     leaving: useSharedValue<SpreadPose | undefined>(undefined),
     position: useSharedValue(index),
-    onRest: useStable(onRest),
+    turns: useSharedValue(0),
+    onRest: useStable((rest: SpreadPose, turns?: number) => {
+      if (turns !== undefined) setTurnsHeard(turns);
+      onRest(rest);
+    }),
   });
 
   const takeUp = useStable(() => {
     const rect = rectToShow(leaf, place.boxes ?? [], spreads.stage.width / zoom);
-    scheduleOnUI(arrive, motion, pose, rect);
+    scheduleOnUI(arrive, motion, pose, rect, turnsHeard);
   });
   useLayoutEffect(() => motion.scene.set(scene), [motion, scene]);
   useLayoutEffect(() => takeUp(), [takeUp, spreads, place.arrival]);
