@@ -15,13 +15,19 @@ export const LAUNCH_OPTIONS = {
 
 export const PHONE_SCREEN = { viewport: { width: 390, height: 844 }, locale: 'ar' };
 
-/** A browser whose profile outlives it. `kill` ends every one of its processes with no warning. */
-export async function launchKillable(profileDir: string) {
-  const context = await chromium.launchPersistentContext(profileDir, {
+/** A phone-sized browser whose profile is on disk, as a learner's is. */
+export function launchWithProfile(profileDir: string, baseURL?: string) {
+  return chromium.launchPersistentContext(profileDir, {
     ...LAUNCH_OPTIONS,
     ...PHONE_SCREEN,
+    ...(baseURL && { baseURL }),
     serviceWorkers: 'block',
   });
+}
+
+/** A browser whose profile outlives it. `kill` ends every one of its processes with no warning. */
+export async function launchKillable(profileDir: string) {
+  const context = await launchWithProfile(profileDir);
   const page = context.pages()[0];
   await exposeAudio(page);
   const session = await context.browser().newBrowserCDPSession();
