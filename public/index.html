@@ -41,10 +41,6 @@
         display: flex !important;
         visibility: hidden;
       }
-      /* The other tabs only lie behind the open one, where the keyboard would reach them. */
-      #root [style*='z-index: -1'] > [aria-hidden='true'] {
-        visibility: hidden;
-      }
     </style>
   </head>
   <body>

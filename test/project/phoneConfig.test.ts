@@ -41,8 +41,10 @@ test('the native libraries are linked, although they are development dependencie
 
 test('each patched native library is built from its source, not taken prebuilt', () => {
   const patched = readdirSync(path.join(ROOT, 'patches'))
-    .map((file) => file.split('+')[0])
-    .filter((name) => name !== 'react-native-web');
+    .filter((file) =>
+      /^\+\+\+ .*\.(kt|swift)$/m.test(readFileSync(path.join(ROOT, 'patches', file), 'utf8')),
+    )
+    .map((file) => file.split('+')[0]);
   for (const { configuration } of Object.values(resolved)) {
     assert.deepEqual(configuration.buildFromSource, patched);
   }

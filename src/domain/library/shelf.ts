@@ -13,13 +13,14 @@ export function shareRead(book: Book, reading: ReadingState | undefined): number
 
 /** The book read last, of those that the catalog still has. */
 export function lastRead(catalog: Catalog, readings: ReadingState[]) {
-  let last: { book: Book; page: number; updatedAt: string } | undefined;
+  let last: { book: Book; page: number } | undefined;
+  let latest = '';
   for (const reading of readings) {
     const { bookId, updatedAt } = reading;
     const book = catalog.book(bookId);
-    if (!book || (last && last.updatedAt >= updatedAt)) continue;
+    if (!book || (last && latest >= updatedAt)) continue;
     const inBook = new ReadingIn(reading, book);
-    if (!inBook.isOnlyFollowed) last = { book, page: inBook.resume.page, updatedAt };
+    if (!inBook.isOnlyFollowed) [last, latest] = [{ book, page: inBook.resume.page }, updatedAt];
   }
   return last;
 }

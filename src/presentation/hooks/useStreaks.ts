@@ -2,11 +2,11 @@ import { useMemo } from 'react';
 
 import { streaks } from '@/domain/activity/streak';
 
-import { useAppSelector } from './useAppSelector';
 import { useNow } from './useNow';
+import { useStudyDays } from './useStudyDays';
 
 export function useStreaks() {
-  const days = useAppSelector((state) => state.days);
+  const days = useStudyDays();
   const now = useNow();
   return useMemo(() => streaks(days.values(), now), [days, now]);
 }

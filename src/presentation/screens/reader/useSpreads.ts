@@ -24,14 +24,16 @@ export function useSpreads(book: Book, whole: boolean) {
     () => new Spreads(leaves, stage ?? { width, height }, { width, height }, whole),
     [leaves, stage, width, height, whole],
   );
+  const isLoading = outline.isLoading || layout.isLoading;
   const [waited, setWaited] = useState(false);
   useEffect(() => {
+    if (!isLoading) return;
     const timer = setTimeout(() => setWaited(true), LAYOUT_PATIENCE_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [isLoading]);
   return {
     spreads,
-    laidOut: waited || !(outline.isLoading || layout.isLoading),
+    laidOut: waited || !isLoading,
     onStageLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
       // A browser measures a screen that is under another as nothing.
       if (layout.height > 0) setStage({ width: layout.width, height: layout.height });

@@ -9,8 +9,8 @@ import { recentMinutes, totalOf, type DayMinutes } from '@/domain/activity/histo
 
 import { AppText } from '../../components/common/display/AppText';
 import { Card } from '../../components/common/layout/Card';
-import { useAppSelector } from '../../hooks/useAppSelector';
 import { useNow } from '../../hooks/useNow';
+import { useStudyDays } from '../../hooks/useStudyDays';
 import { usePalette } from '../../theme/ThemeScope';
 
 const words = strings.stats;
@@ -22,7 +22,7 @@ const SCALE_STEP_MIN = 10;
 const dateOf = ({ date }: DayMinutes) => formatDate(dayjs(date).toDate());
 
 export function MinutesGraph() {
-  const days = useAppSelector((state) => state.days);
+  const days = useStudyDays();
   const now = useNow();
   const history = useMemo(() => recentMinutes(days, now), [days, now]);
   const active = history.filter(({ minutes }) => minutes > 0);

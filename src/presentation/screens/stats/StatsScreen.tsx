@@ -18,6 +18,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useCatalog } from '../../hooks/useCatalog';
 import { useMinutesToday } from '../../hooks/useMinutesToday';
 import { useStreaks } from '../../hooks/useStreaks';
+import { useStudyDays } from '../../hooks/useStudyDays';
 import { useTrackProgress } from '../../hooks/useTrackProgress';
 import { MinutesGraph } from './MinutesGraph';
 
@@ -76,7 +77,7 @@ function Today() {
 function Totals() {
   const { current, longest } = useStreaks();
   const progress = useAppSelector((state) => state.progress);
-  const days = useAppSelector((state) => state.days);
+  const days = useStudyDays();
   const lessons = progress.values().filter(({ completed }) => completed).length;
   const pages = days.values().reduce((sum, day) => sum + pagesReadOn(day), 0);
   return (

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { strings } from '@/core/strings';
 import { clipboard } from '@test/phone/__mocks__/expo-clipboard';
 import { phoneMedia } from '@test/phone/__mocks__/expo-file-system';
 import { sharedFiles } from '@test/phone/__mocks__/expo-sharing';
@@ -85,6 +86,18 @@ it('fetches only the pages near the one shown, swipes, and reopens there after a
   const { place } = await open('/read/b1');
   expect([drawn(), place().pagesRead]).toEqual([['page-drawn-38'], [38]]);
   expect(phoneMedia.asked).not.toContain(PDF);
+});
+
+it('counts a page as read with no render of it, nor of Home until that is uncovered', async () => {
+  const { place } = await open('/read/b1?page=37');
+  const streak = (days: number) => screen.getByLabelText(strings.home.streakLabel(days), ANY);
+  const rendered = () => [screen.getByTestId('reader-stage').props, streak(0).props];
+  const before = rendered();
+  await pass(3000);
+  expect(place().pagesRead).toEqual([37]);
+  rendered().forEach((props, n) => expect(props).toBe(before[n]));
+  await tapLabel(strings.back);
+  expect(streak(1)).toBeOnTheScreen();
 });
 
 it('keeps a pinch across turns and a kill, and then turns only by steps', async () => {

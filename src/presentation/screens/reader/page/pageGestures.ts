@@ -100,7 +100,8 @@ function pinching(motion: Motion, held: Held) {
     .onStart(({ focalX: x, focalY: y }) => {
       'worklet';
       const pose = motion.pose.get();
-      slideTo(motion, pose.index, GLIDE_MS);
+      // The first finger may have begun a swipe.
+      if (motion.position.get() !== pose.index) slideTo(motion, pose.index, GLIDE_MS);
       held.set({ kind: 'pinch', pose, position: pose.index, at: { x, y } });
     })
     .onUpdate(({ scale, focalX: x, focalY: y, numberOfPointers }) => {
