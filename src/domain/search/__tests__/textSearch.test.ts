@@ -100,6 +100,39 @@ describe('near matches', () => {
     expect(placesOf('الشرك الخوف', 'باب الخوف من الشرك', 'الشرك الخوف', apart)).toEqual([2, -1]);
   });
 
+  test.each([
+    ['قيد الفائدة في الحاشية', 'وقبد القائدةء في الحاشية'],
+    ['مراجعة المحفوظ كل أسبوع', 'مراجعة الحفوظ كل أسوع'],
+    ['المذاكرة', 'المداكرة'],
+    ['قال ابن مسعود للطالب', 'قال ابن مسعود للطاب'],
+  ])('find %s misread as %s', (query, page) =>
+    expect(placesOf(query, ...scan(page))).toEqual([-1]),
+  );
+
+  test.each([
+    ['عن سعيد قال قال', 'عن خالد قال قال'],
+    ['مليكة قال قال رسول', 'أبي هريرة قال قال رسول الله'],
+    ['عبد الله بن صفوان', 'عن عبدالله بن صالح'],
+    ['علي بن أحمد بن', 'قال علي بن المديني'],
+    ['بن إبراهيم بن أسباط', 'بن إبراهيم بن حبيب'],
+    ['طلب العلم في الصغر', 'طلب العلم'],
+    ['قالوا لا قال', 'قالوا فلا تتركه حتى قال'],
+  ])('do not take %s for another phrase, %s', (query, page) =>
+    expect(placesOf(query, ...scan(page))).toEqual([]),
+  );
+
+  test('never come of the stock words alone that two phrases share', () => {
+    const nameOf = (letters: string) =>
+      fc.string({ unit: fc.constantFrom(...letters), minLength: 4, maxLength: 6 });
+    const formula = fc.constantFrom('عبد الله بن #', '# قال قال رسول الله', 'عن أبي # عن');
+    fc.assert(
+      fc.property(formula, nameOf('جسطع'), nameOf('كدرم'), (words, one, other) => {
+        const page = words.replace('#', other);
+        expect(hitsOf(words.replace('#', one), ...scan(page))).toEqual([]);
+      }),
+    );
+  });
+
   test('are found wherever one letter of a phrase is wrong, lost or added', () => {
     const word = fc.string({
       unit: fc.constantFrom(...'بجدرسصطعفكلمن'),

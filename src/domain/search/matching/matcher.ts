@@ -3,6 +3,7 @@ import { spell, type Range } from '@/core/text/spelling';
 import { exactFinder } from './exact';
 import { DISTANCE, type Match } from './match';
 import { nearFinder } from './near';
+import { isStockWord } from './stockWords';
 import { formsOf, looseFormsOf, TELLING_LETTERS, wordsFinder } from './wordForms';
 
 export const MAX_QUERY_LENGTH = 200;
@@ -29,8 +30,10 @@ export function createMatcher(typed: string): Matcher | undefined {
   const words = query.split(' ').map(formsOf);
   const exact = exactFinder(query);
   const anywhere = wordsFinder(query.split(' ').map(looseFormsOf), Infinity);
-  // One word and a particle stand near each other on almost any page.
-  const telling = query.split(' ').filter((word) => word.length >= TELLING_LETTERS);
+  // One word and a stock one stand near each other on almost any page.
+  const telling = query
+    .split(' ')
+    .filter((word) => word.length >= TELLING_LETTERS && !isStockWord(word));
   const together = wordsFinder(words, telling.length > 1 ? REACH_IN_PROSE : 0);
   const near = nearFinder(query);
 

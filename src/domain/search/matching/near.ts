@@ -1,85 +1,40 @@
 import type { Range } from '@/core/text/spelling';
 
-import { costOfExtra, costOfMissing, costOfReading, WRONG_LETTER } from './confusions';
+import { WRONG_LETTER } from './confusions';
+import { closestStretch } from './editDistance';
 import { DISTANCE, type Match } from './match';
+import { isStockWord } from './stockWords';
 
-/** A cell holds a cost above these bits, and in them where its match began. */
-const START_BITS = 16;
-const LONGEST_STRETCH = 2 ** START_BITS - 2;
-const SPACE = 32;
+/** In wrong letters, what a query earns by each of these. */
+const EARNED = { letter: 0.22, stockLetter: 0.05, word: 0.4 };
+/** So much of any query is like too many others. */
+const UNEARNED = 1.7;
 
 /**
- * What a query may differ by: in a long one, about a quarter of its letters plain wrong, or more
- * that are merely alike. Five letters are like too many other words to be allowed anything.
+ * What a query may differ by. «هريرة قال قال رسول» shares most of its letters with «مليكة قال قال
+ * رسول» and is no misreading of it, so stock words earn little.
  */
-function allowance(letters: number): number {
-  return letters <= 5
-    ? 0
-    : Math.floor(WRONG_LETTER * Math.min(0.3 * (letters - 4.5), 0.26 * letters));
+function allowance(words: string[]): number {
+  const earned = (word: string) =>
+    EARNED.word + word.length * (isStockWord(word) ? EARNED.stockLetter : EARNED.letter);
+  return Math.round(WRONG_LETTER * words.reduce((sum, word) => sum + earned(word), -UNEARNED));
 }
 
 export type NearFinder = (spelled: string, within: Range) => Match | undefined;
 
-/** Finds the stretch that differs least from `query`, by an edit distance with weighted letters. */
+/** Finds what may be a misreading of `query`. Undefined for one too short to be allowed any. */
 export function nearFinder(query: string): NearFinder | undefined {
-  const letters = query.replaceAll(' ', '').length;
-  const allowed = allowance(letters);
+  const words = query.split(' ');
+  const allowed = allowance(words);
   if (allowed <= 0) return undefined;
-  // The spaces around it make a match that begins or ends inside a word cost a little.
-  const typed = ` ${query} `.split('');
-  const rows = typed.length;
-  const tooCostly = (allowed + 1) << START_BITS;
-  const missing = Int32Array.from(typed, (letter) => costOfMissing(letter) << START_BITS);
-  const column = new Int32Array(rows + 1);
-
-  /** For a letter of the text: its cost against each typed letter, and then as an extra one. */
-  const costsByCode = new Map<number, Int32Array>();
-  function learnCosts(code: number): Int32Array {
-    const found = String.fromCharCode(code);
-    const costs = [
-      ...typed.map((letter) => costOfReading(letter, found)),
-      costOfExtra(found, query),
-    ];
-    const shifted = Int32Array.from(costs, (cost) => cost << START_BITS);
-    costsByCode.set(code, shifted);
-    return shifted;
-  }
-
+  const letters = words.join('').length;
+  // The spaces around it make a match that begins or ends inside a word cost more.
+  const closest = closestStretch(` ${query} `, allowed);
   return (spelled, within) => {
-    const from = Math.max(0, within.start) - 1;
-    const to = Math.min(spelled.length, within.end, from + LONGEST_STRETCH);
-    let [best, bestEnd] = [tooCostly, 0];
-    // Only the rows up to `live` can still be within the allowance (Ukkonen's cut-off).
-    let live = 0;
-    column.fill(tooCostly)[0] = 0;
-    for (let at = from; at <= to; at++) {
-      const code = at < 0 || at === spelled.length ? SPACE : spelled.charCodeAt(at);
-      const costs = costsByCode.get(code) ?? learnCosts(code);
-      const extra = costs[rows]!;
-      let diagonal = column[0]!;
-      let above = (column[0] = at + 1 - from);
-      const reached = live;
-      live = 0;
-      for (let row = 0; row < rows && (row <= reached || above < tooCostly); row++) {
-        const left = column[row + 1]!;
-        let cell = diagonal + costs[row]!;
-        if (left + extra < cell) cell = left + extra;
-        above += missing[row]!;
-        if (cell < above) above = cell;
-        if (above < tooCostly) live = row + 1;
-        else above = tooCostly;
-        column[row + 1] = above;
-        diagonal = left;
-      }
-      if (live === rows && above < best) [best, bestEnd] = [above, at + 1];
-    }
-    if (best === tooCostly) return undefined;
-
-    let start = Math.max(0, from + (best % 2 ** START_BITS));
-    let end = Math.min(bestEnd, spelled.length);
-    if (spelled[start] === ' ') start++;
-    if (spelled[end - 1] === ' ') end--;
-    const share = (best >> START_BITS) / WRONG_LETTER / letters;
-    return { parts: [{ start, end }], exact: false, distance: DISTANCE.nearest + share };
+    const found = closest(spelled, within);
+    if (!found) return undefined;
+    const { start, end, cost } = found;
+    const distance = DISTANCE.nearest + cost / WRONG_LETTER / letters;
+    return { parts: [{ start, end }], exact: false, distance };
   };
 }
