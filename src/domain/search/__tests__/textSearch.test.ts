@@ -98,6 +98,8 @@ describe('near matches', () => {
   test('include its words in another order, where they stand together', () => {
     const apart = `الخوف ${'كلمات '.repeat(20)} الشرك`;
     expect(placesOf('الشرك الخوف', 'باب الخوف من الشرك', 'الشرك الخوف', apart)).toEqual([2, -1]);
+    const pages = ['فضل التوكل على الله.', 'التوكل باب من أبواب معرفة الله'];
+    expect(placesOf('الله التوكل', ...pages)).toEqual([-1]);
   });
 
   test.each([

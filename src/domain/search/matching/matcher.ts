@@ -7,8 +7,14 @@ import { isStockWord } from './stockWords';
 import { formsOf, looseFormsOf, TELLING_LETTERS, wordsFinder } from './wordForms';
 
 export const MAX_QUERY_LENGTH = 200;
-/** Words that lie further apart on a page, in letters, are not about one thing. */
-const REACH_IN_PROSE = 30;
+
+/** How many letters may lie among a query's words on a page, for them still to be about one thing. */
+function reachOf(words: string[]): number {
+  // One word and a particle stand near each other on almost any page.
+  if (words.filter((word) => word.length >= TELLING_LETTERS).length < 2) return 0;
+  // Stock words are typed as part of a phrase, which may lack one short word.
+  return words.some(isStockWord) ? 8 : 30;
+}
 
 /** One query, ready to be tried on any number of texts that `spell` made. */
 export interface Matcher {
@@ -30,11 +36,7 @@ export function createMatcher(typed: string): Matcher | undefined {
   const words = query.split(' ').map(formsOf);
   const exact = exactFinder(query);
   const anywhere = wordsFinder(query.split(' ').map(looseFormsOf), Infinity);
-  // One word and a stock one stand near each other on almost any page.
-  const telling = query
-    .split(' ')
-    .filter((word) => word.length >= TELLING_LETTERS && !isStockWord(word));
-  const together = wordsFinder(words, telling.length > 1 ? REACH_IN_PROSE : 0);
+  const together = wordsFinder(words, reachOf(query.split(' ')));
   const near = nearFinder(query);
 
   return {
