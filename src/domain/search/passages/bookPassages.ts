@@ -3,7 +3,7 @@ import { spell } from '@/core/text/spelling';
 import type { BookText, SecondText } from '../../reading/bookFiles';
 import type { Chapter } from '../../reading/chapters';
 import { layerReadings } from './layerReadings';
-import { linesOf, turnsAfter } from './pageTurns';
+import { hasWords, joinLines, linesOf, turnsAfter, type SpelledText } from './pageTurns';
 import type { PagePassage, Passage } from './passage';
 import { inspectLayer, layerMender, type InspectedLayer } from './textLayer';
 
@@ -33,21 +33,25 @@ function withoutStrayLines(ocr: string): string {
 
 /** One source of text for every page, with the passages that run over its page turns. */
 class Reading {
-  private readonly pages: { lines: string[]; quotable: boolean }[] = [];
+  private readonly pages: { lines: SpelledText[]; quotable: boolean }[] = [];
 
-  add(text: string, quotable: boolean, spellings = [spell(text)]): PagePassage[] {
-    const page = this.pages.push({ lines: linesOf(text), quotable });
-    return spellings
+  /** `readingsOf` gives the ways in which the page's spelled text may have been printed. */
+  add(text: string, quotable: boolean, readingsOf = (spelled: string) => [spelled]): PagePassage[] {
+    const lines = linesOf(text);
+    const page = this.pages.push({ lines: lines.filter(hasWords), quotable });
+    return readingsOf(joinLines(lines).spelled)
       .filter((spelled) => spelled !== '')
       .map((spelled, n) => ({ page, text, spelled, quotable: quotable && n === 0 }));
   }
 
   turnsAfter(index: number): PagePassage[] {
     const quotable = this.pages.slice(index, index + 2).every((page) => page.quotable);
-    return turnsAfter((n) => this.pages[n]?.lines ?? [], index).map(({ tail, head }) => {
-      const text = `${tail}\n${head}`;
-      return { page: index + 1, text, spelled: spell(text), quotable, turn: spell(tail).length };
-    });
+    return turnsAfter((n) => this.pages[n]?.lines ?? [], index).map(({ tail, head }) => ({
+      page: index + 1,
+      ...joinLines([tail, head]),
+      quotable,
+      turn: tail.spelled.length,
+    }));
   }
 }
 
@@ -71,11 +75,10 @@ export function* bookPassages({
   for (const [index, inspected] of layers.entries()) {
     const layer = mend(inspected);
     const ocr = readings.ocr.add(withoutStrayLines(text.pages[index]?.ocr ?? ''), false);
-    const spellings = layerReadings(layer, ocr[0]?.spelled ?? '');
-    yield [
-      ...readings.layer.add(layer.text, soundText && !layer.damaged, spellings),
-      ...ocr.filter(({ spelled }) => !spellings.includes(spelled)),
-    ];
+    const own = readings.layer.add(layer.text, soundText && !layer.damaged, (spelled) =>
+      layerReadings(layer, spelled, ocr[0]?.spelled ?? ''),
+    );
+    yield [...own, ...ocr.filter((read) => own.every(({ spelled }) => spelled !== read.spelled))];
     yield readings.second.add(withoutStrayLines(second?.pages[index] ?? ''), false);
   }
   for (const index of layers.keys()) {

@@ -1,5 +1,3 @@
-import { spell } from '@/core/text/spelling';
-
 import { reverse, type Layer } from './textLayer';
 
 const ARTICLE = /^[وف]?[بك]?ال/;
@@ -22,8 +20,7 @@ function unswapped(word: string): string {
  * The spelled readings of a layer: the likeliest, and another where its damage leaves a doubt.
  * «سلام» and «سالم» are one in a swapped layer, so the page's OCR decides where it can.
  */
-export function layerReadings(layer: Layer, spelledOcr: string): string[] {
-  const spelled = spell(layer.text);
+export function layerReadings(layer: Layer, spelled: string, spelledOcr: string): string[] {
   if (layer.swapped) {
     const seen = new Set(spelledOcr.split(' '));
     const choices = spelled.split(' ').map((word) => {
