@@ -4,6 +4,7 @@ import { foldArabic, toWesternDigits } from '@/core/text/fold';
 
 import type { PageLayout } from './bookFiles';
 import type { Numbering } from './record';
+import { spotOf, type PagePlace } from './spreads';
 
 interface Sources {
   /** The PDF's own labels. */
@@ -23,6 +24,7 @@ interface Sources {
 export class PrintedPages {
   private readonly labels?: string[];
   private readonly offset: number;
+  private readonly sheets: readonly PageLayout[];
   /** By page: how many more printed pages than sheets lie before it, from where the offset holds. */
   private readonly halves: number[] = [0];
   /** False where the printed numbers are only taken to be the file's. */
@@ -45,6 +47,7 @@ export class PrintedPages {
     const western = labels?.map(toWesternDigits);
     // Scanners label the pages 1, 2, 3, whatever is printed on them.
     const labelled = western?.some((label, index) => label !== '' && label !== `${index + 1}`);
+    this.sheets = sheets;
     this.setByLearner = learners !== undefined;
     this.labels = labelled && !this.setByLearner ? western : undefined;
     this.offset = learners ?? -(published ?? 0);
@@ -78,15 +81,17 @@ export class PrintedPages {
       : strings.reader.page(this.labelOf(page));
   }
 
-  /** The page that the learner means, if the book has it. Letters can only be a printed label. */
-  find(typed: string, numbering = this.numbering): number | undefined {
+  /** The page, or half of a sheet, that the learner means, if the book has it. Letters can only be a printed label. */
+  find(typed: string, numbering = this.numbering): PagePlace | undefined {
     const number = parseWholeNumber(typed);
     if (number !== undefined && numbering === 'file') {
-      return number >= 1 && number <= this.pages ? number : undefined;
+      return number >= 1 && number <= this.pages ? { page: number } : undefined;
     }
     const wanted = foldArabic(`${number ?? typed}`);
     for (let page = 1; page <= this.pages; page++) {
-      if (this.numbersOn(page).some((label) => foldArabic(label) === wanted)) return page;
+      const half = this.numbersOn(page).findIndex((label) => foldArabic(label) === wanted);
+      const left = half === 1 && this.sheets[page - 1]?.halves?.[1];
+      if (half >= 0) return left ? { page, spot: spotOf({ window: left }) } : { page };
     }
     return undefined;
   }

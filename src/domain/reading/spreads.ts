@@ -156,6 +156,7 @@ export class Spreads {
   }
 }
 
-function spotOf({ window }: Leaf, place?: PagePlace): Spot {
+/** Without a place, the leaf's top right corner. */
+export function spotOf({ window }: Pick<Leaf, 'window'>, place?: PagePlace): Spot {
   return place?.spot ?? { x: Math.min(1, window.x + window.width), y: window.y };
 }

@@ -28,13 +28,13 @@ describe('printed pages', () => {
     ...['0', '7', '', '-1', '2.5', '1e0'].map((typed) => [typed, 'file', undefined] as const),
     ['3', 'printed', undefined],
   ] as const)('takes "%s" by %s numbering as page %s', (typed, numbering, page) => {
-    expect(labelled.find(typed, numbering)).toBe(page);
+    expect(labelled.find(typed, numbering)?.page).toBe(page);
   });
 
   it("takes the teacher's «70» by the publisher's offset, over a scanner's 1, 2, 3", () => {
     const scan = { labels: ['1', '2', '3'], published: 4 };
-    expect(new PrintedPages(90, scan).find('70')).toBe(74);
-    expect(new PrintedPages(90, { ...scan, numbering: 'file' }).find('70')).toBe(70);
+    expect(new PrintedPages(90, scan).find('70')).toEqual({ page: 74 });
+    expect(new PrintedPages(90, { ...scan, numbering: 'file' }).find('70')).toEqual({ page: 70 });
     expect(labelsOf(new PrintedPages(90, { ...scan, numbering: 'file' }))).toEqual(['1', '2', '3']);
   });
 
@@ -47,14 +47,16 @@ describe('printed pages', () => {
   it("lets the learner's own setting win", () => {
     const printed = new PrintedPages(6, { labels, published: 1, learners: 10 });
     expect(labelsOf(printed)).toEqual(['11', '12', '13']);
-    expect(new PrintedPages(90, { published: 4, learners: 0 }).find('70')).toBe(70);
+    expect(new PrintedPages(90, { published: 4, learners: 0 }).find('70')).toEqual({ page: 70 });
   });
 
   it('counts two printed pages to a sheet that holds two', () => {
-    const sheets = [{}, { halves: [] }, { halves: [] }, { halves: [] }] as any;
+    const halves = [0.5, 0.125].map((x) => ({ x, y: 0.25, width: 0.25, height: 0.5 }));
+    const sheets = [{}, { halves }, { halves }, { halves }] as any;
     const printed = new PrintedPages(4, { sheets, learners: 7, learnersPage: 3 });
     expect(labelsOf(printed, [1, 2, 3, 4])).toEqual(['7', '8–9', '10–11', '12–13']);
-    expect(printed.find('13')).toBe(4);
+    expect(printed.find('12')).toEqual({ page: 4 });
+    expect(printed.find('13')).toEqual({ page: 4, spot: { x: 0.375, y: 0.25 } });
   });
 
   it('finds every page by the label that it shows', () => {
@@ -65,7 +67,7 @@ describe('printed pages', () => {
         (by, page) => {
           const printed = new PrintedPages(90, { learners: by });
           const label = printed.printedOn(page);
-          if (label) expect(printed.find(label, 'printed')).toBe(page);
+          if (label) expect(printed.find(label, 'printed')).toEqual({ page });
         },
       ),
     );

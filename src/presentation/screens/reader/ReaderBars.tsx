@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { strings } from '@/core/strings';
 import { chapterAt, type Chapter } from '@/domain/reading/chapters';
-import { isPhoneOnItsSide } from '@/domain/reading/spreads';
+import { isPhoneOnItsSide, type PagePlace } from '@/domain/reading/spreads';
 
 import { Touchable } from '../../components/common/controls/Touchable';
 import { AppText } from '../../components/common/display/AppText';
@@ -64,9 +64,9 @@ export function ReaderBars({ place, marking, hidden, onShow, children, ...footer
     setLastQuery(query);
     setSheet(undefined);
   }, []);
-  const jump = (to: number) => {
+  const jump = (to: PagePlace) => {
     close();
-    void place.jumpTo({ page: to });
+    void place.jumpTo(to);
   };
 
   const { marked, choosing } = marking;

@@ -4,6 +4,7 @@ import { parseWholeNumber } from '@/core/numbers';
 import { strings } from '@/core/strings';
 import type { Book } from '@/domain/catalog/schema';
 import type { PrintedPages } from '@/domain/reading/printedPages';
+import type { PagePlace } from '@/domain/reading/spreads';
 
 import { Button } from '../../../components/common/controls/Button';
 import { Segmented } from '../../../components/common/controls/Segmented';
@@ -25,7 +26,7 @@ interface Props {
   page: number;
   printed: PrintedPages;
   onExpect(page: number | undefined): void;
-  onJump(page: number): void;
+  onJump(to: PagePlace): void;
   onClose(): void;
 }
 
@@ -86,7 +87,7 @@ function JumpForm({ book, printed, onExpect, onJump }: Props) {
         onChangeText={(text) => {
           setTyped(text);
           setRefused(false);
-          onExpect(printed.find(text));
+          onExpect(printed.find(text)?.page);
         }}
         onSubmitEditing={submit}
         error={refused ? error : undefined}
