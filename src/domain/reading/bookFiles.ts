@@ -88,18 +88,20 @@ const lineSchema = z
     box: boxAround(line.words.map(({ box }) => box)),
   }));
 
+export const pageBoxesSchema = z.object({
+  page: z.int().positive(),
+  /** Words may be quoted only where this is `layer` and the layout says `soundText`. */
+  source: z.enum(['layer', 'ocr']),
+  /** The page's best single reading, in order. */
+  lines: z.array(lineSchema),
+});
+
 /** A file in the folder at a book's `boxesUrl`: see `boxesPath`. */
-export const bookBoxesSchema = z.object({
-  v: z.literal(1),
-  pages: z.array(
-    z.object({
-      page: z.int().positive(),
-      /** Words may be quoted only where this is `layer` and the layout says `soundText`. */
-      source: z.enum(['layer', 'ocr']),
-      /** The page's best single reading, in order. */
-      lines: z.array(lineSchema),
-    }),
-  ),
+export const bookBoxesSchema = z.object({ v: z.literal(1), pages: z.array(pageBoxesSchema) });
+
+/** The same with its pages left unchecked, since all their words take more than a frame. */
+export const unreadBoxesSchema = bookBoxesSchema.extend({
+  pages: z.array(pageBoxesSchema.pick({ page: true }).loose()),
 });
 
 export type BookOutline = z.infer<typeof bookOutlineSchema>;
@@ -110,6 +112,7 @@ export type PageLayout = z.infer<typeof pageLayoutSchema>;
 export type BookLayout = z.infer<typeof bookLayoutSchema>;
 export type StoredBoxes = z.input<typeof bookBoxesSchema>;
 export type BookBoxes = z.infer<typeof bookBoxesSchema>;
+export type UnreadBoxes = z.infer<typeof unreadBoxesSchema>;
 export type PageBoxes = BookBoxes['pages'][number];
 export type Line = PageBoxes['lines'][number];
 export type Word = Line['words'][number];

@@ -27,8 +27,8 @@ function FromBoxes({ book, page }: Props) {
   const quotable = useQuotableLines(book, page) !== undefined;
   return (
     <FileGate file={useBoxesFile(book, page)}>
-      {({ pages }) => {
-        const lines = pages.find((boxes) => boxes.page === page)?.lines ?? [];
+      {(boxes) => {
+        const lines = boxes?.lines ?? [];
         return <Words text={lines.map(({ text }) => text).join('\n')} quotable={quotable} />;
       }}
     </FileGate>
