@@ -23,6 +23,11 @@ export async function pass(ms = 0) {
   });
 }
 
+/** For work in which each render sets off the next: React draws only as a `pass` ends. */
+export async function passFrames(count: number) {
+  for (let frame = 0; frame < count; frame++) await pass(16);
+}
+
 /** Starts the real app, at a link such as `/lesson/l1?t=30` if given. One still running is killed. */
 export async function launchApp(path?: string): Promise<composition.Services> {
   killApp();
@@ -59,7 +64,7 @@ export async function tapLabel(name: string | RegExp) {
 
 export async function type(testID: string, text: string) {
   fireEvent.changeText(screen.getByTestId(testID), text);
-  await pass(50);
+  await passFrames(4);
 }
 
 export async function setAppState(state: 'active' | 'background') {

@@ -1,6 +1,7 @@
 import type { MediaService } from '../downloads/mediaService';
 import type { Foundation } from '../foundation';
 import { State } from '../observable';
+import { DrawingQueue } from './drawingQueue';
 import type { SearchReply } from './hits';
 import { readPassages, type TextSource } from './passages/readPassages';
 import type { SearchDevices } from './ports';
@@ -24,9 +25,12 @@ export class SearchService {
   readonly trail = new State<HitTrail>({ results: [] });
   /** What another field had in it, for the search screen to begin with. */
   carriedQuery = '';
+  readonly drawing: DrawingQueue;
   private lastInTurn: Promise<unknown> = Promise.resolve();
 
-  constructor(private readonly deps: Deps) {}
+  constructor(private readonly deps: Deps) {
+    this.drawing = new DrawingQueue(deps.clock);
+  }
 
   /** Rejects once `signal` is aborted. */
   run<T>(steps: Steps<T>, signal: AbortSignal): Promise<T> {

@@ -7,8 +7,8 @@ export interface Pace {
   breathe(): Promise<void>;
 }
 
-/** A third of a frame. */
-const SLICE_MS = 5;
+/** What is left of a frame that a keystroke takes, on a slow phone. */
+const SLICE_MS = 3;
 
 /** Lets the screen draw between slices of the work. Rejects once `signal` is aborted. */
 export async function runInSlices<T>(

@@ -12,7 +12,6 @@ const SLOT_BITS = 8;
 const SLOT_MASK = 2 ** SLOT_BITS - 1;
 const NONE = -1;
 const WINDOWS_TRIED = 60;
-const PASSAGES_A_STEP = 16;
 
 interface Window extends Range {
   passage: Passage;
@@ -26,6 +25,8 @@ export class TextIndex {
   private readonly windows: Window[] = [];
   private readonly latest: Int32Array;
   private readonly shift: number;
+  /** The windows of the last query's grams, most of which the next keystroke asks for again. */
+  private lastLooked = new Map<number, number[]>();
 
   private constructor(
     readonly id: string,
@@ -58,9 +59,10 @@ export class TextIndex {
     const windowsByGram = new Map<number, number[]>();
     const [phrase, words] = [gramsOf(matcher.query), matcher.cores.flatMap(gramsOf)];
     for (const gram of new Set([...phrase, ...words])) {
-      windowsByGram.set(gram, this.windowsWith(gram));
+      windowsByGram.set(gram, this.lastLooked.get(gram) ?? this.windowsWith(gram));
       yield;
     }
+    this.lastLooked = windowsByGram;
     const listsOf = (grams: number[]) => grams.map((gram) => windowsByGram.get(gram) ?? []);
     const likeliest = likeliestWindows(listsOf(phrase), this.windows.length, WINDOWS_TRIED);
     const tried = groupBy(
@@ -78,12 +80,11 @@ export class TextIndex {
         ? new Set([...likeliest, ...rarest, ...rarestOfWords].map((n) => this.windows[n]!.passage))
         : this.passages;
     const findings: Finding[] = [];
-    let looked = 0;
     for (const passage of candidates) {
       const windows = tried.get(passage);
       const match = matchPassage(matcher, passage, windows ?? []);
       if (match) findings.push({ id: this.id, passage, match });
-      if (windows || ++looked % PASSAGES_A_STEP === 0) yield;
+      yield;
     }
     return rankFindings(findings);
   }

@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { strings } from '@/core/strings';
@@ -9,6 +8,7 @@ import type { PageResult } from '@/domain/search/results';
 import { useOutline } from '../../hooks/reader/useBookFiles';
 import { usePageLabel } from '../../hooks/reader/usePageLabel';
 import { useHitBoxes } from '../../hooks/search/useHitBoxes';
+import { useInTurn } from '../../hooks/search/useInTurn';
 import { AppText } from '../common/display/AppText';
 import { Pill } from '../common/display/Pill';
 import { PageLines } from '../reader/PageLines';
@@ -17,7 +17,7 @@ import { SnippetText } from './SnippetText';
 
 const words = strings.search;
 /** The rows that come and go with each keystroke should not each fetch a page. */
-const SETTLE_MS = 250;
+const AFTER_TYPING = { needsCalm: true };
 
 interface Props {
   /** The copy that is read. */
@@ -55,12 +55,8 @@ export function PageHitCard({ book, result, inBook, onPress }: Props) {
 
 function HitLines({ book, result }: Pick<Props, 'book' | 'result'>) {
   const { page } = result.hit();
-  const [settled, setSettled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(true), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  const area = useHitBoxes(book, page, settled ? result : undefined);
+  const settled = useInTurn(result, AFTER_TYPING);
+  const area = useInTurn(useHitBoxes(book, page, settled), AFTER_TYPING);
   if (!area) return <View className="h-[44px] rounded-lg bg-well" />;
   if (area.boxes.length > 0)
     return <PageLines book={book} page={page} boxes={area.lines} marked={area.boxes} />;

@@ -46,7 +46,7 @@ export function LibraryScreen() {
               <SearchField
                 testID="library-search"
                 placeholder={strings.library.search}
-                value={query}
+                initialText={query}
                 onChangeText={setQuery}
               />
               {query.trim() !== '' && (

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { strings } from '@/core/strings';
 import type { Catalog } from '@/domain/catalog/catalog';
 import { textsLeftOut } from '@/domain/search/entries';
@@ -18,7 +20,7 @@ interface Props {
 }
 
 /** Offers the search of the whole library, or says why the results do not cover it. */
-export function Coverage({ catalog, downloaded, answer, onAsk }: Props) {
+export const Coverage = memo(function Coverage({ catalog, downloaded, answer, onAsk }: Props) {
   const online = useAppSelector((state) => state.connection.online);
   const testID = 'search-coverage';
   if (typeof answer === 'object') {
@@ -54,4 +56,4 @@ export function Coverage({ catalog, downloaded, answer, onAsk }: Props) {
       onPress={onAsk}
     />
   );
-}
+});

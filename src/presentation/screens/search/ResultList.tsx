@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { strings } from '@/core/strings';
@@ -11,8 +10,7 @@ import type { PageResult, Result } from '@/domain/search/results';
 import { Button } from '../../components/common/controls/Button';
 import { AppText } from '../../components/common/display/AppText';
 import { SectionTitle } from '../../components/common/display/SectionTitle';
-import { NO_ANCHOR } from '../../components/common/layout/listAnchor';
-import { LIST_PADDING } from '../../components/common/layout/Screen';
+import { HitList } from '../../components/search/HitList';
 import { useServices } from '../../hooks/useServices';
 import { ResultRow } from './ResultRow';
 
@@ -35,10 +33,8 @@ interface Props {
 export function ResultList({ catalog, groups, searchKey, header, empty }: Props) {
   const navigation = useNavigation();
   const { search } = useServices();
-  const list = useRef<FlashListRef<Line>>(null);
   const [widened, setWidened] = useState({ searchKey, names: [] as GroupName[] });
   if (widened.searchKey !== searchKey) setWidened({ searchKey, names: [] });
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [searchKey]);
 
   const lines = useMemo(() => linesOf(groups, widened.names), [groups, widened.names]);
   const openPage = useCallback(
@@ -54,44 +50,35 @@ export function ResultList({ catalog, groups, searchKey, header, empty }: Props)
     [groups, search, navigation],
   );
 
-  function renderLine({ item: line }: { item: Line }) {
-    if ('item' in line) return <ResultRow result={line} catalog={catalog} onOpenPage={openPage} />;
-    if (line.kind === 'more') {
-      const widen = () => setWidened({ searchKey, names: [...widened.names, line.name] });
+  const renderLine = useCallback(
+    (line: Line) => {
+      if ('item' in line)
+        return <ResultRow result={line} catalog={catalog} onOpenPage={openPage} />;
+      if (line.kind === 'more') {
+        const widen = () =>
+          setWidened((shown) => ({ ...shown, names: [...shown.names, line.name] }));
+        return (
+          <Button
+            look="plain"
+            label={words.showMore(line.count)}
+            testID="search-more"
+            onPress={widen}
+          />
+        );
+      }
       return (
-        <Button
-          look="plain"
-          label={words.showMore(line.count)}
-          testID="search-more"
-          onPress={widen}
-        />
+        <SectionTitle title={words.groups[line.name]}>
+          <AppText variant="caption" tone="secondary">
+            {words.found(line.count)}
+          </AppText>
+        </SectionTitle>
       );
-    }
-    return (
-      <SectionTitle title={words.groups[line.name]}>
-        <AppText variant="caption" tone="secondary">
-          {words.found(line.count)}
-        </AppText>
-      </SectionTitle>
-    );
-  }
+    },
+    [catalog, openPage],
+  );
 
   return (
-    <FlashList
-      ref={list}
-      // Each keystroke draws every row anew, those out of view too.
-      drawDistance={60}
-      data={lines}
-      renderItem={renderLine}
-      getItemType={({ kind }) => kind}
-      ListHeaderComponent={header}
-      ListEmptyComponent={empty}
-      contentContainerStyle={LIST_PADDING}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      automaticallyAdjustKeyboardInsets
-      maintainVisibleContentPosition={NO_ANCHOR}
-    />
+    <HitList items={lines} renderRow={renderLine} best={1} {...{ searchKey, header, empty }} />
   );
 }
 

@@ -1,66 +1,52 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { strings } from '@/core/strings';
 import type { Catalog } from '@/domain/catalog/catalog';
-import type { Matcher } from '@/domain/search/matching/matcher';
-import {
-  groupResults,
-  seriesAmong,
-  type KindFilter,
-  type Narrowing,
-} from '@/domain/search/grouping';
+import { groupResults, seriesAmong, type Narrowing } from '@/domain/search/grouping';
 import { resultsOfHits } from '@/domain/search/results';
 
-import { Chips } from '../../components/common/controls/Chips';
 import { Notice } from '../../components/common/feedback/Notice';
 import { NoResultsView, StateView } from '../../components/common/feedback/StateView';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { Coverage } from './Coverage';
+import { KindChips, SeriesChips } from './NarrowingChips';
 import { ResultList } from './ResultList';
-import { useDeviceSearch } from './useDeviceSearch';
+import type { DeviceSearch } from './useDeviceSearch';
 import type { Answer } from './useLibrarySearch';
 
 const words = strings.search;
-const KINDS = (['all', 'notes', 'books', 'lessons', 'terms'] as const).map((name) => ({
-  value: name === 'all' ? undefined : name,
-  label: words.kinds[name],
-  testID: `search-kind-${name}`,
-}));
 
-interface Props {
+interface Props extends DeviceSearch {
   catalog: Catalog;
-  matcher: Matcher | undefined;
   answer: Answer;
   onAsk(): void;
 }
 
-export function Results({ catalog, matcher, answer, onAsk }: Props) {
-  const [{ kind, sectionId }, narrow] = useState<Narrowing>({});
+export const Results = memo(function Results({ catalog, answer, onAsk, found, ...device }: Props) {
+  const [narrowing, narrow] = useState<Narrowing>({});
   const downloads = useAppSelector((state) => state.downloads);
-  const device = useDeviceSearch(catalog, matcher);
   const results = useMemo(() => {
-    if (typeof answer !== 'object' || !matcher) return device.results;
-    const served = resultsOfHits(catalog, answer.hits, matcher.typed, downloads);
-    return [...device.results, ...served.filter(({ item }) => !device.covered.has(item.id))];
-  }, [catalog, matcher, answer, downloads, device.results, device.covered]);
+    if (typeof answer !== 'object' || !found) return found?.results ?? [];
+    const served = resultsOfHits(catalog, answer.hits, found.matcher.typed, downloads);
+    return [...found.results, ...served.filter(({ item }) => !found.covered.has(item.id))];
+  }, [catalog, answer, downloads, found]);
   const groups = useMemo(
-    () => groupResults(catalog, results, { kind, sectionId }),
-    [catalog, results, kind, sectionId],
+    () => groupResults(catalog, results, narrowing),
+    [catalog, results, narrowing],
   );
   const series = useMemo(
-    () => seriesAmong(catalog, results, sectionId),
-    [catalog, results, sectionId],
+    () => seriesAmong(catalog, results, narrowing.sectionId),
+    [catalog, results, narrowing.sectionId],
   );
 
-  if (!matcher) return <StateView icon="search" title={words.prompt} hint={words.promptHint} />;
-
   function whenEmpty() {
+    if (!found) return <StateView icon="search" title={words.prompt} hint={words.promptHint} />;
     if (results.length > 0) {
       const action = { label: words.showAll, onPress: () => narrow({}) };
       return <StateView icon="filter" tint="muted" title={words.noneNarrowed} action={action} />;
     }
-    if (device.isWorking || device.isOpening || answer === 'waiting') return null;
+    if (device.isOpening || answer === 'waiting') return null;
     if (typeof answer === 'object' && answer.indexed) return <NoResultsView />;
     return (
       <StateView
@@ -74,35 +60,17 @@ export function Results({ catalog, matcher, answer, onAsk }: Props) {
 
   return (
     <>
-      <Chips<KindFilter | undefined>
-        label={words.byKind}
-        options={KINDS}
-        value={kind}
-        onChange={(chosen) => narrow({ kind: chosen, sectionId })}
-      />
-      {(series.length > 1 || sectionId !== undefined) && (
-        <Chips<string | undefined>
-          quiet
-          label={words.bySeries}
-          options={[
-            { value: undefined, label: words.allSeries },
-            ...series.map(({ id, title }) => ({
-              value: id,
-              label: title,
-              testID: `search-series-${id}`,
-            })),
-          ]}
-          value={sectionId}
-          onChange={(chosen) => narrow({ kind, sectionId: chosen })}
-        />
-      )}
+      <KindChips kind={narrowing.kind} onChange={narrow} />
+      <SeriesChips series={series} sectionId={narrowing.sectionId} onChange={narrow} />
       <ResultList
         {...{ catalog, groups }}
-        searchKey={[matcher.query, kind, sectionId].join()}
+        searchKey={[found?.matcher.query, narrowing.kind, narrowing.sectionId].join()}
         header={
           <View className="gap-2">
-            <Coverage {...{ catalog, answer, onAsk }} downloaded={device.downloaded} />
-            {device.isOpening && <Notice icon="hourglass-half" message={words.preparing} />}
+            {found && <Coverage {...{ catalog, answer, onAsk }} downloaded={device.downloaded} />}
+            {found && device.isOpening && (
+              <Notice icon="hourglass-half" message={words.preparing} />
+            )}
             {device.unsearched > 0 && typeof answer !== 'object' && (
               <Notice message={words.tooMany(device.unsearched)} />
             )}
@@ -113,4 +81,4 @@ export function Results({ catalog, matcher, answer, onAsk }: Props) {
       />
     </>
   );
-}
+});

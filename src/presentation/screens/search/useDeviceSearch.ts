@@ -3,14 +3,16 @@ import { useEffect, useMemo } from 'react';
 import type { Catalog } from '@/domain/catalog/catalog';
 import { entriesOf, findEntries, textsOnDevice } from '@/domain/search/entries';
 import type { Matcher } from '@/domain/search/matching/matcher';
-import { findInTexts } from '@/domain/search/results';
+import { findInTexts, type Result } from '@/domain/search/results';
 
 import { useSliced } from '../../hooks/search/useSliced';
 import { useTextIndexes } from '../../hooks/search/useTextIndexes';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
 
-/** Notes and names answer at once. The downloaded texts join in as each is ready. */
+export type DeviceSearch = Omit<ReturnType<typeof useDeviceSearch>, 'isWorking'>;
+
+/** Notes and names are searched from the start. The downloaded texts join in as each is ready. */
 export function useDeviceSearch(catalog: Catalog, matcher: Matcher | undefined) {
   const services = useServices();
   const marks = useAppSelector((state) => state.marks.byId);
@@ -23,31 +25,27 @@ export function useDeviceSearch(catalog: Catalog, matcher: Matcher | undefined) 
     () => entriesOf(catalog, marks.values(), terms?.values() ?? []),
     [catalog, marks, terms],
   );
-  const named = useSliced(
-    useMemo(() => matcher && (() => findEntries(entries, matcher)), [entries, matcher]),
-  );
-
   const { searched, unsearched } = useMemo(() => textsOnDevice(downloads.values()), [downloads]);
   const { indexes, isOpening, failed } = useTextIndexes(searched);
-  const inTexts = useSliced(
-    useMemo(
-      () => matcher && (() => findInTexts(catalog, indexes, matcher)),
-      [catalog, indexes, matcher],
-    ),
+  const { value: found, isWorking } = useSliced(
+    useMemo(() => {
+      if (!matcher) return undefined;
+      return function* () {
+        const named = yield* findEntries(entries, matcher);
+        const results: Result[] = [...named, ...(yield* findInTexts(catalog, indexes, matcher))];
+        return { matcher, results, covered: new Set(indexes.map(({ id }) => id)) };
+      };
+    }, [catalog, entries, indexes, matcher]),
   );
 
   return {
-    results: useMemo(
-      () => [...(named.value ?? []), ...(inTexts.value ?? [])],
-      [named.value, inTexts.value],
-    ),
-    /** The books and lessons whose text has been searched here. */
-    covered: useMemo(() => new Set(indexes.map(({ id }) => id)), [indexes]),
+    /** Of the last search that finished, with the books and lessons whose text it `covered`. */
+    found,
     downloaded: useMemo(
       () => new Set([...searched, ...unsearched].map(({ id }) => id)),
       [searched, unsearched],
     ),
-    isWorking: named.isWorking || inTexts.isWorking,
+    isWorking,
     isOpening,
     failed,
     unsearched: unsearched.length,

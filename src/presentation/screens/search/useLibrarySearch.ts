@@ -1,16 +1,22 @@
 import { useCallback, useRef, useState } from 'react';
 
-import { createMatcher, type Matcher } from '@/domain/search/matching/matcher';
+import { createMatcher } from '@/domain/search/matching/matcher';
 import type { LibraryAnswer } from '@/domain/search/searchService';
 
 import { useServices } from '../../hooks/useServices';
 
 export type Answer = LibraryAnswer | 'waiting' | undefined;
 
-/** Asks the server only when told to. Its answer holds for as long as the words stay the same. */
-export function useLibrarySearch(matcher: Matcher | undefined) {
+/** An answer holds for as long as the words, as they are spelled, stay the same. */
+export interface Asked {
+  query: string;
+  answer: Answer;
+}
+
+/** Asks the server only when told to. */
+export function useLibrarySearch() {
   const { search } = useServices();
-  const [last, setLast] = useState<{ query: string; answer: Answer }>();
+  const [asked, setAsked] = useState<Asked>();
   const awaited = useRef<string>(undefined);
 
   const ask = useCallback(
@@ -18,7 +24,7 @@ export function useLibrarySearch(matcher: Matcher | undefined) {
       const query = createMatcher(typed)?.query;
       if (!query || query === awaited.current) return;
       awaited.current = query;
-      setLast((shown) =>
+      setAsked((shown) =>
         shown?.query === query && typeof shown.answer === 'object'
           ? shown
           : { query, answer: 'waiting' },
@@ -26,9 +32,9 @@ export function useLibrarySearch(matcher: Matcher | undefined) {
       const answer = await search.askLibrary(typed);
       if (awaited.current !== query) return;
       awaited.current = undefined;
-      setLast({ query, answer });
+      setAsked({ query, answer });
     },
     [search],
   );
-  return { ask, answer: last?.query === matcher?.query ? last?.answer : undefined };
+  return { ask, asked };
 }

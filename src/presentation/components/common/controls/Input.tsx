@@ -1,10 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { RIGHT_TO_LEFT } from '../../../theme/direction';
 import { usePalette } from '../../../theme/ThemeScope';
 
 export interface InputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
   invalid?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;

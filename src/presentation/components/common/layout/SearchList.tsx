@@ -43,7 +43,7 @@ export function SearchList<Item>({ search, searchTestID, placeholder, ...items }
         <SearchField
           testID={useFocusedTestID(searchTestID)}
           placeholder={placeholder}
-          value={search.query}
+          initialText={search.query}
           onChangeText={(typed) => {
             search.setQuery(typed);
             list.current?.scrollToOffset({ offset: 0, animated: false });

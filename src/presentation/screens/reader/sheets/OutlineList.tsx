@@ -64,7 +64,7 @@ function Entries({ book, page, chapters, onOpen }: Props & { chapters: readonly 
         <View className="px-4 pb-2">
           <SearchField
             placeholder={words.filter}
-            value={typed}
+            initialText={typed}
             onChangeText={setTyped}
             testID="outline-filter"
           />

@@ -1,9 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { strings } from '@/core/strings';
-import { createMatcher, MAX_QUERY_LENGTH } from '@/domain/search/matching/matcher';
+import { State } from '@/domain/observable';
+import { MAX_QUERY_LENGTH } from '@/domain/search/matching/matcher';
 import { findInText, type PageResult } from '@/domain/search/results';
 import type { TextIndex } from '@/domain/search/textIndex';
 
@@ -11,19 +11,18 @@ import { SearchField } from '../../../components/common/controls/SearchField';
 import { AppText } from '../../../components/common/display/AppText';
 import { Notice } from '../../../components/common/feedback/Notice';
 import { NoResultsView, StateView } from '../../../components/common/feedback/StateView';
-import { NO_ANCHOR } from '../../../components/common/layout/listAnchor';
-import { LIST_PADDING } from '../../../components/common/layout/Screen';
 import { Sheet } from '../../../components/common/sheets/Sheet';
+import { HitList } from '../../../components/search/HitList';
 import { PageHitCard } from '../../../components/search/PageHitCard';
 import { useReader } from '../../../hooks/reader/useReader';
+import { useMatcher, type Typed } from '../../../hooks/search/useMatcher';
 import { useSliced } from '../../../hooks/search/useSliced';
 import { useTextIndex } from '../../../hooks/search/useTextIndexes';
 import { useServices } from '../../../hooks/useServices';
 import { FileGate } from './FileGate';
 
 const words = strings.reader.search;
-/** The list lays out every item that it is given, so a keystroke hands it only the first. */
-const FIRST_SHOWN = 30;
+const NO_RESULTS: PageResult[] = [];
 
 interface Props {
   /** What was searched for last, so that another hit is two taps away. */
@@ -33,59 +32,40 @@ interface Props {
 
 export function SearchSheet({ lastQuery, onClose }: Props) {
   const { search } = useServices();
-  const [first] = useState(() => search.trail.get().current?.query ?? lastQuery);
-  // Not state, so that a keystroke does not draw the whole sheet again.
-  const typed = useRef(first);
-  return (
-    <Sheet tall title={words.title} onClose={() => onClose(typed.current)}>
-      <BookSearch {...{ first, onClose }} onType={(text) => (typed.current = text)} />
-    </Sheet>
+  // Not React's state, so that a keystroke draws nothing but the hits.
+  const [typed] = useState(
+    () => new State({ text: search.trail.get().current?.query ?? lastQuery }),
   );
-}
-
-interface BookSearchProps extends Pick<Props, 'onClose'> {
-  first: string;
-  onType(text: string): void;
-}
-
-function BookSearch({ first, onType, onClose }: BookSearchProps) {
-  const { book } = useReader();
-  const [query, setQuery] = useState(first);
   return (
-    <>
+    <Sheet tall title={words.title} onClose={() => onClose(typed.get().text)}>
       <View className="px-4 pb-2">
         <SearchField
-          autoFocus={first === ''}
+          autoFocus={typed.get().text === ''}
           placeholder={words.field}
           maxLength={MAX_QUERY_LENGTH}
-          value={query}
-          onChangeText={(text) => {
-            setQuery(text);
-            onType(text);
-          }}
+          initialText={typed.get().text}
+          onChangeText={(text) => typed.patch({ text })}
           testID="reader-search-input"
         />
       </View>
-      <FileGate file={useTextIndex(book)}>
-        {(index) => <Hits {...{ index, query, onClose }} />}
+      <FileGate file={useTextIndex(useReader().book)}>
+        {(index) => <Hits {...{ index, typed, onClose }} />}
       </FileGate>
-    </>
+    </Sheet>
   );
 }
 
 interface HitsProps extends Pick<Props, 'onClose'> {
   index: TextIndex;
-  query: string;
+  typed: Typed;
 }
 
-function Hits({ index, query, onClose }: HitsProps) {
+function Hits({ index, typed, onClose }: HitsProps) {
   const { book } = useReader();
+  const matcher = useMatcher(typed);
   const pages = useMemo(() => index.countPages(), [index]);
   const { value: results, isWorking } = useSliced(
-    useMemo(() => {
-      const matcher = createMatcher(query);
-      return matcher && (() => findInText(book, index, matcher));
-    }, [book, index, query]),
+    useMemo(() => matcher && (() => findInText(book, index, matcher)), [book, index, matcher]),
   );
   if (pages.withText === 0 && !results?.length) {
     return <StateView icon="image" tint="muted" title={words.none} hint={words.noneHint} />;
@@ -95,7 +75,7 @@ function Hits({ index, query, onClose }: HitsProps) {
   const coverage = lacking > 0 ? `${origin} ${words.without(lacking)}` : origin;
   return (
     <View className="flex-1" aria-busy={isWorking} testID="search-hits">
-      <HitList {...{ results, coverage, onClose }} />
+      <PageHits {...{ results, coverage, onClose }} />
     </View>
   );
 }
@@ -106,35 +86,26 @@ interface ListProps extends Pick<Props, 'onClose'> {
   coverage: string;
 }
 
-const HitList = memo(function HitList({ results, coverage, onClose }: ListProps) {
+const PageHits = memo(function PageHits({ results, coverage, onClose }: ListProps) {
   const { search } = useServices();
   const { book, jumpTo } = useReader();
-  const list = useRef<FlashListRef<PageResult>>(null);
-  const [wholeOf, showWhole] = useState<PageResult[]>();
-  const shown = useMemo(
-    () => (wholeOf === results ? results : results?.slice(0, FIRST_SHOWN)),
-    [results, wholeOf],
+  const renderRow = useCallback(
+    (result: PageResult) => {
+      function open() {
+        onClose(result.query);
+        search.stepThrough(results ?? [], result);
+        jumpTo({ page: result.hit().page });
+      }
+      return <PageHitCard inBook book={book} result={result} onPress={open} />;
+    },
+    [book, results, search, jumpTo, onClose],
   );
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [results]);
-
-  function open(result: PageResult) {
-    onClose(result.query);
-    search.stepThrough(results ?? [], result);
-    jumpTo({ page: result.hit().page });
-  }
-
   return (
-    <FlashList
-      ref={list}
-      // Each keystroke draws every row anew, those out of view too.
-      drawDistance={60}
-      data={shown}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={NO_ANCHOR}
-      contentContainerStyle={LIST_PADDING}
-      onEndReached={() => showWhole(results)}
-      onEndReachedThreshold={1}
-      ListHeaderComponent={
+    <HitList
+      items={results ?? NO_RESULTS}
+      renderRow={renderRow}
+      searchKey={results}
+      header={
         <View className="gap-2 pb-2">
           <Notice message={coverage} testID="search-coverage" />
           {results?.[0] && (
@@ -144,16 +115,13 @@ const HitList = memo(function HitList({ results, coverage, onClose }: ListProps)
           )}
         </View>
       }
-      ListEmptyComponent={
+      empty={
         results ? (
           <NoResultsView />
         ) : (
           <StateView icon="search" title={words.prompt} hint={words.promptHint} />
         )
       }
-      renderItem={({ item }) => (
-        <PageHitCard inBook book={book} result={item} onPress={() => open(item)} />
-      )}
     />
   );
 });

@@ -1,8 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import axios from 'axios';
+import { TextInput } from 'react-native';
 
+import { strings } from '@/core/strings';
 import { phoneMedia } from '@test/phone/__mocks__/expo-file-system';
-import { launchApp, pass, setNetwork, tap, type } from '@test/phone/app';
+import { launchApp, pass, passFrames, setNetwork, tap, tapLabel, type } from '@test/phone/app';
 import { phone } from '@test/phone/phone';
 import { aBook, aCatalog, aLesson } from '@test/support/catalogFixture';
 
@@ -57,8 +59,11 @@ test('offline, one field finds notes, pages and speech, and a page opens with it
   await setNetwork('NONE');
   await tap('search-open');
   await type('search-input', PHRASE);
-  await pass(300);
-  await pass(300);
+  const list = screen.getByTestId('hit-list');
+  fireEvent(list, 'layout', { nativeEvent: { layout: { width: 390, height: 700 } } });
+  fireEvent(list, 'contentSizeChange', 390, 700);
+  expect(screen.queryAllByTestId('page-lines')).toHaveLength(0);
+  await passFrames(45);
 
   expect(screen.getByTestId('search-coverage')).toHaveTextContent(/لا اتصال.*درس واحد/);
   const shown = [
@@ -79,6 +84,18 @@ test('offline, one field finds notes, pages and speech, and a page opens with it
   await pass(100);
   expect(screen.getByTestId('page-number')).toHaveTextContent(/2 من 3/);
   expect(screen.getByTestId('hit-position')).toHaveTextContent('2 من 2 · قريب');
+});
+
+test('the field keeps its own text, and clearing it brings the prompt back', async () => {
+  await launchApp('/search');
+  await type('search-input', 'حياة القلب');
+  const field = screen.getByTestId('search-input');
+  expect([field.props.value, hits().length]).toEqual([undefined, 1]);
+  await tapLabel(strings.clearSearch);
+  await passFrames(4);
+  expect(TextInput.prototype.clear).toHaveBeenCalledTimes(1);
+  expect(screen.getByText(strings.search.prompt)).toBeOnTheScreen();
+  expect([hits(), screen.queryByLabelText(strings.clearSearch)]).toEqual([[], null]);
 });
 
 test('the server hears only the words, and only when the learner asks', async () => {
