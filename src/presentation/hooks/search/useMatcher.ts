@@ -7,7 +7,7 @@ import { useServices } from '../useServices';
 
 export type Typed = Observable<{ text: string }>;
 
-/** Follows what is typed, behind the keystroke's own frame. Undefined while that has no letter. */
+/** Follows what is typed. Undefined while that has no letter. */
 export function useMatcher(typed: Typed) {
   const { drawing } = useServices().search;
   const [query, setQuery] = useState(() => typed.get().text.trim());
@@ -16,6 +16,7 @@ export function useMatcher(typed: Typed) {
     follow();
     return typed.subscribe(() => {
       drawing.noteKeystroke();
+      // The letter's own frame comes first.
       requestAnimationFrame(follow);
     });
   }, [typed, drawing]);
