@@ -161,6 +161,15 @@ test("the next morning, the reader's mini player marks the page and only offers 
   ]);
 });
 
+test('a row that is measured only after typing has filtered it out breaks nothing', async () => {
+  await launchApp('/glossary');
+  let cell = screen.getByTestId('term-w2');
+  while (!cell.props.onLayout) cell = cell.parent;
+  const { onLayout } = cell.props;
+  await type('glossary-search', 'لا وجود له');
+  expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 60 } } })).not.toThrow();
+});
+
 test('acceptance 11: a term typed without harakat is found, and its lesson opens the player', async () => {
   await launchApp('/glossary');
   await type('glossary-search', 'توكل');
